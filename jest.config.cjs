@@ -1,0 +1,45 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@react-three',
+  '@reduxjs/toolkit',
+  '@?expo',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'three',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?build/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const nodeConfig = { ...sharedConfig, testEnvironment: 'node' };
+
+module.exports = {
+  // A cold transform cache makes the first render of a screen slow.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeConfig,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{src/common,dev,scripts}/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/src/common/storage/'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/src/{components,features,hooks}/**/*.test.js'],
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setupScreenTests.cjs'],
+    },
+    { ...nodeConfig, displayName: 'storage', testMatch: ['<rootDir>/src/common/storage/**/*.test.js'] },
+    { ...nodeConfig, displayName: 'server', testMatch: ['<rootDir>/server/**/*.test.js'] },
+  ],
+};
