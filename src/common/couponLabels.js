@@ -1,0 +1,27 @@
+import moment from 'moment';
+import { formatCount, formatThickness } from './units/format.js';
+import { JOINTS, POSITIONS } from './welding/options.js';
+
+const CALENDAR_FORMATS = {
+  sameDay: '[Today], LT',
+  lastDay: '[Yesterday], LT',
+  lastWeek: 'ddd, LT',
+  nextDay: 'll',
+  nextWeek: 'll',
+  sameElse: 'll',
+};
+
+/** "T-joint, flat" */
+export function formatJointTitle({ joint, position }) {
+  return `${JOINTS[joint].label}, ${POSITIONS[position].label.toLowerCase()}`;
+}
+
+/** "1/4 in · 1 pass" */
+export function formatCouponSize({ thicknessIn, passCount }, units) {
+  return `${formatThickness(thicknessIn, units).text} · ${formatCount(passCount, 'pass', 'passes')}`;
+}
+
+/** "Today, 4:12 PM" */
+export function formatDateTime(isoDate) {
+  return moment(isoDate).calendar(null, CALENDAR_FORMATS);
+}

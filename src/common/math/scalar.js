@@ -1,0 +1,24 @@
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function clampValue(value, min, max) {
+  return Math.min(max, Math.max(min, value));
+}
+
+export function interpolateLinear(start, end, fraction) {
+  return start + (end - start) * fraction;
+}
+
+/** Returns 0 at `start`, 1 at `end`, linear between them and clamped outside. `start` may exceed `end`. */
+export function computeRamp(value, start, end) {
+  return clampValue((value - start) / (end - start), 0, 1);
+}
+
+/** @param {{ min: number, max: number }} range Inclusive at both ends. */
+export function isInRange(value, range) {
+  return value >= range.min && value <= range.max;
+}
+
+/** Rounds to the nearest multiple of `step`, without binary floating-point residue. */
+export function roundToStep(value, step) {
+  return Number((Math.round(value / step) * step).toPrecision(12));
+}
