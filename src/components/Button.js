@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, textStyles } from '../common/theme/theme.js';
+
+const VARIANTS = {
+  primary: { mode: 'contained', buttonColor: colors.accent, textColor: colors.onAccent },
+  secondary: { mode: 'contained', buttonColor: colors.surfaceRaised, textColor: colors.text },
+  destructive: { mode: 'contained', buttonColor: colors.error, textColor: colors.onAccent },
+  text: { mode: 'text', textColor: colors.accent },
+};
+
+/** A screen has at most one `primary` button. */
+export function Button({ label, variant = 'secondary', icon, isDisabled, isLoading, onPress, style }) {
+  return (
+    <PaperButton
+      {...VARIANTS[variant]}
+      accessibilityLabel={label}
+      icon={icon}
+      disabled={isDisabled}
+      loading={isLoading}
+      onPress={onPress}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.button, style]}
+      contentStyle={{ minHeight: variant === 'text' ? sizes.touchTarget : sizes.button }}
+      labelStyle={[styles.label, !icon && styles.labelWithoutIcon]}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radii.card },
+  label: { ...textStyles.bodyStrong, fontSize: 17 },
+  labelWithoutIcon: { marginHorizontal: spacing.sm },
+});

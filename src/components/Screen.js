@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing } from '../common/theme/theme.js';
+import { IconButton } from './IconButton.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
+
+function TitleBar({ title, onBack, children }) {
+  const navigation = useNavigation();
+  return (
+    <Row gap="xs" style={styles.titleBar}>
+      <IconButton icon="chevron-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+      <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/**
+ * Owns the safe areas, the title bar, scrolling and the fixed `footer` that holds the main buttons.
+ * `header` replaces the title bar, and `titleAccessory` is placed at its right end.
+ */
+export function Screen({
+  title,
+  titleAccessory,
+  onBack,
+  header,
+  footer,
+  isScrollable = true,
+  contentStyle,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.md) };
+  const bodyStyle = [styles.content, !footer && bottomPadding, contentStyle];
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      {title && (
+        <TitleBar title={title} onBack={onBack}>
+          {titleAccessory}
+        </TitleBar>
+      )}
+      {isScrollable ? (
+        <ScrollView style={styles.fill} contentContainerStyle={bodyStyle} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, bodyStyle]}>{children}</View>
+      )}
+      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  titleBar: { minHeight: sizes.button, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

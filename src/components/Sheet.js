@@ -1,0 +1,49 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../common/theme/theme.js';
+import { Text } from './Text.js';
+
+/**
+ * A modal panel at the bottom of the screen. The backdrop and Android's back button call `onDismiss`.
+ * It renders outside the navigator, so `children` cannot call navigation hooks.
+ */
+export function Sheet({ isVisible, title, onDismiss, footer, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel="Dismiss"
+        style={styles.wrapper}
+        contentContainerStyle={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      >
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.outline,
+    marginHorizontal: -1,
+  },
+  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+});

@@ -1,0 +1,13 @@
+import { Text as NativeText } from 'react-native';
+import { colors, MAX_FONT_SCALE, textStyles } from '../common/theme/theme.js';
+
+/** `variant` is a key of the theme's `textStyles`, and `tone` a key of its `colors`. */
+export function Text({ variant = 'body', tone = 'text', align, style, ...textProps }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyles[variant], { color: colors[tone], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+export function useSettings() {
+  return useSelector((state) => state.settings);
+}
