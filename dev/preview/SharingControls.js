@@ -1,0 +1,3 @@
+export function SharingControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StorageControls() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const COUPON_DETAIL_SCENARIOS = {};

@@ -1,0 +1,1 @@
+export const CUT_VIEW_SCENARIOS = {};

@@ -1,0 +1,3 @@
+export const SETTINGS_SCENARIOS = {
+  'settings-purchase-none': { run: (preview) => preview.openScreen('Settings') },
+};

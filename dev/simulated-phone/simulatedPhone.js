@@ -1,0 +1,3 @@
+export function createSimulatedPhone() {
+  return { services: {}, gyroBias: [0, 0, 0], connectApp() {} };
+}

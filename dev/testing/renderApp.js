@@ -1,0 +1,25 @@
+import { act, render, waitFor } from '@testing-library/react-native';
+import { App } from '../../src/App.js';
+import { updateSettings } from '../../src/common/store/settingsSlice.js';
+import { createStandInServices } from '../stand-ins/standInServices.js';
+
+const CALIBRATION_TIME = '2027-01-01T00:00:00.000Z';
+
+/** Renders the whole app as a new install. Returns `{ services, store, navigation }`. */
+export async function renderApp(services = createStandInServices()) {
+  let app = null;
+  render(<App services={services} onReady={(readyApp) => (app = readyApp)} />);
+  await waitFor(() => {
+    if (!app) throw new Error('The app did not call onReady');
+  });
+  return { services, ...app };
+}
+
+/** Renders the whole app past first launch, with `routeName` open. */
+export async function renderScreen(routeName, { params, settings, services } = {}) {
+  const app = await renderApp(services);
+  const calibration = { disclaimerAcceptedAt: CALIBRATION_TIME, calibratedAt: CALIBRATION_TIME };
+  await act(async () => app.store.dispatch(updateSettings({ ...calibration, ...settings })));
+  await act(async () => app.navigation.navigate(routeName, params));
+  return app;
+}

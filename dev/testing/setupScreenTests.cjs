@@ -1,0 +1,18 @@
+/* global jest */
+const { configure } = require('@testing-library/react-native');
+
+// A cold transform cache makes the first render of a screen slow.
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// With reduced motion, screens open without a transition that would outlast the test.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));

@@ -1,0 +1,13 @@
+// Console output that libraries cause in a browser, whatever the app does.
+const LIBRARY_WARNING_PATTERNS = [
+  // react-native-paper and @react-navigation/stack on react-native-web
+  /props\.pointerEvents is deprecated/,
+  /"shadow\*" style props are deprecated/,
+  /`useNativeDriver` is not supported/,
+  // Software WebGL
+  /GPU stall due to ReadPixels/,
+];
+
+export function isLibraryWarning(text) {
+  return LIBRARY_WARNING_PATTERNS.some((pattern) => pattern.test(text));
+}

@@ -1,0 +1,71 @@
+// Captures each scenario in dev/scenarios at each phone size, and prints the console problems it caused.
+// Usage: npm run screenshots -- [name_pattern] [--sizes small,medium,large] [--large-text] [--output directory]
+
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { MAX_FONT_SCALE } from '../src/common/theme/theme.js';
+import { isLibraryWarning } from './lib/libraryWarnings.js';
+import { launchPreviewBrowser, PHONE_SIZES } from './lib/previewBrowser.js';
+
+const LAYOUT_SETTLE_MS = 600;
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    sizes: { type: 'string', default: 'medium,small' },
+    'large-text': { type: 'boolean', default: false },
+    output: { type: 'string', default: 'build/screenshots' },
+  },
+});
+const namePattern = new RegExp(positionals[0] ?? '');
+
+/** Runs in the page. Browsers have no system text size, so each text element is scaled directly. */
+function scaleText(fontScale) {
+  const textElements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')].filter(
+    (element) => !element.dataset.isScaled && getComputedStyle(element).fontFamily.includes('Barlow'),
+  );
+  const scaledStyles = textElements
+    .map((element) => getComputedStyle(element))
+    .map(({ fontSize, lineHeight }) => ({
+      fontSize: `${parseFloat(fontSize) * fontScale}px`,
+      lineHeight: `${parseFloat(lineHeight) * fontScale}px`,
+    }));
+  textElements.forEach((element, index) => {
+    Object.assign(element.style, scaledStyles[index]);
+    element.dataset.isScaled = 'true';
+  });
+}
+
+async function captureScenario(phone, scenarioName) {
+  await phone.startApp(scenarioName);
+  for (const sizeName of options.sizes.split(',')) {
+    await phone.setPhoneSize(PHONE_SIZES[sizeName]);
+    if (options['large-text']) await phone.page.evaluate(scaleText, MAX_FONT_SCALE);
+    await phone.page.waitForTimeout(LAYOUT_SETTLE_MS);
+    await phone.page.screenshot({ path: join(options.output, `${scenarioName}.${sizeName}.png`) });
+  }
+}
+
+async function listScenarioNames(browser) {
+  const phone = await browser.openPhone();
+  await phone.startApp();
+  const scenarioNames = await phone.page.evaluate(() => window.hoodtime.scenarioNames);
+  await phone.close();
+  return scenarioNames.filter((name) => namePattern.test(name));
+}
+
+const browser = await launchPreviewBrowser();
+try {
+  const scenarioNames = await listScenarioNames(browser);
+  if (scenarioNames.length === 0) throw new Error(`No scenario name matches ${namePattern}`);
+  for (const scenarioName of scenarioNames) {
+    const phone = await browser.openPhone({ pixelRatio: 2 });
+    await captureScenario(phone, scenarioName).catch((error) => phone.consoleProblems.push(error.message));
+    const problems = new Set(phone.consoleProblems.filter((text) => !isLibraryWarning(text)));
+    console.log([scenarioName, ...problems].join('\n  '));
+    if (problems.size > 0) process.exitCode = 1;
+    await phone.close();
+  }
+} finally {
+  await browser.close();
+}
