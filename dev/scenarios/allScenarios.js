@@ -6,6 +6,7 @@ import { HOME_SCENARIOS } from './homeScenarios.js';
 import { INSPECTION_SCENARIOS } from './inspectionScenarios.js';
 import { RECORDS_SCENARIOS } from './recordsScenarios.js';
 import { RUN_LOG_SCENARIOS } from './runLogScenarios.js';
+import { SCENE_SCENARIOS } from './sceneScenarios.js';
 import { SENSOR_CHECK_SCENARIOS } from './sensorCheckScenarios.js';
 import { SETTINGS_SCENARIOS } from './settingsScenarios.js';
 import { SETUP_SCENARIOS } from './setupScenarios.js';
@@ -25,6 +26,7 @@ export const SCENARIOS = {
   ...HOME_SCENARIOS,
   ...SETUP_SCENARIOS,
   ...WELD_SCENARIOS,
+  ...SCENE_SCENARIOS,
   ...INSPECTION_SCENARIOS,
   ...CUT_VIEW_SCENARIOS,
   ...RUN_LOG_SCENARIOS,
