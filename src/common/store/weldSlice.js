@@ -1,3 +1,70 @@
+// The Weld screen's state machine. Per-frame values never pass through it.
+
 import { createSlice } from '@reduxjs/toolkit';
 
-export const weldSlice = createSlice({ name: 'weld', initialState: { phase: 'closed' }, reducers: {} });
+/** The phases before the first pass of a visit to the Weld screen. */
+export const PREPARATION_PHASES = ['grip', 'touch_off', 'touch_off_failed'];
+
+const CLOSED_STATE = {
+  phase: 'closed',
+  setup: null,
+  passIndex: 0,
+  machine: null,
+  targets: null,
+  // True once the current pass has metal on the joint.
+  hasStruck: false,
+  hasSaveFailed: false,
+};
+
+/** Returns a reducer that moves to `nextPhase`, and ignores the action in any phase but `sourcePhases`. */
+function createTransition(sourcePhases, nextPhase, changes = {}) {
+  return (weld) =>
+    sourcePhases.includes(weld.phase) ? { ...weld, ...changes, phase: nextPhase } : undefined;
+}
+
+export const weldSlice = createSlice({
+  name: 'weld',
+  initialState: CLOSED_STATE,
+  reducers: {
+    openWeld: (_weld, { payload: { setup, passIndex, machine, targets } }) => ({
+      ...CLOSED_STATE,
+      phase: 'grip',
+      setup,
+      passIndex,
+      machine,
+      targets,
+    }),
+    closeWeld: () => CLOSED_STATE,
+
+    startTouchOff: createTransition(['grip', 'touch_off_failed'], 'touch_off'),
+    failTouchOff: createTransition(['touch_off'], 'touch_off_failed'),
+    cancelTouchOff: createTransition(['touch_off', 'touch_off_failed'], 'grip'),
+    finishPreparation: createTransition(PREPARATION_PHASES, 'ready'),
+
+    strikeArc: createTransition(['ready', 'arc_paused', 'too_short'], 'arc_on', { hasStruck: true }),
+    stopArc: createTransition(['arc_on'], 'arc_paused'),
+    interruptPass: createTransition(['arc_on', 'arc_paused'], 'interrupted'),
+    completePass: createTransition(['arc_paused', 'ready'], 'pass_complete'),
+    rejectShortBead: createTransition(['arc_paused', 'ready'], 'too_short', { hasStruck: false }),
+    /** Keeps the bead, so that the next strike extends it. */
+    continuePass: createTransition(['interrupted', 'pass_complete'], 'ready'),
+    /** Starts without a bead: after a discard, for a redo, or for the next pass. */
+    beginPass: createTransition(['interrupted', 'pass_complete'], 'ready', { hasStruck: false }),
+
+    setPassPlan(weld, { payload: { passIndex, machine, targets } }) {
+      Object.assign(weld, { passIndex, machine, targets });
+    },
+    setSaveFailed(weld, { payload: hasSaveFailed }) {
+      weld.hasSaveFailed = hasSaveFailed;
+    },
+  },
+});
+
+export const weldActions = weldSlice.actions;
+
+export const selectWeld = (state) => state.weld;
+
+/** True while the current pass has metal that the draft coupon does not hold. */
+export function hasUnfinishedBead({ phase, hasStruck }) {
+  return hasStruck && phase !== 'pass_complete';
+}
