@@ -1,0 +1,165 @@
+// The outlines of one cut through the coupon, in the plate frame. They are painted in the order
+// plates, heat-affected zones, passes, pores and flaws, and need no clipping.
+
+import { getSectionIndex } from '../../welding/beadGeometry.js';
+import { convertFaceToPlateFrame, getPlateOutlines, PLATE_EXTENT_MM } from '../../welding/jointPlates.js';
+import { clipToConvexOutline, clipToHalfPlane, hasArea } from './polygon.js';
+import { MIN_METAL_MM, readSectionColumns } from './sectionColumns.js';
+import { findFlaws, findHole, findPores } from './sectionFlaws.js';
+import { getBaseHeightMm } from '../../welding/jointProfile.js';
+
+/**
+ * @typedef {import('./polygon.js').Point} Point
+ * @typedef {import('./polygon.js').Outline} Outline
+ *
+ * @typedef {object} CutPass
+ * @property {number} passIndex
+ * @property {Outline[]} outlines The pass's weld metal, from its fusion line to its face.
+ * @property {Point | null} labelPoint Inside the metal that later passes left; null if they left none.
+ * @property {Point} crownPoint The middle of the face, where the metal froze last.
+ *
+ * @typedef {object} CutSection
+ * @property {Outline[]} plates As welded: undercut and burn-through are removed.
+ * @property {number} heatAffectedWidthMm
+ * @property {Outline[]} heatAffectedZones
+ * @property {CutPass[]} passes
+ * @property {{ center: Point, radiusMm: number }[]} pores
+ * @property {import('./sectionFlaws.js').Flaw[]} flaws
+ */
+
+/** Beyond every plate's edge. */
+const FAR_MM = 4 * PLATE_EXTENT_MM;
+
+/**
+ * Distance from the 1500 °C isotherm to the 727 °C one, per root of the heat input in J/mm.
+ * From Rosenthal's thick-plate solution for a fast source, with steel's 0.0058 J/(mm³ K) and 80% efficiency.
+ */
+const HEAT_AFFECTED_MM_PER_ROOT_HEAT = 0.059;
+
+function traceColumns({ joint, acrossMm }, heightsMm, { firstIndex, lastIndex }) {
+  const points = [];
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    points.push(convertFaceToPlateFrame(joint, acrossMm[index], heightsMm[index]));
+  }
+  return points;
+}
+
+function traceRegion(cut, floorMm, ceilingMm, span) {
+  return traceColumns(cut, floorMm, span).concat(traceColumns(cut, ceilingMm, span).reverse());
+}
+
+function removeHole({ joint, hole }, outlines) {
+  if (!hole) return outlines;
+  const clipAt = (outline, acrossMm, direction) =>
+    clipToHalfPlane(
+      outline,
+      convertFaceToPlateFrame(joint, acrossMm, 0),
+      convertFaceToPlateFrame(joint, acrossMm, direction),
+    );
+  return outlines
+    .flatMap((outline) => [clipAt(outline, hole.minMm, 1), clipAt(outline, hole.maxMm, -1)])
+    .filter(hasArea);
+}
+
+function clipToPlates(cut, outline) {
+  return removeHole(cut, cut.plates.map((plate) => clipToConvexOutline(outline, plate)).filter(hasArea));
+}
+
+/** Returns the columns from the first to the last that satisfy `predicate`, plus one each side, or null. */
+function findSpan({ acrossMm }, predicate) {
+  const firstIndex = acrossMm.findIndex(predicate);
+  if (firstIndex < 0) return null;
+  let lastIndex = acrossMm.length - 1;
+  while (!predicate(acrossMm[lastIndex], lastIndex)) lastIndex--;
+  return { firstIndex: Math.max(0, firstIndex - 1), lastIndex: Math.min(acrossMm.length - 1, lastIndex + 1) };
+}
+
+function createWeldedPlates(geometry, cut) {
+  const gougedSpan = findSpan(
+    cut,
+    (acrossMm, index) => cut.surfaceMm[index] < getBaseHeightMm(geometry, acrossMm) - MIN_METAL_MM,
+  );
+  if (!gougedSpan) return removeHole(cut, cut.plates);
+  const farCorners = [
+    [cut.acrossMm[gougedSpan.firstIndex], FAR_MM],
+    [-FAR_MM, FAR_MM],
+    [-FAR_MM, -FAR_MM],
+    [FAR_MM, -FAR_MM],
+    [FAR_MM, FAR_MM],
+    [cut.acrossMm[gougedSpan.lastIndex], FAR_MM],
+  ].map(([acrossMm, heightMm]) => convertFaceToPlateFrame(cut.joint, acrossMm, heightMm));
+  return clipToPlates(cut, farCorners.concat(traceColumns(cut, cut.surfaceMm, gougedSpan).reverse()));
+}
+
+/** The zone holds every point within `widthMm` of a fusion line. */
+function createHeatAffectedZones(geometry, cut, widthMm) {
+  const fusionFloorMm = new Float32Array(cut.acrossMm.length).fill(Infinity);
+  for (const { floorMm, spans } of cut.passes) {
+    for (let index = spans[0].firstIndex; index <= spans.at(-1).lastIndex; index++) {
+      if (floorMm[index] < fusionFloorMm[index]) fusionFloorMm[index] = floorMm[index];
+    }
+  }
+  const zoneFloorMm = cut.surfaceMm.slice();
+  const maxOffset = Math.floor(widthMm / geometry.columnSpacingMm);
+  for (let offset = -maxOffset; offset <= maxOffset; offset++) {
+    const depthMm = Math.sqrt(widthMm ** 2 - (offset * geometry.columnSpacingMm) ** 2);
+    const endIndex = zoneFloorMm.length - Math.max(0, offset);
+    for (let index = Math.max(0, -offset); index < endIndex; index++) {
+      const heightMm = fusionFloorMm[index + offset] - depthMm;
+      if (heightMm < zoneFloorMm[index]) zoneFloorMm[index] = heightMm;
+    }
+  }
+  const span = findSpan(cut, (_, index) => zoneFloorMm[index] < cut.surfaceMm[index]);
+  return span ? clipToPlates(cut, traceRegion(cut, zoneFloorMm, cut.surfaceMm, span)) : [];
+}
+
+/** Weighting columns by the cube of their thickness keeps the point inside a crescent-shaped remnant. */
+function findLabelPoint({ joint, acrossMm }, { floorMm, ceilingMm, remeltFloorMm, spans }) {
+  let weightSum = 0;
+  let weightedIndexSum = 0;
+  for (let index = spans[0].firstIndex; index <= spans.at(-1).lastIndex; index++) {
+    const weight = Math.max(0, Math.min(ceilingMm[index], remeltFloorMm[index]) - floorMm[index]) ** 3;
+    weightSum += weight;
+    weightedIndexSum += weight * index;
+  }
+  if (weightSum === 0) return null;
+  const index = Math.round(weightedIndexSum / weightSum);
+  const topMm = Math.min(ceilingMm[index], remeltFloorMm[index]);
+  if (topMm - floorMm[index] < MIN_METAL_MM) return null;
+  return convertFaceToPlateFrame(joint, acrossMm[index], (floorMm[index] + topMm) / 2);
+}
+
+function createCutPass(cut, pass) {
+  const { passIndex, floorMm, ceilingMm, spans } = pass;
+  const outlines = spans.map((span) => traceRegion(cut, floorMm, ceilingMm, span));
+  const crownIndex = Math.round((spans[0].firstIndex + spans.at(-1).lastIndex) / 2);
+  return {
+    passIndex,
+    outlines: removeHole(cut, outlines),
+    labelPoint: findLabelPoint(cut, pass),
+    crownPoint: convertFaceToPlateFrame(cut.joint, cut.acrossMm[crownIndex], ceilingMm[crownIndex]),
+  };
+}
+
+/**
+ * Cuts the coupon at the section nearest to `distanceMm`. Off the bead, only `plates` is not empty.
+ *
+ * @param {import('../../welding/beadGeometry.js').BeadGeometry} geometry
+ * @returns {CutSection}
+ */
+export function createCutSection(geometry, distanceMm) {
+  const sectionIndex = getSectionIndex(distanceMm);
+  const columns = readSectionColumns(geometry, sectionIndex);
+  const hole = findHole(geometry, sectionIndex);
+  const cut = { ...columns, hole, joint: geometry.joint, plates: getPlateOutlines(geometry) };
+  const heatInputsJPerMm = geometry.layers.map(({ sections }) => sections.heatInputJPerMm[sectionIndex]);
+  const heatAffectedWidthMm = HEAT_AFFECTED_MM_PER_ROOT_HEAT * Math.sqrt(Math.max(0, ...heatInputsJPerMm));
+  return {
+    plates: createWeldedPlates(geometry, cut),
+    heatAffectedWidthMm,
+    heatAffectedZones: createHeatAffectedZones(geometry, cut, heatAffectedWidthMm),
+    passes: columns.passes.map((pass) => createCutPass(cut, pass)),
+    pores: findPores(geometry, sectionIndex, columns),
+    flaws: findFlaws(geometry, sectionIndex, columns, hole),
+  };
+}

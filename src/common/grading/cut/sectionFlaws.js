@@ -1,0 +1,139 @@
+// The discontinuities that a cut exposes. Whether they count as defects is decided in ../, not here.
+
+import { ROOT_COLUMN_INDEX, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
+import { convertFaceToPlateFrame } from '../../welding/jointPlates.js';
+import { getBaseHeightMm } from '../../welding/jointProfile.js';
+import { getNearestColumnIndex, interpolateHeightMm, MIN_METAL_MM } from './sectionColumns.js';
+
+/**
+ * @typedef {object} Flaw
+ * @property {'undercut' | 'cold_lap' | 'overlap' | 'incomplete_pen' | 'burn_through'} type
+ * @property {number} sizeMm
+ * @property {import('./polygon.js').Point} point Where a callout points.
+ * @property {import('./polygon.js').Point[] | null} line The unfused boundary, if the flaw is one.
+ */
+
+const TOES = [
+  { toe: 'toeMinMm', undercut: 'undercutMinMm', coldLap: 'coldLapMinMm', overlap: 'overlapMinMm', inward: 1 },
+  {
+    toe: 'toeMaxMm',
+    undercut: 'undercutMaxMm',
+    coldLap: 'coldLapMaxMm',
+    overlap: 'overlapMaxMm',
+    inward: -1,
+  },
+];
+const UNDERCUT_SEARCH_MM = 2;
+const UNFUSED_LINE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+
+function getSurfacePoint(geometry, heightsMm, acrossMm) {
+  return convertFaceToPlateFrame(
+    geometry.joint,
+    acrossMm,
+    interpolateHeightMm(geometry, heightsMm, acrossMm),
+  );
+}
+
+/** Returns the deepest point of the groove beside a toe, or null if a later pass filled the groove. */
+function findUndercut(geometry, columns, pass, toeMm) {
+  const getDepthMm = (index) => pass.startSurfaceMm[index] - columns.surfaceMm[index];
+  const lastIndex = getNearestColumnIndex(geometry, toeMm + UNDERCUT_SEARCH_MM);
+  let deepestIndex = getNearestColumnIndex(geometry, toeMm - UNDERCUT_SEARCH_MM);
+  for (let index = deepestIndex; index <= lastIndex; index++) {
+    if (getDepthMm(index) > getDepthMm(deepestIndex)) deepestIndex = index;
+  }
+  const sizeMm = getDepthMm(deepestIndex);
+  if (sizeMm < MIN_METAL_MM) return null;
+  const point = getSurfacePoint(geometry, columns.surfaceMm, columns.acrossMm[deepestIndex]);
+  return { type: 'undercut', sizeMm, point, line: null };
+}
+
+/** Returns the unfused strip from a toe to `toeMm + offsetMm`, or null if a later pass melted it out. */
+function findUnfusedToe(geometry, pass, type, toeMm, offsetMm) {
+  const line = UNFUSED_LINE_FRACTIONS.map((fraction) => toeMm + fraction * offsetMm)
+    .filter((acrossMm) => {
+      const index = getNearestColumnIndex(geometry, acrossMm);
+      return pass.remeltFloorMm[index] > pass.startSurfaceMm[index] - MIN_METAL_MM;
+    })
+    .map((acrossMm) => getSurfacePoint(geometry, pass.startSurfaceMm, acrossMm));
+  return line.length < 2 ? null : { type, sizeMm: Math.abs(offsetMm), point: line[0], line };
+}
+
+function findToeFlaws(geometry, sectionIndex, columns, pass) {
+  const { sections } = geometry.layers[pass.passIndex];
+  return TOES.flatMap(({ toe, undercut, coldLap, overlap, inward }) => {
+    const toeMm = sections[toe][sectionIndex];
+    const coldLapMm = sections[coldLap][sectionIndex];
+    const overlapMm = sections[overlap][sectionIndex];
+    return [
+      sections[undercut][sectionIndex] > 0 && findUndercut(geometry, columns, pass, toeMm),
+      coldLapMm > 0 && findUnfusedToe(geometry, pass, 'cold_lap', toeMm, inward * coldLapMm),
+      overlapMm > 0 && findUnfusedToe(geometry, pass, 'overlap', toeMm, inward * overlapMm),
+    ];
+  });
+}
+
+/** Returns the stretch of the original joint faces, around the root, that lies unmelted under weld metal. */
+function findUnfusedRoot(geometry, { acrossMm, surfaceMm, passes }) {
+  function isUnfused(index) {
+    const baseMm = getBaseHeightMm(geometry, acrossMm[index]);
+    const isCovered = surfaceMm[index] > baseMm + MIN_METAL_MM;
+    return isCovered && passes.every(({ floorMm }) => floorMm[index] > baseMm - MIN_METAL_MM);
+  }
+  if (geometry.joint === 'bead_on_plate' || !isUnfused(ROOT_COLUMN_INDEX)) return null;
+
+  let firstIndex = ROOT_COLUMN_INDEX;
+  let lastIndex = ROOT_COLUMN_INDEX;
+  while (firstIndex > 0 && isUnfused(firstIndex - 1)) firstIndex--;
+  while (lastIndex < acrossMm.length - 1 && isUnfused(lastIndex + 1)) lastIndex++;
+  const line = Array.from(acrossMm.subarray(firstIndex, lastIndex + 1), (across) =>
+    convertFaceToPlateFrame(geometry.joint, across, getBaseHeightMm(geometry, across)),
+  );
+  return { type: 'incomplete_pen', sizeMm: acrossMm[lastIndex] - acrossMm[firstIndex], point: [0, 0], line };
+}
+
+/** Returns the burn-through hole as `{ minMm, maxMm }` across the joint, or null. */
+export function findHole(geometry, sectionIndex) {
+  const layer = geometry.layers.findLast(({ sections }) => sections.holeWidthMm[sectionIndex] > 0);
+  if (!layer) return null;
+  const { toeMinMm, toeMaxMm, holeWidthMm } = layer.sections;
+  const minMm = (toeMinMm[sectionIndex] + toeMaxMm[sectionIndex] - holeWidthMm[sectionIndex]) / 2;
+  return { minMm, maxMm: minMm + holeWidthMm[sectionIndex] };
+}
+
+function createBurnThrough(geometry, { minMm, maxMm }) {
+  const centerMm = (minMm + maxMm) / 2;
+  const point = convertFaceToPlateFrame(geometry.joint, centerMm, getBaseHeightMm(geometry, centerMm));
+  return { type: 'burn_through', sizeMm: maxMm - minMm, point, line: null };
+}
+
+/** @returns {Flaw[]} Largest first. */
+export function findFlaws(geometry, sectionIndex, columns, hole) {
+  return [
+    ...columns.passes.flatMap((pass) => findToeFlaws(geometry, sectionIndex, columns, pass)),
+    hole ? createBurnThrough(geometry, hole) : findUnfusedRoot(geometry, columns),
+  ]
+    .filter(Boolean)
+    .sort((first, second) => second.sizeMm - first.sizeMm);
+}
+
+/**
+ * Returns the pores that the cut opens, largest first. A section stands for a slab one section spacing
+ * thick, so every pore shows at full size in the section nearest to it.
+ */
+export function findPores(geometry, sectionIndex, columns) {
+  const sectionDistanceMm = sectionIndex * SECTION_SPACING_MM;
+  const pores = [];
+  for (const { passIndex, ceilingMm } of columns.passes) {
+    for (const pore of geometry.layers[passIndex].pores) {
+      const offsetMm = Math.abs(pore.distanceMm - sectionDistanceMm) - SECTION_SPACING_MM / 2;
+      if (offsetMm >= pore.diameterMm / 2) continue;
+      const heightMm = interpolateHeightMm(geometry, ceilingMm, pore.acrossMm) - pore.depthMm;
+      pores.push({
+        center: convertFaceToPlateFrame(geometry.joint, pore.acrossMm, heightMm),
+        radiusMm: Math.sqrt((pore.diameterMm / 2) ** 2 - Math.max(0, offsetMm) ** 2),
+      });
+    }
+  }
+  return pores.sort((first, second) => second.radiusMm - first.radiusMm);
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../common/theme/theme.js';
+import { formatDistance } from '../common/units/format.js';
+import { COUPON_LENGTH_IN } from '../common/welding/beadGeometry.js';
+import { useUnits } from '../hooks/useUnits.js';
+import { BeadAxis, BeadTrack, getBeadPercent, TRACK_HEIGHT } from './BeadTrack.js';
+import { SliderArea } from './SliderArea.js';
+
+export const BEAD_RANGE_IN = { min: 0, max: COUPON_LENGTH_IN, step: 0.05 };
+
+const THUMB_SIZE = 28;
+
+/**
+ * Picks a position along the bead. `label` is the accessible name; the caller shows any heading.
+ *
+ * @param {{ defects: { startIn: number, endIn: number, verdict?: string }[] }} props
+ */
+export function BeadSlider({ label, distanceIn, onChange, defects }) {
+  const units = useUnits();
+  return (
+    <SliderArea
+      label={label}
+      range={BEAD_RANGE_IN}
+      value={distanceIn}
+      valueText={formatDistance(distanceIn, units).text}
+      onChange={onChange}
+      style={styles.area}
+    >
+      <View>
+        <BeadTrack defects={defects} />
+        <View style={[styles.thumb, { left: getBeadPercent(distanceIn) }]} />
+      </View>
+      <BeadAxis />
+    </SliderArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { gap: spacing.sm, paddingTop: spacing.md },
+  thumb: {
+    position: 'absolute',
+    top: (TRACK_HEIGHT - THUMB_SIZE) / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
+    borderRadius: THUMB_SIZE / 2,
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.accent,
+  },
+});
