@@ -1,0 +1,73 @@
+import { PerspectiveCamera, Scene } from 'three';
+import { RADIANS_PER_DEGREE } from '../../../common/math/scalar.js';
+
+/** Frees the GL buffers, textures and programs below `root`. Drawing it again uploads them again. */
+function disposeObjects(root) {
+  root.traverse(({ isMesh, geometry, material }) => {
+    if (!isMesh) return;
+    geometry.dispose();
+    material.dispose();
+    for (const { value } of Object.values(material.uniforms)) if (value.isTexture) value.dispose();
+  });
+}
+
+/** Sets the field of view so that `heightMm` fills the view's height at `distanceMm` from the camera. */
+export function setViewHeight(camera, heightMm, distanceMm) {
+  camera.fov = (2 * Math.atan(heightMm / 2 / distanceMm)) / RADIANS_PER_DEGREE;
+  camera.updateProjectionMatrix();
+}
+
+/**
+ * A scene and its camera, drawn only when something changed. It holds no GL state of its own.
+ *
+ * @param {object} options
+ * @param {number} options.cameraDistanceMm The camera looks at the origin from this far along +z.
+ * @param {number} options.depthMm Half of the depth range. Keep it tight: Android's depth buffer has 16 bits.
+ * @param {(elapsedS: number) => void} [options.onFrame] Called on each frame; may call `requestDraw`.
+ * @param {(size: { width: number, height: number }) => void} options.onDraw Called before each draw.
+ */
+export function createStage({ cameraDistanceMm, depthMm, onFrame, onDraw }) {
+  const scene = new Scene();
+  const camera = new PerspectiveCamera(undefined, 1, cameraDistanceMm - depthMm, cameraDistanceMm + depthMm);
+  camera.position.z = cameraDistanceMm;
+  camera.updateMatrixWorld();
+  let size = { width: 0, height: 0 };
+  let isDrawNeeded = true;
+  let requestFrame = null;
+
+  function requestDraw() {
+    isDrawNeeded = true;
+    requestFrame?.();
+  }
+
+  return {
+    scene,
+    camera,
+    requestDraw,
+
+    /** Returns the function that disconnects the canvas and frees the stage's GL resources. */
+    connect(onFrameNeeded) {
+      requestFrame = onFrameNeeded;
+      requestDraw();
+      return () => {
+        // The canvas of a new context can connect before that of the old one disconnects.
+        if (requestFrame === onFrameNeeded) requestFrame = null;
+        disposeObjects(scene);
+      };
+    },
+
+    setSize(nextSize) {
+      size = nextSize;
+      requestDraw();
+    },
+
+    renderFrame(renderer, elapsedS) {
+      onFrame?.(elapsedS);
+      if (!isDrawNeeded || size.width === 0 || size.height === 0) return;
+      isDrawNeeded = false;
+      camera.aspect = size.width / size.height;
+      onDraw(size);
+      renderer.render(scene, camera);
+    },
+  };
+}
