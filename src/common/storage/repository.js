@@ -1,0 +1,125 @@
+// The app's only way to stored coupons (docs/storage.md).
+
+import { getCouponCount, getCouponSummaries } from './couponQueries.js';
+import { writeReceivedWeld } from './receivedWelds.js';
+import { createStorageConnection } from './storageConnection.js';
+import { createWeldCache } from './weldCache.js';
+import { getJointRecords } from './weldRows.js';
+import {
+  deleteAllWelds,
+  deleteWeld,
+  readGeometry,
+  readWeld,
+  updateCoupon,
+  writeThumbnail,
+  writeWeld,
+} from './weldStore.js';
+
+const FINISHED = { isDraft: false };
+const ATTEMPTS = { isDraft: false, received: false };
+const DRAFTS = { isDraft: true };
+
+/** Each of these is one query, so it needs no place in the task queue. Lists are newest first. */
+function createListReaders({ getDatabase }) {
+  return {
+    /** Finished coupons, received ones included. */
+    getCoupons: async (limit) => getCouponSummaries(await getDatabase(), FINISHED, limit),
+    getCouponCount: async () => getCouponCount(await getDatabase(), FINISHED),
+    /** The finished coupons that this user welded. */
+    getAttempts: async (limit) => getCouponSummaries(await getDatabase(), ATTEMPTS, limit),
+    getDrafts: async () => getCouponSummaries(await getDatabase(), DRAFTS),
+    getJointRecords: async () => getJointRecords(await getDatabase()),
+    hasCoupon: async (couponId) => (await getCouponCount(await getDatabase(), { couponId })) > 0,
+  };
+}
+
+function createWeldReaders({ enqueueTask }, cache) {
+  function takeCachedWeld(couponId) {
+    const entry = cache.getEntry(couponId);
+    if (entry) cache.setEntry(entry.weld, entry.status);
+    return entry?.weld;
+  }
+
+  async function loadWeld(storage, couponId) {
+    // Another load or a save can fill the cache while this task is queued, and while it reads.
+    const weld = takeCachedWeld(couponId) ?? (await readWeld(storage, couponId));
+    if (weld && !cache.getEntry(couponId)) cache.setEntry(weld, 'stored');
+    return takeCachedWeld(couponId) ?? null;
+  }
+
+  return {
+    /** Resolves to null if there is no such coupon, and rejects if it is unreadable. */
+    getWeld: async (couponId) =>
+      takeCachedWeld(couponId) ?? enqueueTask((storage) => loadWeld(storage, couponId)),
+    /** Returns the weld if it is in memory, or null. */
+    getCachedWeld: (couponId) => cache.getEntry(couponId)?.weld ?? null,
+    /** Reads no rows and evicts no cached weld. */
+    getGeometry: async (coupon) =>
+      cache.getEntry(coupon.id)?.weld.geometry ?? enqueueTask((storage) => readGeometry(storage, coupon)),
+    /** Returns the welds whose last save failed. They last until the app exits. */
+    getUnsavedWelds: () => cache.getWelds('failed'),
+  };
+}
+
+function createWriters({ enqueueTask }, cache, notifyListeners) {
+  const runWrite = (task) => enqueueTask(task).finally(notifyListeners);
+
+  function cacheCoupon(coupon) {
+    const entry = coupon && cache.getEntry(coupon.id);
+    if (entry?.status === 'stored') cache.setEntry({ ...entry.weld, coupon }, 'stored');
+  }
+
+  /** Inserts or replaces by `coupon.id`. The weld opens by id at once, and still does if this rejects. */
+  async function saveWeld(weld) {
+    const isLatest = () => cache.getEntry(weld.coupon.id)?.weld === weld;
+    if (!isLatest()) cache.setEntry(weld, 'saving');
+    try {
+      const storedWeld = await enqueueTask((storage) => writeWeld(storage, weld));
+      if (isLatest()) cache.setEntry(storedWeld, 'stored');
+    } catch (error) {
+      if (isLatest()) cache.setEntry(weld, 'failed');
+      throw error;
+    } finally {
+      notifyListeners();
+    }
+  }
+
+  return {
+    saveWeld,
+    /** Resolves to `{ couponId, isDuplicate }`. If it rejects, nothing is kept. */
+    saveReceivedWeld: (weld) =>
+      runWrite(async (storage) => {
+        const { storedWeld, isDuplicate } = await writeReceivedWeld(storage, weld);
+        cache.setEntry(storedWeld, 'stored');
+        return { couponId: storedWeld.coupon.id, isDuplicate };
+      }),
+    setShareUrl: (couponId, shareUrl) =>
+      runWrite(async (storage) => cacheCoupon(await updateCoupon(storage, couponId, { shareUrl }))),
+    saveThumbnail: (couponId, pngBytes) =>
+      runWrite(async (storage) => cacheCoupon(await writeThumbnail(storage, couponId, pngBytes))),
+    deleteCoupon: (couponId) =>
+      runWrite(async (storage) => {
+        await deleteWeld(storage, couponId);
+        const isSaveQueued = cache.getEntry(couponId)?.status === 'saving';
+        if (!isSaveQueued) cache.deleteEntry(couponId);
+      }),
+    deleteAllCoupons: () => runWrite((storage) => deleteAllWelds(storage).finally(cache.clearEntries)),
+  };
+}
+
+/** @param {{ createAdapter: Function, fileStore: import('./weldStore.js').FileStore, createId: () => string }} dependencies */
+export function createRepository(dependencies) {
+  const connection = createStorageConnection(dependencies);
+  const cache = createWeldCache();
+  const listeners = new Set();
+  return {
+    ...createListReaders(connection),
+    ...createWeldReaders(connection, cache),
+    ...createWriters(connection, cache, () => listeners.forEach((listener) => listener())),
+    /** Calls `listener` after every write, failed or not. Returns a function that unsubscribes. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
