@@ -1,5 +1,6 @@
 // A welder's hand as a smooth function of time, for tests, commands and the simulated phone.
 
+import { isSheet } from '../../src/common/grading/weldRequirements.js';
 import { createRandom } from '../../src/common/math/random.js';
 import { computeRamp, interpolateLinear } from '../../src/common/math/scalar.js';
 import { convertIpmToMmPerS, MM_PER_INCH } from '../../src/common/units/conversions.js';
@@ -9,7 +10,6 @@ import { createTremorAxis } from './handTremor.js';
 const RAMP_S = 0.16;
 const EXCURSION_BLEND_S = 0.6;
 const CRATER_PAUSE_S = { sheet: 0.2, plate: 0.55 };
-const MAX_SHEET_THICKNESS_IN = 0.1;
 /** Share of a weave cycle spent on each toe: 0.4 s at 0.6 Hz. */
 const TOE_PAUSE_FRACTION = 0.22;
 const DEFAULT_WEAVE_FREQUENCY_HZ = 0.6;
@@ -85,7 +85,7 @@ function getWeavePosition({ weaveFrequencyHz, pausesAtToes }, timeS) {
 }
 
 function getCraterPauseS(setup) {
-  return setup.thicknessIn < MAX_SHEET_THICKNESS_IN ? CRATER_PAUSE_S.sheet : CRATER_PAUSE_S.plate;
+  return isSheet(setup) ? CRATER_PAUSE_S.sheet : CRATER_PAUSE_S.plate;
 }
 
 /** The arc is on from 0 to `durationS`. `getSample` returns a TorchSample for any time, also outside that. */

@@ -18,7 +18,7 @@ const SPEED_WINDOW_MM = MM_PER_INCH;
 const SPEED_SETTLING_FRACTION = 0.75;
 const STRINGER_AIM_WINDOW_S = 1.2;
 /** The weave detector needs up to a cycle and a half of a slow weave. */
-const WEAVE_LOOKAHEAD_POINT_COUNT = Math.round(4 / POINT_INTERVAL_S);
+const WEAVE_LOOKAHEAD_POINT_COUNT = Math.round(6 / POINT_INTERVAL_S);
 const MAX_SPEED_IPM = 999;
 const DISTANCE_STEP_IN = 0.001;
 

@@ -1,0 +1,108 @@
+// Defects that belong to one pass: at its toes, in its metal, at its ends and in its placement.
+
+import { computeSum } from '../../math/statistics.js';
+import { MM_PER_INCH } from '../../units/conversions.js';
+import {
+  COLUMN_COUNT,
+  getColumnAcrossMm,
+  getSectionIndex,
+  getSectionRow,
+} from '../../welding/beadGeometry.js';
+import { hasDeposit } from '../sectionMeasurements.js';
+import { createBodyMask, findUnweldedExtents } from './beadExtent.js';
+import {
+  applyThreshold,
+  createExtent,
+  createSeries,
+  findExtents,
+  findRanges,
+  findWorstIndex,
+} from './sectionSeries.js';
+
+/** An estimate from technique is not reliable over a shorter stretch. */
+const MIN_ESTIMATED_LENGTH_IN = 1 / 4;
+/** The smallest size that the report can show: 0.001 in. */
+const MIN_SIZE_MM = 0.001 * MM_PER_INCH;
+const MAX_AIM_ERROR_MM = MM_PER_INCH / 4;
+const MIN_MISSED_LENGTH_IN = 1 / 4;
+/** Closer pores are reported as one cluster. */
+const PORE_CLUSTER_GAP_IN = 1 / 2;
+
+/** A later pass remelts whatever lies on the surface between its toes. */
+export function isCoveredByLaterPass(geometry, passIndex, sectionIndex, acrossMm) {
+  return geometry.layers.some(
+    (layer, layerIndex) =>
+      layerIndex > passIndex &&
+      hasDeposit(layer, sectionIndex) &&
+      acrossMm >= layer.sections.toeMinMm[sectionIndex] &&
+      acrossMm <= layer.sections.toeMaxMm[sectionIndex],
+  );
+}
+
+/** `channelName` is a section channel without its toe suffix. `isRepaired` takes a section and an `acrossMm`. */
+function findToeExtents({ sections }, channelName, isRepaired) {
+  const [minToeSizesMm, maxToeSizesMm] = ['MinMm', 'MaxMm'].map((suffix) => {
+    const sizesMm = sections[channelName + suffix];
+    const toesMm = sections[`toe${suffix}`];
+    return createSeries((index) =>
+      sizesMm[index] > MIN_SIZE_MM && !isRepaired(index, toesMm[index]) ? sizesMm[index] : 0,
+    );
+  });
+  const sizesMm = minToeSizesMm.map((sizeMm, index) => Math.max(sizeMm, maxToeSizesMm[index]));
+  return findExtents(sizesMm, MIN_ESTIMATED_LENGTH_IN);
+}
+
+function findCraterExtents({ sections }, isRepaired) {
+  const { craterDepthMm, toeMinMm, toeMaxMm } = sections;
+  const isOpen = (index) =>
+    craterDepthMm[index] > MIN_SIZE_MM && !isRepaired(index, (toeMinMm[index] + toeMaxMm[index]) / 2);
+  return findExtents(createSeries((index) => (isOpen(index) ? craterDepthMm[index] : 0)));
+}
+
+/** A cluster's size is the sum of its pores' diameters. */
+function findPoreExtents({ pores }) {
+  const diameterSumsMm = createSeries(() => 0);
+  for (const { distanceMm, diameterMm } of pores) diameterSumsMm[getSectionIndex(distanceMm)] += diameterMm;
+  return findRanges(diameterSumsMm, PORE_CLUSTER_GAP_IN).map((range) => {
+    const sizeMm = computeSum(diameterSumsMm.slice(range.firstIndex, range.lastIndex + 1));
+    return createExtent(range, findWorstIndex(diameterSumsMm, range), sizeMm);
+  });
+}
+
+/** Molten metal runs into the joint, so the melted zone's centroid is what shows where the arc was. */
+function measureFusionCenterMm(geometry, layer, sectionIndex) {
+  const depthsMm = getSectionRow(layer.fusionDepthMm, sectionIndex);
+  let depthSumMm = 0;
+  let momentSumMm = 0;
+  for (let columnIndex = 0; columnIndex < COLUMN_COUNT; columnIndex++) {
+    depthSumMm += depthsMm[columnIndex];
+    momentSumMm += depthsMm[columnIndex] * columnIndex;
+  }
+  return depthSumMm > 0 ? getColumnAcrossMm(geometry, momentSumMm / depthSumMm) : null;
+}
+
+function findMissedExtents(geometry, layer, { aimAcrossMm }) {
+  const errorsMm = createBodyMask(layer).map((isBody, index) => {
+    const centerMm = isBody ? measureFusionCenterMm(geometry, layer, index) : null;
+    return centerMm === null ? 0 : applyThreshold(Math.abs(centerMm - aimAcrossMm), MAX_AIM_ERROR_MM);
+  });
+  return findExtents(errorsMm, MIN_MISSED_LENGTH_IN);
+}
+
+/** Returns the extents of one pass's defects, by defect type. */
+export function findPassDefects(geometry, pass) {
+  const layer = geometry.layers[pass.index];
+  const isCovered = (sectionIndex, acrossMm) =>
+    isCoveredByLaterPass(geometry, pass.index, sectionIndex, acrossMm);
+  return {
+    undercut: findToeExtents(layer, 'undercut', isCovered),
+    // Cold lap lies under the bead, where a later pass buries it and does not reach it.
+    cold_lap: findToeExtents(layer, 'coldLap', () => false),
+    overlap: findToeExtents(layer, 'overlap', isCovered),
+    porosity: findPoreExtents(layer),
+    crater: findCraterExtents(layer, isCovered),
+    burn_through: findExtents(Array.from(layer.sections.holeWidthMm)),
+    missed_joint: findMissedExtents(geometry, layer, pass.targets),
+    incomplete_length: findUnweldedExtents(layer),
+  };
+}

@@ -1,0 +1,136 @@
+// The words for a reading or machine setting that was too low or too high.
+
+import {
+  formatGasFlow,
+  formatShopLength,
+  formatTravelAngle,
+  formatTravelSpeed,
+  formatVolts,
+  formatWireSpeed,
+} from '../../units/format.js';
+import { JOINTS } from '../../welding/options.js';
+
+/**
+ * @typedef {object} Advice
+ * @property {string} title What to work on. It has no units, because the coupon stores it.
+ * @property {string} causeText What happened in this run.
+ * @property {string} correctionText What to do next time.
+ */
+
+function formatBand({ min, max }, formatValue, units) {
+  return `${formatValue(min, units).value}–${formatValue(max, units).text}`;
+}
+
+function adviseOnSpeed({ value, band, deviation }, { units }) {
+  const speedText = `${formatTravelSpeed(value, units).text} against a target of ${formatBand(band, formatTravelSpeed, units)}`;
+  return deviation > 0
+    ? {
+        title: 'Slow down',
+        causeText: `You ran fast: ${speedText}.`,
+        correctionText: 'Let the puddle fill out to both toes before you move on.',
+      }
+    : {
+        title: 'Keep the gun moving',
+        causeText: `You ran slow: ${speedText}.`,
+        correctionText: 'Pick up the pace and keep the wire on the front edge of the puddle.',
+      };
+}
+
+function adviseOnTravelAngle({ value, band, deviation }) {
+  const causeText = `Your travel angle was ${formatTravelAngle(value).text}.`;
+  const bandText = `${Math.round(band.min)}–${Math.round(band.max)}°`;
+  return deviation > 0
+    ? { title: 'Use less push', causeText, correctionText: `Stand the gun up to a ${bandText} push.` }
+    : {
+        title: 'Push the puddle',
+        causeText,
+        correctionText: `Point the wire ${bandText} ahead, the way you are going.`,
+      };
+}
+
+function adviseOnWorkAngle({ value, target }) {
+  return {
+    title: 'Hold your work angle',
+    causeText: `Your work angle was ${Math.round(value)}°, which puts the heat on one side.`,
+    correctionText: `Lock your wrist at ${Math.round(target)}° and slide your forearm.`,
+  };
+}
+
+function adviseOnStickout({ value, band, deviation }, { units }) {
+  const stickoutText = formatShopLength(value, units).text;
+  const bandText = formatBand(band, formatShopLength, units);
+  return deviation > 0
+    ? {
+        title: 'Shorten your stickout',
+        causeText: `Your stickout was ${stickoutText}. That much costs you heat and gas cover.`,
+        correctionText: `Bring the gun in to ${bandText}.`,
+      }
+    : {
+        title: 'Back the gun off a little',
+        causeText: `Your stickout was only ${stickoutText}, which runs hot.`,
+        correctionText: `Hold the tip ${bandText} off the work.`,
+      };
+}
+
+function describeAimSide({ joint, position }, offsetIn) {
+  if (!JOINTS[joint].isFillet || position !== 'flat') return 'to one side of the line';
+  return offsetIn > 0 ? 'low, toward the bottom plate' : 'high, toward the top plate';
+}
+
+function adviseOnAim({ value }, { coupon, pass, units }) {
+  return {
+    title: 'Stay on the line',
+    causeText: `The wire ran ${formatShopLength(Math.abs(value), units).text} ${describeAimSide(coupon, value)}.`,
+    correctionText:
+      pass.targets.weaveHalfWidthMm > 0
+        ? 'Weave the same distance to each side of the line.'
+        : 'Look ahead of the puddle and steer the wire down the line.',
+  };
+}
+
+function createSettingAdviser({ name, formatValue, lowEffect, highEffect }) {
+  return ({ value, band, deviation }, { units }) => {
+    const direction = deviation > 0 ? 'down' : 'up';
+    return {
+      title: `Turn the ${name} ${direction}`,
+      causeText: `You set the ${name} to ${formatValue(value, units).text}, ${deviation > 0 ? highEffect : lowEffect}.`,
+      correctionText: `Turn it ${direction} to the door chart's ${formatBand(band, formatValue, units)}.`,
+    };
+  };
+}
+
+const ADVISERS = {
+  speed: adviseOnSpeed,
+  travel_angle: adviseOnTravelAngle,
+  work_angle: adviseOnWorkAngle,
+  stickout: adviseOnStickout,
+  aim: adviseOnAim,
+  volts: createSettingAdviser({
+    name: 'voltage',
+    formatValue: formatVolts,
+    lowEffect: 'too cold to wet the toes in',
+    highEffect: 'too hot for this joint',
+  }),
+  wireSpeedIpm: createSettingAdviser({
+    name: 'wire speed',
+    formatValue: formatWireSpeed,
+    lowEffect: 'too little current and metal for this joint',
+    highEffect: 'more current and metal than this joint takes',
+  }),
+  gasCfh: createSettingAdviser({
+    name: 'gas',
+    formatValue: formatGasFlow,
+    lowEffect: 'too little to keep air off the puddle',
+    highEffect: 'enough to swirl air into the puddle',
+  }),
+};
+
+/**
+ * @param {string} name A run variable or machine setting.
+ * @param {import('./conditions.js').Condition} condition
+ * @param {{ coupon: object, pass: object, units: string }} context
+ * @returns {Advice}
+ */
+export function getDeviationAdvice(name, condition, context) {
+  return ADVISERS[name](condition, context);
+}

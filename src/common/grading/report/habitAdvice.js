@@ -1,0 +1,69 @@
+// The words for causes that no gauge or machine setting shows.
+
+import { formatCount, formatDistance } from '../../units/format.js';
+import { COUPON_LENGTH_IN } from '../../welding/beadGeometry.js';
+import { isSheet } from '../weldRequirements.js';
+
+function adviseOnLength({ defect, units }) {
+  const [startText, endText] = [defect.startIn, defect.endIn].map(
+    (valueIn) => formatDistance(valueIn, units).text,
+  );
+  if (defect.endIn === COUPON_LENGTH_IN) {
+    return {
+      title: 'Weld the whole joint',
+      causeText: `The bead stops at ${startText}.`,
+      correctionText: 'Keep the arc on to the far end. Dry-run the reach first.',
+    };
+  }
+  if (defect.startIn === 0) {
+    return {
+      title: 'Weld the whole joint',
+      causeText: `The bead does not start until ${endText}.`,
+      correctionText: 'Strike at the start of the joint, then move.',
+    };
+  }
+  return {
+    title: 'Restart in the crater',
+    causeText: `The bead stops at ${startText} and picks up again at ${endText}.`,
+    correctionText: 'Restart in the crater and let it fill before you move on.',
+  };
+}
+
+const formatPassCount = ({ passCount }) => formatCount(passCount, 'pass', 'passes');
+
+const ADVISERS = {
+  unwelded_stretch: adviseOnLength,
+  no_crater_pause: ({ coupon }) => ({
+    title: 'Fill the crater',
+    causeText: 'You let go of the trigger before the crater had filled.',
+    correctionText: `Hold still for ${isSheet(coupon) ? 'a beat' : 'half a second'}, or step back, before you let go.`,
+  }),
+  no_toe_pause: () => ({
+    title: 'Pause at the toes',
+    causeText: 'Your weave turned back before the toes had filled.',
+    correctionText: 'Hold each toe for about half a second and cross the middle quickly.',
+  }),
+  too_few_passes: ({ coupon }) => ({
+    title: 'Add a pass',
+    causeText: `${formatPassCount(coupon)} did not put in enough metal for this joint.`,
+    correctionText: "Use the door chart's number of passes.",
+  }),
+  too_many_passes: ({ coupon }) => ({
+    title: 'Use fewer passes',
+    causeText: `${formatPassCount(coupon)} put in more metal than this joint holds.`,
+    correctionText: "Use the door chart's number of passes.",
+  }),
+  uneven_hand: () => ({
+    title: 'Steady your hand',
+    causeText: 'No one reading was far off here. Small wobbles added up.',
+    correctionText: 'Brace with both hands and keep each gauge near the middle of its band.',
+  }),
+};
+
+/**
+ * @param {{ coupon: object, defect: object, units: string }} context
+ * @returns {import('./deviationAdvice.js').Advice}
+ */
+export function getHabitAdvice(name, context) {
+  return ADVISERS[name](context);
+}

@@ -1,0 +1,43 @@
+// The size that a joint calls for. It depends on the joint alone, never on the judge or the run.
+
+import { MM_PER_INCH } from '../units/conversions.js';
+import { getDoorChartRow } from '../welding/doorChart.js';
+import { getGrooveOpeningMm } from './sectionMeasurements.js';
+
+const MAX_SHEET_THICKNESS_IN = 0.1;
+
+/**
+ * @typedef {object} WeldRequirements
+ * @property {'fillet' | 'groove' | 'chart_bead'} sizeRule A bead on plate and a lap on sheet have no
+ *   code size, and are compared with the door chart's own bead.
+ * @property {number} thicknessMm
+ * @property {?number} legMm Of a fillet.
+ * @property {number} widthMm Of the face.
+ * @property {?number} heightMm Of the chart's bead.
+ * @property {number} minPenetrationMm
+ */
+
+export function isSheet({ thicknessIn }) {
+  return thicknessIn < MAX_SHEET_THICKNESS_IN;
+}
+
+function getRequiredSize(setup) {
+  const { joint, thicknessIn } = setup;
+  const row = getDoorChartRow(setup);
+  if (joint === 'v_groove') {
+    const widthMm = getGrooveOpeningMm({ thicknessIn, rootOpeningMm: row.rootOpeningIn * MM_PER_INCH });
+    return { sizeRule: 'groove', legMm: null, widthMm, heightMm: null };
+  }
+  if (joint === 'bead_on_plate' || (joint === 'lap' && isSheet(setup))) {
+    const widthMm = 2.4 * Math.sqrt(row.areaPerPassMm2);
+    return { sizeRule: 'chart_bead', legMm: null, widthMm, heightMm: row.areaPerPassMm2 / (0.644 * widthMm) };
+  }
+  const legMm = row.requiredLegIn * MM_PER_INCH;
+  return { sizeRule: 'fillet', legMm, widthMm: Math.SQRT2 * legMm, heightMm: null };
+}
+
+/** @returns {WeldRequirements} For a WeldSetup or a Coupon. */
+export function getWeldRequirements(setup) {
+  const thicknessMm = setup.thicknessIn * MM_PER_INCH;
+  return { ...getRequiredSize(setup), thicknessMm, minPenetrationMm: Math.min(0.5, 0.2 * thicknessMm) };
+}
