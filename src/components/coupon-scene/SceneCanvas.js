@@ -1,9 +1,9 @@
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
-import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useEffect } from 'react';
 import { useServices } from '../../hooks/useServices.js';
 
-const CANVAS_STYLE = { ...StyleSheet.absoluteFill };
+// Canvas spreads its style, so this must be a plain object.
+const CANVAS_STYLE = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
 
 function StageRenderer({ stage }) {
   const { appState } = useServices();
@@ -25,10 +25,10 @@ function StageRenderer({ stage }) {
  *
  * @param {{ isPolling?: boolean }} props With `isPolling`, the stage is updated on every display frame.
  */
-export function SceneCanvas({ stage, isPolling = false }) {
+export const SceneCanvas = memo(function SceneCanvas({ stage, isPolling = false }) {
   return (
     <Canvas frameloop={isPolling ? 'always' : 'demand'} pointerEvents="none" style={CANVAS_STYLE}>
       <StageRenderer stage={stage} />
     </Canvas>
   );
-}
+});

@@ -1,16 +1,20 @@
-import { DoubleSide, Group, RedFormat, RGBAFormat } from 'three';
+import { BufferGeometry, DoubleSide, Group, RedFormat, RGBAFormat } from 'three';
 import { MM_PER_INCH } from '../../../common/units/conversions.js';
 import {
   COLUMN_COUNT,
   COUPON_LENGTH_MM,
+  getSectionIndex,
   getSectionSurfaceMm,
   SECTION_COUNT,
+  SECTION_SPACING_MM,
 } from '../../../common/welding/beadGeometry.js';
 import { JOINTS } from '../../../common/welding/options.js';
 import { createBodyShaders } from '../shaders/bodyShaders.js';
+import { CUT_FACE_SHADERS } from '../shaders/cutFaceShaders.js';
 import { createFaceShaders } from '../shaders/faceShaders.js';
 import { createPoreShaders, createSpatterShaders } from '../shaders/markShaders.js';
 import { createBodyGeometry } from './bodyGeometry.js';
+import { createCutFaceGeometry } from './cutFace.js';
 import { createFaceGeometry } from './faceGeometry.js';
 import { createFloatTexture, createShaderMesh } from './meshes.js';
 import { createNoiseTexture } from './noiseTexture.js';
@@ -18,7 +22,7 @@ import { createSectionTable } from './sectionTable.js';
 import { createSurfaceMarks, isPoreOpen } from './surfaceMarks.js';
 
 /** The `cutDistanceMm` that leaves the whole coupon. */
-export const UNCUT_DISTANCE_MM = COUPON_LENGTH_MM + 1;
+const UNCUT_DISTANCE_MM = COUPON_LENGTH_MM + 1;
 
 function createCouponUniforms(geometry, sectionTable) {
   const baseMap = createFloatTexture(getSectionSurfaceMm(geometry, 0, 0), COLUMN_COUNT, 1, RedFormat);
@@ -53,18 +57,33 @@ export function createCouponModel(geometry, lighting) {
   const pores = createSurfaceMarks(geometry, 'pores', isPoreOpen);
   // The inside of a plate is drawn too, as the wall of a burn-through hole.
   const plateParameters = { uniforms, side: DoubleSide };
-  const markParameters = { uniforms, side: DoubleSide, transparent: true, depthWrite: false };
+  const decalParameters = { uniforms, side: DoubleSide, transparent: true, depthWrite: false };
+  const cutFace = createShaderMesh(new BufferGeometry(), { ...decalParameters, ...CUT_FACE_SHADERS });
+  cutFace.renderOrder = 1;
+  cutFace.visible = false;
 
   const object = new Group().add(
     createShaderMesh(createFaceGeometry(), { ...plateParameters, ...createFaceShaders(lighting) }),
     createShaderMesh(createBodyGeometry(geometry), { ...plateParameters, ...createBodyShaders(lighting) }),
-    createShaderMesh(pores.bufferGeometry, { ...markParameters, ...createPoreShaders(lighting) }),
-    createShaderMesh(spatter.bufferGeometry, { ...markParameters, ...createSpatterShaders(lighting) }),
+    createShaderMesh(pores.bufferGeometry, { ...decalParameters, ...createPoreShaders(lighting) }),
+    createShaderMesh(spatter.bufferGeometry, { ...decalParameters, ...createSpatterShaders(lighting) }),
+    cutFace,
   );
 
   return {
     object,
     uniforms,
+
+    /** Removes the coupon beyond the section nearest to `distanceMm`; null restores it. */
+    setCut(distanceMm) {
+      const isCut = distanceMm !== null;
+      const cutDistanceMm = isCut ? getSectionIndex(distanceMm) * SECTION_SPACING_MM : UNCUT_DISTANCE_MM;
+      if (cutDistanceMm === uniforms.cutDistanceMm.value) return;
+      uniforms.cutDistanceMm.value = cutDistanceMm;
+      cutFace.visible = isCut;
+      cutFace.geometry.dispose();
+      if (isCut) cutFace.geometry = createCutFaceGeometry(geometry, cutDistanceMm);
+    },
 
     /** Call it after the simulation changed `{ firstIndex, lastIndex }` of the last layer in place. */
     updateSections(sectionRange) {

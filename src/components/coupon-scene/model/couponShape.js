@@ -24,19 +24,19 @@ export function getFaceHalfWidthMm(geometry) {
 }
 
 /**
- * Trims a plate-frame outline to just beyond the height field, and converts it to the face frame.
- * Thin material has a narrower height field, so its small bead is not lost on a wide plate.
+ * Trims a plate-frame outline to just beyond the height field. Thin material has a narrower height field,
+ * so its small bead is not lost on a wide plate.
  */
-export function convertToDrawnOutline(geometry, outline) {
+export function trimPlateOutline(geometry, outline) {
   const extentMm = Math.SQRT2 * getFaceHalfWidthMm(geometry) + PLATE_MARGIN_MM;
-  return outline
-    .map((point) => point.map((valueMm) => clampValue(valueMm, -extentMm, extentMm)))
-    .map((point) => convertPlateToFaceFrame(geometry.joint, point));
+  return outline.map((point) => point.map((valueMm) => clampValue(valueMm, -extentMm, extentMm)));
 }
 
 /** Returns each plate as a convex, counter-clockwise list of `[acrossMm, heightMm]`. */
 export function getDrawnPlateOutlines(geometry) {
-  return getPlateOutlines(geometry).map((outline) => convertToDrawnOutline(geometry, outline));
+  return getPlateOutlines(geometry).map((outline) =>
+    trimPlateOutline(geometry, outline).map((point) => convertPlateToFaceFrame(geometry.joint, point)),
+  );
 }
 
 /** Returns the height of the surface over the root, halfway along the coupon. */

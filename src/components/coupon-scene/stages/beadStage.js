@@ -3,7 +3,7 @@ import { COUPON_LENGTH_MM } from '../../../common/welding/beadGeometry.js';
 import { createCouponModel } from '../model/couponModel.js';
 import { getBeadFaceHeightMm } from '../model/couponShape.js';
 import { STUDIO_LIGHTING } from '../shaders/studioLighting.js';
-import { createStage, setViewHeight } from './stage.js';
+import { createStage } from './stage.js';
 
 /** The share of the view's width that the coupon's length takes. */
 export const COUPON_WIDTH_FRACTION = 0.92;
@@ -20,8 +20,7 @@ export function createBeadStage(geometry) {
     cameraDistanceMm: CAMERA_DISTANCE_MM,
     depthMm: 80,
     onDraw({ width, height }) {
-      const viewWidthMm = COUPON_LENGTH_MM / COUPON_WIDTH_FRACTION;
-      setViewHeight(stage.camera, (viewWidthMm * height) / width, CAMERA_DISTANCE_MM);
+      stage.setFraming(COUPON_LENGTH_MM / (COUPON_WIDTH_FRACTION * width), width / 2, height / 2);
     },
   });
   const { object } = createCouponModel(geometry, STUDIO_LIGHTING);

@@ -1,30 +1,130 @@
-import { Box2, Group, Vector2, Vector3 } from 'three';
+import { Euler, Group, Quaternion, Vector2, Vector3 } from 'three';
+import { clampValue } from '../../../common/math/scalar.js';
+import { COUPON_LENGTH_MM } from '../../../common/welding/beadGeometry.js';
 import { createCouponModel } from '../model/couponModel.js';
 import { STUDIO_LIGHTING } from '../shaders/studioLighting.js';
-import { createOverview, getCouponCorners } from './orbitViews.js';
-import { createStage, setViewHeight } from './stage.js';
+import {
+  blendView,
+  createCutFaceView,
+  createOverview,
+  isViewSettled,
+  ORBIT_DISTANCE_MM,
+  UPRIGHT_SCALE,
+} from './orbitViews.js';
+import { createStage } from './stage.js';
 
-const CAMERA_DISTANCE_MM = 340;
+export const ZOOM_RANGE = { min: 1, max: 6 };
 
-export function createOrbitStage(geometry) {
+const RADIANS_PER_DRAG_PX = 0.011;
+const EASING_TIME_CONSTANT_S = 0.09;
+
+/** The first frame after an idle period reports the whole period, which would skip the animation. */
+const MAX_FRAME_DURATION_S = 0.06;
+
+const HALF_TURN_ABOUT_JOINT = new Quaternion(1, 0, 0, 0);
+
+/**
+ * The coupon in three dimensions, with the commands that turn, zoom and cut it.
+ *
+ * @param {{ bottomInsetPx?: number, isMotionReduced?: boolean, onZoomChange?: (zoom: number) => void }} options
+ */
+export function createOrbitStage(
+  geometry,
+  { bottomInsetPx = 0, isMotionReduced = false, onZoomChange } = {},
+) {
+  const model = createCouponModel(geometry, STUDIO_LIGHTING);
+  const pivot = new Group().add(model.object);
+  pivot.scale.copy(UPRIGHT_SCALE);
   const view = createOverview(geometry);
-  const { object } = createCouponModel(geometry, STUDIO_LIGHTING);
-  const pivot = new Group().add(object);
-  pivot.scale.y = -1;
+  let goal = createOverview(geometry);
+  let isAnimating = false;
+  let cutDistanceMm = null;
+  let mmPerPx = 1;
+
+  function advanceAnimation(elapsedS) {
+    if (!isAnimating) return;
+    blendView(view, goal, 1 - Math.exp(-Math.min(elapsedS, MAX_FRAME_DURATION_S) / EASING_TIME_CONSTANT_S));
+    if (isMotionReduced || isViewSettled(view, goal)) jumpToGoal();
+    else stage.requestDraw();
+  }
+
+  function applyView({ width, height }) {
+    pivot.quaternion.copy(view.rotation);
+    model.object.position.copy(view.target).negate();
+    const freeHeightPx = Math.max(1, height - bottomInsetPx);
+    const sizeMm = view.frameMm.getSize(new Vector2());
+    const fittedMmPerPx = Math.max(sizeMm.x / width, sizeMm.y / freeHeightPx);
+    const centerPx = view.frameMm.getCenter(new Vector2()).divideScalar(fittedMmPerPx);
+    mmPerPx = fittedMmPerPx / view.zoom;
+    stage.setFraming(mmPerPx, width / 2 - centerPx.x, freeHeightPx / 2 + centerPx.y);
+  }
+
   const stage = createStage({
-    cameraDistanceMm: CAMERA_DISTANCE_MM,
+    cameraDistanceMm: ORBIT_DISTANCE_MM,
     depthMm: 170,
-    onDraw() {
-      pivot.quaternion.copy(view.rotation);
-      object.position.copy(view.target).negate();
-      pivot.updateMatrixWorld();
-      const bounds = new Box2().setFromPoints(
-        getCouponCorners(geometry).map((c) => new Vector3().copy(c).applyMatrix4(object.matrixWorld)),
-      );
-      const size = bounds.getSize(new Vector2());
-      setViewHeight(stage.camera, 1.15 * Math.max(size.y, size.x / stage.camera.aspect), CAMERA_DISTANCE_MM);
-    },
+    onFrame: advanceAnimation,
+    onDraw: applyView,
   });
   stage.scene.add(pivot);
-  return stage;
+
+  function jumpToGoal() {
+    blendView(view, goal, 1);
+    isAnimating = false;
+    stage.requestDraw();
+  }
+
+  function animateToGoal() {
+    isAnimating = true;
+    stage.requestDraw();
+  }
+
+  function resetView() {
+    goal = cutDistanceMm === null ? createOverview(geometry) : createCutFaceView(geometry, cutDistanceMm);
+    onZoomChange?.(goal.zoom);
+    animateToGoal();
+  }
+
+  return {
+    ...stage,
+    resetView,
+
+    rotateView(rightPx, downPx) {
+      const dragAngles = new Euler(downPx * RADIANS_PER_DRAG_PX, rightPx * RADIANS_PER_DRAG_PX);
+      goal.rotation.premultiply(new Quaternion().setFromEuler(dragAngles)).normalize();
+      jumpToGoal();
+    },
+
+    /** Slides the coupon along its joint, by the part of the drag that lies in that direction. */
+    slideView(rightPx, downPx) {
+      const jointDirection = new Vector3(1, 0, 0).applyQuaternion(goal.rotation);
+      const slideMm = (rightPx * jointDirection.x - downPx * jointDirection.y) * mmPerPx;
+      goal.target.x = clampValue(goal.target.x - slideMm, 0, cutDistanceMm ?? COUPON_LENGTH_MM);
+      animateToGoal();
+    },
+
+    multiplyZoom(factor) {
+      goal.zoom = clampValue(goal.zoom * factor, ZOOM_RANGE.min, ZOOM_RANGE.max);
+      onZoomChange?.(goal.zoom);
+      animateToGoal();
+    },
+
+    turnCouponOver() {
+      goal.rotation.multiply(HALF_TURN_ABOUT_JOINT);
+      animateToGoal();
+    },
+
+    /** Removes the coupon beyond `distanceMm`; null restores it. Moving a cut keeps the user's view of it. */
+    setCut(distanceMm) {
+      if (distanceMm === cutDistanceMm) return;
+      const isCutMoving = distanceMm !== null && cutDistanceMm !== null;
+      cutDistanceMm = distanceMm;
+      model.setCut(distanceMm);
+      if (isCutMoving) {
+        view.target.x = goal.target.x = distanceMm;
+        stage.requestDraw();
+      } else {
+        resetView();
+      }
+    },
+  };
 }

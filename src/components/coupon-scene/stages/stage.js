@@ -11,12 +11,6 @@ function disposeObjects(root) {
   });
 }
 
-/** Sets the field of view so that `heightMm` fills the view's height at `distanceMm` from the camera. */
-export function setViewHeight(camera, heightMm, distanceMm) {
-  camera.fov = (2 * Math.atan(heightMm / 2 / distanceMm)) / RADIANS_PER_DEGREE;
-  camera.updateProjectionMatrix();
-}
-
 /**
  * A scene and its camera, drawn only when something changed. It holds no GL state of its own.
  *
@@ -61,11 +55,18 @@ export function createStage({ cameraDistanceMm, depthMm, onFrame, onDraw }) {
       requestDraw();
     },
 
+    /** Sets the scale at the origin's depth, and where the origin appears, from the view's top left. */
+    setFraming(mmPerPx, originXPx, originYPx) {
+      const { width, height } = size;
+      camera.fov = (2 * Math.atan((height * mmPerPx) / 2 / cameraDistanceMm)) / RADIANS_PER_DEGREE;
+      camera.setViewOffset(width, height, width / 2 - originXPx, height / 2 - originYPx, width, height);
+    },
+
     renderFrame(renderer, elapsedS) {
       onFrame?.(elapsedS);
       if (!isDrawNeeded || size.width === 0 || size.height === 0) return;
       isDrawNeeded = false;
-      camera.aspect = size.width / size.height;
+
       onDraw(size);
       renderer.render(scene, camera);
     },
