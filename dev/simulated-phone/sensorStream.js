@@ -3,7 +3,7 @@ import { createImuSynthesizer, IMU_INTERVAL_S } from './imuSynthesizer.js';
 
 const FRAME_RATE_HZ = 30;
 
-function interpolatePose(start, end, fraction) {
+export function interpolatePose(start, end, fraction) {
   return {
     position: start.position.clone().lerp(end.position, fraction),
     orientation: start.orientation.clone().slerp(end.orientation, fraction),
