@@ -1,6 +1,39 @@
+import { clampValue } from '../math/scalar.js';
+import { convertIpmToMmPerS, MM_PER_INCH } from '../units/conversions.js';
+
+const WIRE_DIAMETER_MM = 0.03 * MM_PER_INCH;
+const WIRE_AREA_MM2 = (Math.PI / 4) * WIRE_DIAMETER_MM ** 2;
+/** Fraction of the wire that reaches the bead; the rest is spatter and fume. */
+const DEPOSITION_EFFICIENCY = 0.95;
+/** Fraction of the electrical power that enters the work; the usual figure for gas metal arc welding. */
+const ARC_EFFICIENCY = 0.8;
+const MIN_NORMAL_STICKOUT_MM = (3 / 8) * MM_PER_INCH;
+const MAX_NORMAL_STICKOUT_MM = (1 / 2) * MM_PER_INCH;
+/** A longer wire preheats by resistance, so less current melts it at the same feed. */
+const STICKOUT_CURRENT_EXPONENT = -0.2;
+
 /** Welding current at a normal stickout. */
 export function estimateAmps(wireSpeedIpm) {
   return 0.3 * wireSpeedIpm + 50;
+}
+
+/** Returns the current at `stickoutMm`, which must be positive, given the current at a normal stickout. */
+export function computeAmpsAtStickout(normalAmps, stickoutMm) {
+  const normalStickoutMm = clampValue(stickoutMm, MIN_NORMAL_STICKOUT_MM, MAX_NORMAL_STICKOUT_MM);
+  return normalAmps * (stickoutMm / normalStickoutMm) ** STICKOUT_CURRENT_EXPONENT;
+}
+
+/** Returns `volts` over the conventional load voltage for `amps`. Below 1 the arc is short. */
+export function computeVoltageRatio(volts, amps) {
+  return volts / (14 + 0.05 * amps);
+}
+
+export function computeNetPowerW(volts, amps) {
+  return ARC_EFFICIENCY * volts * amps;
+}
+
+export function computeDepositionMm3PerS(wireSpeedIpm) {
+  return DEPOSITION_EFFICIENCY * WIRE_AREA_MM2 * convertIpmToMmPerS(wireSpeedIpm);
 }
 
 export function computeHeatInputKjPerIn({ volts, amps, speedIpm }) {

@@ -59,3 +59,24 @@ export function getPlateOutlines({ joint, thicknessIn, rootOpeningMm }) {
       throw new Error(`Unknown joint "${joint}"`);
   }
 }
+
+/**
+ * Returns the face-frame height at which a line going down from the surface at `acrossMm` leaves the metal.
+ *
+ * @param {import('./jointProfile.js').JointShape} shape
+ */
+export function getUndersideHeightMm({ joint, thicknessIn }, acrossMm) {
+  const thicknessMm = thicknessIn * MM_PER_INCH;
+  switch (joint) {
+    case 'bead_on_plate':
+      return -thicknessMm;
+    case 't_joint':
+      return Math.abs(acrossMm) - Math.SQRT2 * thicknessMm;
+    case 'lap':
+      return acrossMm - Math.SQRT2 * thicknessMm;
+    case 'v_groove':
+      return Math.abs(acrossMm) < BACKING_HALF_WIDTH_MM ? -BACKING_THICKNESS_MM : 0;
+    default:
+      throw new Error(`Unknown joint "${joint}"`);
+  }
+}

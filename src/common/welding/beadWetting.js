@@ -1,0 +1,74 @@
+// Where liquid metal comes to rest in one cross section. Surface tension makes it meet the solid at the same
+// contact angle whatever the solid's shape, so one rule gives a crowned bead on plate, a nearly flat fillet
+// and a level or concave groove pass.
+
+import { solveIncreasing } from '../math/bisection.js';
+import { clampValue, RADIANS_PER_DEGREE } from '../math/scalar.js';
+import { getColumnAtPath, interpolateColumns } from './substrate.js';
+
+/**
+ * @typedef {object} Chord The straight line between a bead's toes.
+ * @property {number} minColumn Fractional column of the toe at the smaller `acrossMm`.
+ * @property {number} maxColumn
+ * @property {number} minHeightMm Height of the toe at `minColumn`.
+ * @property {number} riseMm Height of the other toe above it.
+ * @property {number} spanMm Distance between the toes along `acrossMm`.
+ * @property {number} squaredLengthMm2
+ * @property {number} valleyAreaMm2 Area between the chord and the substrate; negative over a ridge.
+ * @property {number} valleyRad Base angle of the isosceles triangle with that area: 45° in a T-joint.
+ */
+
+export const PARABOLA_FILL_FACTOR = 2 / 3;
+const MIN_FACE_RAD = -35 * RADIANS_PER_DEGREE;
+const MAX_FACE_RAD = 120 * RADIANS_PER_DEGREE;
+const SQUARE_CORNER_VALLEY_RAD = Math.PI / 4;
+/** A corner's hot walls draw the liquid out, which removes this fraction of the face's curvature. */
+const CORNER_FLATTENING = 0.6;
+const MAX_HALF_PATH_MM = 64;
+const BISECTION_COUNT = 8;
+
+/** Contact angle of a bead of `areaMm2` that is `widthMm` wide on flat plate. */
+export function computeContactAngleRad(areaMm2, widthMm) {
+  const heightMm = areaMm2 / (PARABOLA_FILL_FACTOR * widthMm);
+  return 2 * Math.atan((2 * heightMm) / widthMm);
+}
+
+/** Returns 0 on flat plate, and 1 in a square corner or anything narrower. */
+export function getConfinement(chord) {
+  return clampValue(chord.valleyRad / SQUARE_CORNER_VALLEY_RAD, 0, 1);
+}
+
+function createChord(substrate, centerPathMm, halfPathMm) {
+  const { heightsMm, cumulativeAreasMm2, columnSpacingMm } = substrate;
+  const minColumn = getColumnAtPath(substrate, centerPathMm - halfPathMm);
+  const maxColumn = getColumnAtPath(substrate, centerPathMm + halfPathMm);
+  const minHeightMm = interpolateColumns(heightsMm, minColumn);
+  const riseMm = interpolateColumns(heightsMm, maxColumn) - minHeightMm;
+  const spanMm = (maxColumn - minColumn) * columnSpacingMm;
+  const squaredLengthMm2 = spanMm * spanMm + riseMm * riseMm;
+  const solidAreaMm2 =
+    interpolateColumns(cumulativeAreasMm2, maxColumn) - interpolateColumns(cumulativeAreasMm2, minColumn);
+  const valleyAreaMm2 = (minHeightMm + riseMm / 2) * spanMm - solidAreaMm2;
+  const valleyRad = Math.atan2(4 * valleyAreaMm2, squaredLengthMm2);
+  return { minColumn, maxColumn, minHeightMm, riseMm, spanMm, squaredLengthMm2, valleyAreaMm2, valleyRad };
+}
+
+function computeHeldAreaMm2(chord, contactAngleRad) {
+  const freeFaceRad = (contactAngleRad - chord.valleyRad) * (1 - CORNER_FLATTENING * getConfinement(chord));
+  const crownPerLength = Math.tan(clampValue(freeFaceRad, MIN_FACE_RAD, MAX_FACE_RAD) / 2) / 2;
+  return chord.valleyAreaMm2 + PARABOLA_FILL_FACTOR * crownPerLength * chord.squaredLengthMm2;
+}
+
+/**
+ * Spreads `areaMm2` of liquid equally both ways from `centerPathMm` until it meets `contactAngleRad`.
+ *
+ * @returns {Chord}
+ */
+export function findWettedChord(substrate, { centerPathMm, areaMm2, contactAngleRad }) {
+  const halfPathMm = solveIncreasing(
+    (trialMm) => computeHeldAreaMm2(createChord(substrate, centerPathMm, trialMm), contactAngleRad),
+    areaMm2,
+    { min: substrate.columnSpacingMm, max: MAX_HALF_PATH_MM, iterationCount: BISECTION_COUNT },
+  );
+  return createChord(substrate, centerPathMm, halfPathMm);
+}

@@ -1,0 +1,106 @@
+// The BeadLayer that a pass is writing, and the working state of each of its sections.
+
+import {
+  COLUMN_COUNT,
+  getColumnAcrossMm,
+  getSectionRow,
+  getSectionSurfaceMm,
+  SECTION_CHANNELS,
+  SECTION_COUNT,
+} from './beadGeometry.js';
+import { getUndersideHeightMm } from './jointPlates.js';
+import { solveSectionBead } from './sectionBead.js';
+import { createExposure } from './sectionExposure.js';
+import { drawFusion } from './sectionFusion.js';
+import { drawSurface } from './sectionSurface.js';
+import { createSubstrate } from './substrate.js';
+
+const FAULT_CHANNELS = [
+  'undercutMinMm',
+  'undercutMaxMm',
+  'coldLapMinMm',
+  'coldLapMaxMm',
+  'overlapMinMm',
+  'overlapMaxMm',
+];
+
+function createChannels(createChannel) {
+  return Object.fromEntries(SECTION_CHANNELS.map((name) => [name, createChannel(name)]));
+}
+
+function copyTopSurfaceMm(geometry) {
+  if (geometry.layers.length > 0) return geometry.layers[geometry.layers.length - 1].surfaceMm.slice();
+  const surfaceMm = new Float32Array(SECTION_COUNT * COLUMN_COUNT);
+  const baseRowMm = getSectionSurfaceMm(geometry, 0);
+  for (let index = 0; index < SECTION_COUNT; index++) surfaceMm.set(baseRowMm, index * COLUMN_COUNT);
+  return surfaceMm;
+}
+
+export function copyLayer(layer) {
+  return {
+    surfaceMm: layer.surfaceMm.slice(),
+    fusionDepthMm: layer.fusionDepthMm.slice(),
+    sections: createChannels((name) => layer.sections[name].slice()),
+    pores: layer.pores.slice(),
+    spatter: layer.spatter.slice(),
+  };
+}
+
+function writeChannels(channels, index, { conditions, exposure, substrate }, bead) {
+  for (const name of FAULT_CHANNELS) channels[name][index] = bead.faults[name];
+  channels.depositedAreaMm2[index] = bead.depositedAreaMm2;
+  channels.toeMinMm[index] = getColumnAcrossMm(substrate, bead.chord.minColumn);
+  channels.toeMaxMm[index] = getColumnAcrossMm(substrate, bead.chord.maxColumn);
+  channels.craterDepthMm[index] = bead.craterDepthMm;
+  channels.holeWidthMm[index] = bead.holeWidthMm;
+  channels.travelSpeedMmPerS[index] = bead.speedMmPerS;
+  channels.weaveOffsetMm[index] = exposure.passingAimOffsetMm - exposure.aimOffsetMm;
+  channels.heatInputJPerMm[index] = conditions.volts * exposure.amps * exposure.dwellSPerMm;
+  channels.shieldingLoss[index] = exposure.shieldingLoss;
+}
+
+/** Starts an empty layer on top of `geometry`, which is only read. */
+export function createPassLayer(conditions, geometry) {
+  const startSurfaceMm = copyTopSurfaceMm(geometry);
+  const layer = {
+    surfaceMm: startSurfaceMm.slice(),
+    fusionDepthMm: new Float32Array(SECTION_COUNT * COLUMN_COUNT),
+    sections: createChannels(() => new Float32Array(SECTION_COUNT)),
+    pores: [],
+    spatter: [],
+  };
+  const undersideMm = Float32Array.from({ length: COLUMN_COUNT }, (_, column) =>
+    getUndersideHeightMm(geometry, getColumnAcrossMm(geometry, column)),
+  );
+  const exposures = Array.from({ length: SECTION_COUNT }, createExposure);
+  const sections = new Array(SECTION_COUNT).fill(null);
+
+  /** Sections are built on first use, which spreads their cost over the pass. */
+  function getSection(index) {
+    sections[index] ??= {
+      conditions,
+      undersideMm,
+      exposure: exposures[index],
+      substrate: createSubstrate(getSectionRow(startSurfaceMm, index), geometry.columnSpacingMm),
+      surfaceMm: getSectionRow(layer.surfaceMm, index),
+      fusionDepthMm: getSectionRow(layer.fusionDepthMm, index),
+      bead: null,
+      drawnDwellSPerMm: 0,
+    };
+    return sections[index];
+  }
+
+  /** Brings one section of the layer up to date with its exposure, and returns the section. */
+  function relaxSection(index) {
+    const section = getSection(index);
+    if (section.drawnDwellSPerMm === section.exposure.dwellSPerMm) return section;
+    section.drawnDwellSPerMm = section.exposure.dwellSPerMm;
+    section.bead = solveSectionBead(section);
+    drawSurface(section, section.bead);
+    drawFusion(section, section.bead);
+    writeChannels(layer.sections, index, section, section.bead);
+    return section;
+  }
+
+  return { layer, exposures, relaxSection };
+}

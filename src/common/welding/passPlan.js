@@ -1,0 +1,157 @@
+// Plans each pass on the beads that are really there: its speed, aim line, work angle and weave.
+
+import { solveIncreasing } from '../math/bisection.js';
+import { clampValue, roundToStep } from '../math/scalar.js';
+import { computeSum } from '../math/statistics.js';
+import { MM_PER_INCH } from '../units/conversions.js';
+import {
+  COLUMN_COUNT,
+  COUPON_LENGTH_MM,
+  createBeadGeometry,
+  getColumnAcrossMm,
+  getSectionSurfaceMm,
+} from './beadGeometry.js';
+import { computePlateWidthMm } from './beadSize.js';
+import { computeContactAngleRad, findWettedChord } from './beadWetting.js';
+import { getDoorChartRow } from './doorChart.js';
+import {
+  computeBeadAreaMm2,
+  computeTargetSpeedIpm,
+  getDepositedAreaMm2,
+  STEADY_SECTIONS,
+} from './jointFill.js';
+import { GROOVE_BEVEL_TANGENT } from './jointProfile.js';
+import { JOINTS } from './options.js';
+import { createPassConditions } from './passConditions.js';
+import { computeWeaveWidthMm } from './sectionBead.js';
+import { createSubstrate, getPathMm, getSubstrateHeightMm } from './substrate.js';
+
+/** Leaves room for the rounded ends of the widest bead. */
+const END_MARGIN_MM = (5 / 16) * MM_PER_INCH;
+const TRAVEL_DEG = { flat: 10, vertical_up: 5 };
+/** Work angles for a layer's first bead (at positive `acrossMm`), a central bead and its last bead. */
+const FILLET_WORK_DEG = { first: 60, center: 45, last: 35 };
+const GROOVE_FILL_WORK_DEG = { first: 100, center: 90, last: 80 };
+const SQUARE_WORK_DEG = { first: 90, center: 90, last: 90 };
+/** Beads in each layer, root first, for 1 to 8 passes. The chart's own sequence takes precedence. */
+const BEADS_PER_LAYER = [[1], [1, 1], [1, 2], [1, 1, 2], [1, 2, 2], [1, 2, 3], [1, 1, 2, 3], [1, 2, 2, 3]];
+/** A groove's cap ties in this far beyond each edge. */
+const CAP_OVERHANG_MM = MM_PER_INCH / 16;
+
+const WEAVE_FREQUENCY_HZ = 0.6;
+const WEAVE_HALF_WIDTH_RANGE_MM = { min: 2, max: 7 };
+/** The pool wets this far beyond the wire at each side of a weave. */
+const WEAVE_TOE_REACH_MM = 2.5;
+/** Standard deviation over half-width of a weave that pauses at its toes. */
+const WEAVE_SPREAD_RATIO = 0.85;
+const SECTION_STRIDE = 8;
+const AIM_BISECTION_COUNT = 8;
+
+/** Returns the unwelded joint of `setup`. */
+export function createSetupGeometry(setup) {
+  const { joint, thicknessIn } = setup;
+  const chartRow = getDoorChartRow(setup);
+  if (!chartRow) throw new RangeError(`joint "${joint}" cannot be prepared at thicknessIn ${thicknessIn}`);
+  return createBeadGeometry({ joint, thicknessIn, rootOpeningMm: chartRow.rootOpeningIn * MM_PER_INCH });
+}
+
+function createMeanSubstrate(geometry) {
+  const rows = [];
+  for (let index = STEADY_SECTIONS.firstIndex; index <= STEADY_SECTIONS.lastIndex; index += SECTION_STRIDE) {
+    rows.push(getSectionSurfaceMm(geometry, index));
+  }
+  const heightsMm = Float32Array.from(
+    { length: COLUMN_COUNT },
+    (_, column) => computeSum(rows.map((row) => row[column])) / rows.length,
+  );
+  return createSubstrate(heightsMm, geometry.columnSpacingMm);
+}
+
+/** Returns which bead of which layer the pass is. A pass beyond the planned count is one more cap bead. */
+function locateBead(setup, passIndex) {
+  const { beadsPerLayer } = getDoorChartRow(setup);
+  const beadCounts =
+    computeSum(beadsPerLayer) === setup.passCount ? beadsPerLayer : BEADS_PER_LAYER[setup.passCount - 1];
+  let beadIndex = passIndex;
+  for (const [layerIndex, beadCount] of beadCounts.entries()) {
+    if (beadIndex < beadCount) return { beadIndex, beadCount, isCap: layerIndex === beadCounts.length - 1 };
+    beadIndex -= beadCount;
+  }
+  return { beadIndex: 0, beadCount: 1, isCap: true };
+}
+
+/** Returns half the width of the face once the joint is filled level with `filledAreaMm2`. */
+function computeLayerHalfWidthMm({ joint, thicknessIn, rootOpeningMm }, filledAreaMm2) {
+  if (joint !== 'v_groove') return Math.sqrt(filledAreaMm2);
+  const edgeMm = rootOpeningMm / 2 + thicknessIn * MM_PER_INCH * GROOVE_BEVEL_TANGENT;
+  const halfWidthMm = Math.sqrt((rootOpeningMm / 2) ** 2 + filledAreaMm2 * GROOVE_BEVEL_TANGENT);
+  return halfWidthMm < edgeMm ? halfWidthMm : halfWidthMm + CAP_OVERHANG_MM;
+}
+
+function computeWeaveHalfWidthMm(beadHalfWidthMm) {
+  const { min, max } = WEAVE_HALF_WIDTH_RANGE_MM;
+  return roundToStep(clampValue(beadHalfWidthMm - WEAVE_TOE_REACH_MM, min, max), 0.1);
+}
+
+/**
+ * A layer is laid from positive `acrossMm` to negative, which on a flat fillet is from the bottom up.
+ * Its outer beads are aimed so that their outer toes land on the layer's edges.
+ */
+function findAimAcrossMm(substrate, { beadIndex, beadCount }, layerHalfWidthMm, liquid) {
+  if (beadIndex > 0 && beadIndex < beadCount - 1) return 0;
+  const isFirst = beadIndex === 0;
+  function computeOuterToeMm(aimAcrossMm) {
+    const chord = findWettedChord(substrate, { ...liquid, centerPathMm: getPathMm(substrate, aimAcrossMm) });
+    return getColumnAcrossMm(substrate, isFirst ? chord.maxColumn : chord.minColumn);
+  }
+  const edgeMm = isFirst ? layerHalfWidthMm : -layerHalfWidthMm;
+  return solveIncreasing(computeOuterToeMm, edgeMm, {
+    min: Math.min(0, edgeMm),
+    max: Math.max(0, edgeMm),
+    iterationCount: AIM_BISECTION_COUNT,
+  });
+}
+
+function getWorkDeg(joint, { beadIndex, beadCount, isCap }) {
+  const squareJointAngles = isCap ? SQUARE_WORK_DEG : GROOVE_FILL_WORK_DEG;
+  const angles = JOINTS[joint].isFillet ? FILLET_WORK_DEG : squareJointAngles;
+  if (beadCount === 1) return angles.center;
+  if (beadIndex === 0) return angles.first;
+  return beadIndex === beadCount - 1 ? angles.last : angles.center;
+}
+
+/** Returns the PassTargets (docs/architecture.md) of the next pass on `geometry`. */
+export function planPass({ setup, machine, geometry }) {
+  const { wireSpeedIpm } = machine;
+  const passIndex = geometry.layers.length;
+  const depositedAreaMm2 = getDepositedAreaMm2(geometry);
+  const speedIpm = computeTargetSpeedIpm({ setup, wireSpeedIpm, passIndex, depositedAreaMm2 });
+  const areaMm2 = computeBeadAreaMm2(wireSpeedIpm, speedIpm);
+
+  const bead = locateBead(setup, passIndex);
+  const layerAreaMm2 = depositedAreaMm2 + areaMm2 * (bead.beadCount - bead.beadIndex);
+  const layerHalfWidthMm = computeLayerHalfWidthMm(geometry, layerAreaMm2);
+  const { isWeave } = getDoorChartRow(setup);
+  const targets = {
+    speedIpm,
+    travelDeg: TRAVEL_DEG[setup.position],
+    workDeg: getWorkDeg(setup.joint, bead),
+    aimAcrossMm: 0,
+    aimHeightMm: 0,
+    weaveHalfWidthMm: isWeave ? computeWeaveHalfWidthMm(layerHalfWidthMm / bead.beadCount) : 0,
+    weaveFrequencyHz: isWeave ? WEAVE_FREQUENCY_HZ : 0,
+    startDistanceMm: END_MARGIN_MM,
+    endDistanceMm: COUPON_LENGTH_MM - END_MARGIN_MM,
+  };
+
+  const substrate = createMeanSubstrate(geometry);
+  if (bead.beadCount > 1) {
+    const conditions = createPassConditions({ setup, machine, targets });
+    const stringerWidthMm = computePlateWidthMm(conditions, conditions.targetSpeedMmPerS);
+    const widthMm = computeWeaveWidthMm(stringerWidthMm, WEAVE_SPREAD_RATIO * targets.weaveHalfWidthMm);
+    const liquid = { areaMm2, contactAngleRad: computeContactAngleRad(areaMm2, widthMm) };
+    targets.aimAcrossMm = findAimAcrossMm(substrate, bead, layerHalfWidthMm, liquid);
+  }
+  targets.aimHeightMm = getSubstrateHeightMm(substrate, targets.aimAcrossMm);
+  return targets;
+}

@@ -1,0 +1,93 @@
+// The model's only random events. Each is a seeded Poisson process, so with the same seed a worse fault
+// gives the same pores sooner, and then more.
+
+import { createRandom } from '../math/random.js';
+import { clampValue, interpolateLinear } from '../math/scalar.js';
+import { COUPON_LENGTH_MM, getColumnAcrossMm, getSectionIndex, SECTION_SPACING_MM } from './beadGeometry.js';
+import { STEP_S } from './poolMotion.js';
+
+/** With no gas cover at all, at the target speed. */
+const PORES_PER_MM = 0.45;
+/** The range for a bead of PORE_REFERENCE_AREA_MM2 or more; a smaller bead holds smaller pores. */
+const PORE_DIAMETER_RANGE_MM = { min: 0.6, max: 1.8 };
+const PORE_REFERENCE_AREA_MM2 = 10;
+const SURFACE_PORE_FRACTION = 0.6;
+/** Pores are trapped where the pool freezes: this far behind its centre, in pool half-lengths. */
+const PORE_LAG = 0.7;
+/** Pores lie within this fraction of the bead's width. */
+const PORE_SPAN_FRACTION = 0.7;
+
+/** At a spatter rate of 1. The count follows the rate squared, since a calm arc's fine spatter does not stick. */
+const SPATTER_PER_S = 9;
+const SPATTER_DIAMETER_RANGE_MM = { min: 0.4, max: 1.6 };
+const SPATTER_SCATTER_MM = 7;
+
+// Bound the size of a coupon, however long the arc burns.
+const MAX_PORE_COUNT = 150;
+const MAX_SPATTER_COUNT = 250;
+
+/** Returns a function that takes a step's expected event count, and tells whether an event occurs. */
+function createPoissonProcess(random) {
+  const sampleInterval = () => -Math.log(1 - random.sampleUniform());
+  let remainingCount = sampleInterval();
+  return (expectedCount) => {
+    remainingCount -= expectedCount;
+    if (remainingCount >= 0) return false;
+    remainingCount += sampleInterval();
+    return true;
+  };
+}
+
+/** Small sizes are the most common. */
+function sampleDiameterMm(random, range) {
+  return interpolateLinear(range.min, range.max, random.sampleUniform() ** 2);
+}
+
+function samplePore(random, sectionIndex, { bead, substrate, surfaceMm, fusionDepthMm }) {
+  const fraction = 0.5 + PORE_SPAN_FRACTION * (random.sampleUniform() - 0.5);
+  const column = Math.round(interpolateLinear(bead.chord.minColumn, bead.chord.maxColumn, fraction));
+  const sizeRatio = Math.min(1, bead.depositedAreaMm2 / PORE_REFERENCE_AREA_MM2) ** 0.25;
+  const diameterMm = sizeRatio * sampleDiameterMm(random, PORE_DIAMETER_RANGE_MM);
+  const weldMetalDepthMm = surfaceMm[column] - substrate.heightsMm[column] + fusionDepthMm[column];
+  const depthFraction = (random.sampleUniform() - SURFACE_PORE_FRACTION) / (1 - SURFACE_PORE_FRACTION);
+  return {
+    distanceMm: sectionIndex * SECTION_SPACING_MM,
+    acrossMm: getColumnAcrossMm(substrate, column),
+    depthMm: Math.max(0, depthFraction) * Math.max(0, weldMetalDepthMm - diameterMm),
+    diameterMm,
+  };
+}
+
+/** Returns null for a droplet that lands outside the grid. */
+function sampleSpatter(random, arc, { bead, substrate }) {
+  const throwMm = SPATTER_SCATTER_MM * random.sampleGaussian();
+  const toeColumn = throwMm < 0 ? bead.chord.minColumn : bead.chord.maxColumn;
+  const diameterMm = sampleDiameterMm(random, SPATTER_DIAMETER_RANGE_MM);
+  const acrossMm = getColumnAcrossMm(substrate, toeColumn) + throwMm + Math.sign(throwMm) * diameterMm;
+  const distanceMm = arc.distanceMm + SPATTER_SCATTER_MM * random.sampleGaussian();
+  const isOnGrid =
+    Math.abs(acrossMm) < -getColumnAcrossMm(substrate, 0) &&
+    distanceMm === clampValue(distanceMm, 0, COUPON_LENGTH_MM);
+  return isOnGrid ? { distanceMm, acrossMm, diameterMm } : null;
+}
+
+/** Returns a function that adds one time step's pores and spatter to `passLayer`. */
+export function createPoreAndSpatterSource(conditions, passLayer, seed) {
+  const { pores, spatter } = passLayer.layer;
+  const poreRandom = createRandom(seed);
+  const spatterRandom = createRandom(~seed);
+  const isPoreDue = createPoissonProcess(poreRandom);
+  const isSpatterDue = createPoissonProcess(spatterRandom);
+
+  return function addPoresAndSpatter(pool, arc) {
+    const hasPore = isPoreDue(PORES_PER_MM * arc.shieldingLoss * conditions.targetSpeedMmPerS * STEP_S);
+    const hasSpatter = isSpatterDue(SPATTER_PER_S * arc.spatterRate ** 2 * STEP_S);
+    if (!hasPore && !hasSpatter) return;
+
+    const sectionIndex = getSectionIndex(pool.centerMm - PORE_LAG * pool.halfLengthMm);
+    const section = passLayer.relaxSection(sectionIndex);
+    if (hasPore && pores.length < MAX_PORE_COUNT) pores.push(samplePore(poreRandom, sectionIndex, section));
+    const droplet = hasSpatter ? sampleSpatter(spatterRandom, arc, section) : null;
+    if (droplet && spatter.length < MAX_SPATTER_COUNT) spatter.push(droplet);
+  };
+}

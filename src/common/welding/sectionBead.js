@@ -1,0 +1,143 @@
+// Turns what a section has received into the bead that rests there: its toes, lean, penetration and crater.
+
+import { clampValue, interpolateLinear, RADIANS_PER_DEGREE } from '../math/scalar.js';
+import { computeSeverity } from './arcState.js';
+import { COLUMN_COUNT } from './beadGeometry.js';
+import { computePlatePenetrationMm, computePlateWidthMm } from './beadSize.js';
+import { computeContactAngleRad, findWettedChord, getConfinement } from './beadWetting.js';
+import { MIN_SIZING_SPEED_RATIO } from './poolMotion.js';
+import { getWeaveSpreadMm } from './sectionExposure.js';
+import { estimateFaults } from './sectionFaults.js';
+import { computeUndercutAreaMm2 } from './sectionSurface.js';
+import { getPathMm } from './substrate.js';
+
+/** Width of a uniform distribution over its standard deviation. */
+const WEAVE_WIDTH_PER_SPREAD = Math.sqrt(12);
+/** Contact angle that each fault adds at its worst. The width fit already covers stubbing on plate. */
+const FLOODING_CONTACT_DEG = { plate: 14, joint: 45 };
+const STUBBING_CONTACT_DEG = { plate: 0, joint: 35 };
+const OVERHEATING_CONTACT_DEG = { plate: 30, joint: 60 };
+
+/** A joint holds the pool on its aim line until the arc is this far off, and has lost it at the end. */
+const POOL_ESCAPE_RAMP_MM = { start: 2.4, end: 6.35 };
+/** The arc stops melting the aim line over this range of aim offsets. */
+const ROOT_MISS_RAMP_MM = { start: 2.8, end: 3.8 };
+// Sideways shifts of the pool, as fractions of the square root of its area.
+const HELD_SHIFT_PER_AIM_MM = 0.012;
+const SHIFT_PER_WORK_DEG = 0.003;
+const WORK_ANGLE_SHIFT = { start: 6, end: 45, shift: 0.8 };
+const FILLET_SAG_SHIFT = 0.2;
+// Lean of the crown toward positive `acrossMm`; 1 would flatten the opposite toe completely.
+const LEAN_PER_WORK_DEG = 0.015;
+const FILLET_SAG_LEAN = 0.8;
+
+/** Below this fraction of the target speed the pool cushions the arc, and penetration stops rising. */
+const CUSHIONED_SPEED_RATIO = 0.7;
+/** Fraction of the plate penetration that is lost in a corner, where the arc lands on the walls. */
+const CORNER_PENETRATION_LOSS = 0.35;
+/** Heat builds up in thin metal: penetration gains `gain` as the thickness falls over this range in mm. */
+const HEAT_BUILDUP = { start: 6, end: 3, gain: 0.3 };
+const CRATER_DEPTH_PER_SIZE = 0.4;
+const MAX_CRATER_DEPTH_PER_THICKNESS = 0.8;
+/** A hole opens at a burn-through ratio of 1, and grows to `spanFraction` of the bead's width. */
+const HOLE_GROWTH = { start: 1, end: 1.6, spanFraction: 0.75 };
+
+/**
+ * Returns the steady travel speed that would give this section's width. That is 1 / dwell, except at the
+ * ends of a bead, where the dwell is short only because the whole pool has not passed.
+ */
+function computeSizingSpeedMmPerS({ targetSpeedMmPerS }, exposure) {
+  const passingSpeedMmPerS = Math.max(Math.abs(exposure.speedMmPerS), targetSpeedMmPerS);
+  const dwellSpeedMmPerS = exposure.footprint ** 2 / exposure.dwellSPerMm;
+  return clampValue(dwellSpeedMmPerS, MIN_SIZING_SPEED_RATIO * targetSpeedMmPerS, passingSpeedMmPerS);
+}
+
+/** Width on flat plate of a bead whose stringer width is `stringerWidthMm`. */
+export function computeWeaveWidthMm(stringerWidthMm, weaveSpreadMm) {
+  return Math.hypot(stringerWidthMm, WEAVE_WIDTH_PER_SPREAD * weaveSpreadMm);
+}
+
+function computeFaultContactRad(conditions, faults) {
+  const surface = conditions.isFillet ? 'joint' : 'plate';
+  const contactDeg =
+    FLOODING_CONTACT_DEG[surface] * faults.flooding +
+    STUBBING_CONTACT_DEG[surface] * faults.stubbing +
+    OVERHEATING_CONTACT_DEG[surface] * faults.overheating;
+  return contactDeg * RADIANS_PER_DEGREE;
+}
+
+function computeCenterPathMm({ conditions, exposure, substrate }, faults, sizeMm) {
+  const { aimOffsetMm, workErrorDeg } = exposure;
+  const escape = conditions.isPlate ? 1 : computeSeverity(Math.abs(aimOffsetMm), POOL_ESCAPE_RAMP_MM);
+  const aimedPathMm = interpolateLinear(
+    getPathMm(substrate, conditions.aimAcrossMm) + HELD_SHIFT_PER_AIM_MM * aimOffsetMm * sizeMm,
+    getPathMm(substrate, conditions.aimAcrossMm + aimOffsetMm),
+    escape * escape,
+  );
+  const shift =
+    SHIFT_PER_WORK_DEG * workErrorDeg +
+    WORK_ANGLE_SHIFT.shift *
+      Math.sign(workErrorDeg) *
+      computeSeverity(Math.abs(workErrorDeg), WORK_ANGLE_SHIFT) +
+    FILLET_SAG_SHIFT * faults.filletSag;
+  const totalPathMm = substrate.pathsMm[COLUMN_COUNT - 1];
+  const edgeMarginMm = Math.min(2 * sizeMm + 1, totalPathMm / 2);
+  return clampValue(aimedPathMm + shift * sizeMm, edgeMarginMm, totalPathMm - edgeMarginMm);
+}
+
+function computePenetrationMm(conditions, heatSource, speedMmPerS, chord) {
+  const cushionedSpeedMmPerS = Math.max(speedMmPerS, CUSHIONED_SPEED_RATIO * conditions.targetSpeedMmPerS);
+  const thickPlateMm = computePlatePenetrationMm(heatSource, cushionedSpeedMmPerS);
+  const heatBuildup = HEAT_BUILDUP.gain * computeSeverity(conditions.thicknessMm, HEAT_BUILDUP);
+  return thickPlateMm * (1 + heatBuildup) * (1 - CORNER_PENETRATION_LOSS * getConfinement(chord));
+}
+
+/**
+ * @param {object} section `{ conditions, exposure, substrate }`; the exposure's dwell must be positive.
+ * @returns The bead that sectionSurface.js and sectionFusion.js draw.
+ */
+export function solveSectionBead(section) {
+  const { conditions, exposure, substrate } = section;
+  const { volts, depositionMm3PerS, initialTemperatureC, thicknessMm } = conditions;
+  const heatSource = {
+    volts,
+    depositionMm3PerS,
+    initialTemperatureC,
+    amps: exposure.amps,
+    travelDeg: exposure.travelDeg,
+  };
+  const faults = estimateFaults(conditions, exposure);
+  const depositedAreaMm2 = depositionMm3PerS * exposure.dwellSPerMm;
+  const sizeMm = Math.sqrt(depositedAreaMm2);
+
+  const speedMmPerS = computeSizingSpeedMmPerS(conditions, exposure);
+  const stringerWidthMm = computePlateWidthMm(heatSource, speedMmPerS);
+  const widthMm = computeWeaveWidthMm(stringerWidthMm, getWeaveSpreadMm(exposure));
+  const areaMm2 = depositedAreaMm2 + computeUndercutAreaMm2(section, faults);
+  const chord = findWettedChord(substrate, {
+    centerPathMm: computeCenterPathMm(section, faults, sizeMm),
+    areaMm2,
+    contactAngleRad:
+      computeContactAngleRad(areaMm2, widthMm * exposure.footprint) +
+      computeFaultContactRad(conditions, faults) * exposure.footprint ** 2,
+  });
+
+  // A weave spreads the same heat over more width, and the pool is shallow at its ends.
+  const heatConcentration = Math.sqrt(stringerWidthMm / widthMm) * exposure.footprint ** 2;
+  return {
+    chord,
+    faults,
+    depositedAreaMm2,
+    speedMmPerS,
+    lean: LEAN_PER_WORK_DEG * exposure.workErrorDeg + FILLET_SAG_LEAN * faults.filletSag,
+    penetrationMm: computePenetrationMm(conditions, heatSource, speedMmPerS, chord) * heatConcentration,
+    rootMiss: conditions.isPlate ? 0 : computeSeverity(Math.abs(exposure.aimOffsetMm), ROOT_MISS_RAMP_MM),
+    craterDepthMm:
+      exposure.craterFraction *
+      Math.min(CRATER_DEPTH_PER_SIZE * sizeMm, MAX_CRATER_DEPTH_PER_THICKNESS * thicknessMm),
+    holeWidthMm:
+      chord.spanMm *
+      HOLE_GROWTH.spanFraction *
+      Math.sqrt(computeSeverity(faults.burnThroughRatio, HOLE_GROWTH)),
+  };
+}

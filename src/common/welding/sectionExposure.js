@@ -1,0 +1,97 @@
+// What each cross section has received from the arc. A time step is shared among the sections under the
+// pool with weights that sum to 1, which is what conserves metal.
+
+import { SECTION_COUNT, SECTION_SPACING_MM } from './beadGeometry.js';
+import { STEP_S } from './poolMotion.js';
+
+/** Half-length of the hollow that the arc presses into the pool, in pool half-lengths. */
+const CRATER_HALF_LENGTH = 0.7;
+/** The pool's outer rim is too thin to refill an earlier crater. In pool half-lengths. */
+const REFILL_HALF_LENGTH = 0.9;
+/** Leaves out a section that lies on the pool's very edge, where its weight would be zero. */
+const EDGE_MARGIN_MM = 0.01;
+
+export function createExposure() {
+  return {
+    /** Arc time per length of joint. In steady travel it is 1 / speed. */
+    dwellSPerMm: 0,
+    /** The part of the dwell outside the grace periods for striking and crater filling. */
+    sustainedDwellSPerMm: 0,
+    /** Widest part of the elliptical pool that has covered the section, as a fraction of its full width. */
+    footprint: 0,
+    /** Depth of the arc's hollow when the pool was last here, as a fraction of its full depth. */
+    craterFraction: 0,
+    // The rest are means over the dwell.
+    speedMmPerS: 0,
+    amps: 0,
+    travelDeg: 0,
+    workErrorDeg: 0,
+    shieldingLoss: 0,
+    aimOffsetMm: 0,
+    squaredAimOffsetMm2: 0,
+    lateralSpeedMmPerS: 0,
+    squaredLateralSpeed: 0,
+    /** The arc's aim offset when the pool's centre was nearest. */
+    passingAimOffsetMm: 0,
+  };
+}
+
+/** Standard deviation of the arc's position across the joint: near 0 for a stringer. */
+export function getWeaveSpreadMm(exposure) {
+  return Math.sqrt(Math.max(0, exposure.squaredAimOffsetMm2 - exposure.aimOffsetMm ** 2));
+}
+
+function addDwell(exposure, dwellSPerMm, pool, arc) {
+  exposure.dwellSPerMm += dwellSPerMm;
+  if (!pool.isInGracePeriod) exposure.sustainedDwellSPerMm += dwellSPerMm;
+
+  const weight = dwellSPerMm / exposure.dwellSPerMm;
+  const { aimOffsetMm } = arc;
+  const lateralSpeed = Math.abs(pool.lateralSpeedMmPerS);
+  exposure.speedMmPerS += weight * (pool.speedMmPerS - exposure.speedMmPerS);
+  exposure.amps += weight * (arc.amps - exposure.amps);
+  exposure.travelDeg += weight * (arc.travelDeg - exposure.travelDeg);
+  exposure.workErrorDeg += weight * (arc.workErrorDeg - exposure.workErrorDeg);
+  exposure.shieldingLoss += weight * (arc.shieldingLoss - exposure.shieldingLoss);
+  exposure.aimOffsetMm += weight * (aimOffsetMm - exposure.aimOffsetMm);
+  exposure.squaredAimOffsetMm2 += weight * (aimOffsetMm * aimOffsetMm - exposure.squaredAimOffsetMm2);
+  exposure.lateralSpeedMmPerS += weight * (lateralSpeed - exposure.lateralSpeedMmPerS);
+  exposure.squaredLateralSpeed += weight * (lateralSpeed * lateralSpeed - exposure.squaredLateralSpeed);
+}
+
+function recordPoolShape(exposure, poolOffset, pool) {
+  const footprint = Math.sqrt(1 - poolOffset * poolOffset);
+  if (footprint > exposure.footprint) {
+    exposure.footprint = footprint;
+    exposure.passingAimOffsetMm = pool.aimOffsetMm;
+  }
+  if (Math.abs(poolOffset) < REFILL_HALF_LENGTH) {
+    const craterOffset = poolOffset / CRATER_HALF_LENGTH;
+    exposure.craterFraction = (1 - pool.craterFill) * Math.max(0, 1 - craterOffset * craterOffset);
+  }
+}
+
+/** Returns the range of sections under `pool`, whose centre must be on the coupon. */
+export function getPoolSections(pool) {
+  const reachMm = pool.halfLengthMm - EDGE_MARGIN_MM;
+  return {
+    firstIndex: Math.max(0, Math.ceil((pool.centerMm - reachMm) / SECTION_SPACING_MM)),
+    lastIndex: Math.min(SECTION_COUNT - 1, Math.floor((pool.centerMm + reachMm) / SECTION_SPACING_MM)),
+  };
+}
+
+/** Shares one time step among the sections under `pool`, with parabolic weights. */
+export function exposeSections(exposures, pool, arc) {
+  const { firstIndex, lastIndex } = getPoolSections(pool);
+  const getPoolOffset = (index) => (index * SECTION_SPACING_MM - pool.centerMm) / pool.halfLengthMm;
+
+  let totalWeight = 0;
+  for (let index = firstIndex; index <= lastIndex; index++) totalWeight += 1 - getPoolOffset(index) ** 2;
+
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const poolOffset = getPoolOffset(index);
+    const timeS = (STEP_S * (1 - poolOffset * poolOffset)) / totalWeight;
+    addDwell(exposures[index], timeS / SECTION_SPACING_MM, pool, arc);
+    recordPoolShape(exposures[index], poolOffset, pool);
+  }
+}
