@@ -1,1 +1,14 @@
-export const RUN_LOG_SCENARIOS = {};
+import { createPositionScenario, REPORT_WELDS } from './reportWelds.js';
+
+const createScenario = (weldOptions, view) => createPositionScenario('RunLog', weldOptions, view);
+
+export const RUN_LOG_SCENARIOS = {
+  'run-log-t-joint': createScenario(REPORT_WELDS.rushedStretch),
+  'run-log-plate': createScenario(REPORT_WELDS.slowPlate),
+  'run-log-lap-mm': createScenario(REPORT_WELDS.lap, { units: 'mm' }),
+  'run-log-groove-8-passes': createScenario(REPORT_WELDS.eightPassGroove),
+  'run-log-gyro-stretch': createScenario(REPORT_WELDS.gyroStretch, { distanceIn: 2.6 }),
+  'run-log-gyro-only': createScenario(REPORT_WELDS.gyroOnly),
+  'run-log-long-weave': createScenario(REPORT_WELDS.verticalWeave),
+  'run-log-defects': createScenario(REPORT_WELDS.failed, { scrollText: 'Defects' }),
+};

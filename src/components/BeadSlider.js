@@ -12,10 +12,11 @@ const THUMB_SIZE = 28;
 
 /**
  * Picks a position along the bead. `label` is the accessible name; the caller shows any heading.
+ * `children` is a picture of the bead, above the track, that can be tapped and dragged too.
  *
  * @param {{ defects: { startIn: number, endIn: number, verdict?: string }[] }} props
  */
-export function BeadSlider({ label, distanceIn, onChange, defects }) {
+export function BeadSlider({ label, distanceIn, onChange, defects, children }) {
   const units = useUnits();
   return (
     <SliderArea
@@ -24,9 +25,9 @@ export function BeadSlider({ label, distanceIn, onChange, defects }) {
       value={distanceIn}
       valueText={formatDistance(distanceIn, units).text}
       onChange={onChange}
-      style={styles.area}
     >
-      <View>
+      {children}
+      <View style={styles.track}>
         <BeadTrack defects={defects} />
         <View style={[styles.thumb, { left: getBeadPercent(distanceIn) }]} />
       </View>
@@ -36,7 +37,7 @@ export function BeadSlider({ label, distanceIn, onChange, defects }) {
 }
 
 const styles = StyleSheet.create({
-  area: { gap: spacing.sm, paddingTop: spacing.md },
+  track: { marginTop: spacing.md, marginBottom: spacing.sm },
   thumb: {
     position: 'absolute',
     top: (TRACK_HEIGHT - THUMB_SIZE) / 2,

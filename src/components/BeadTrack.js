@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getVerdictTone } from '../common/grading/cut/cutPositions.js';
 import { computeRamp } from '../common/math/scalar.js';
 import { colors } from '../common/theme/theme.js';
 import { MM_PER_INCH } from '../common/units/conversions.js';
@@ -21,11 +22,6 @@ const AXES = {
 /** Returns a style value such as "65%". */
 export function getBeadPercent(distanceIn) {
   return `${100 * computeRamp(distanceIn, 0, COUPON_LENGTH_IN)}%`;
-}
-
-/** Returns the theme tone of a report row's verdict. */
-export function getVerdictTone(verdict) {
-  return verdict === 'out_of_limit' ? 'error' : 'warning';
 }
 
 /** The coupon's length as a bar, with each defect's stretch marked. Out-of-limit marks lie on top. */

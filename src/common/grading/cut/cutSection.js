@@ -6,7 +6,6 @@ import { convertFaceToPlateFrame, getPlateOutlines, PLATE_EXTENT_MM } from '../.
 import { clipToConvexOutline, clipToHalfPlane, hasArea } from './polygon.js';
 import { MIN_METAL_MM, readSectionColumns } from './sectionColumns.js';
 import { findFlaws, findHole, findPores } from './sectionFlaws.js';
-import { getBaseHeightMm } from '../../welding/jointProfile.js';
 
 /**
  * @typedef {import('./polygon.js').Point} Point
@@ -15,6 +14,7 @@ import { getBaseHeightMm } from '../../welding/jointProfile.js';
  * @typedef {object} CutPass
  * @property {number} passIndex
  * @property {Outline[]} outlines The pass's weld metal, from its fusion line to its face.
+ * @property {Point[][]} fusionLines The lower edge of the pass's weld metal.
  * @property {Point | null} labelPoint Inside the metal that later passes left; null if they left none.
  * @property {Point} crownPoint The middle of the face, where the metal froze last.
  *
@@ -23,6 +23,7 @@ import { getBaseHeightMm } from '../../welding/jointProfile.js';
  * @property {number} heatAffectedWidthMm
  * @property {Outline[]} heatAffectedZones
  * @property {CutPass[]} passes
+ * @property {Point[] | null} jointLine The joint's surface before welding, where weld metal now covers it.
  * @property {{ center: Point, radiusMm: number }[]} pores
  * @property {import('./sectionFlaws.js').Flaw[]} flaws
  */
@@ -74,11 +75,8 @@ function findSpan({ acrossMm }, predicate) {
   return { firstIndex: Math.max(0, firstIndex - 1), lastIndex: Math.min(acrossMm.length - 1, lastIndex + 1) };
 }
 
-function createWeldedPlates(geometry, cut) {
-  const gougedSpan = findSpan(
-    cut,
-    (acrossMm, index) => cut.surfaceMm[index] < getBaseHeightMm(geometry, acrossMm) - MIN_METAL_MM,
-  );
+function createWeldedPlates(cut) {
+  const gougedSpan = findSpan(cut, (_, index) => cut.surfaceMm[index] < cut.baseMm[index] - MIN_METAL_MM);
   if (!gougedSpan) return removeHole(cut, cut.plates);
   const farCorners = [
     [cut.acrossMm[gougedSpan.firstIndex], FAR_MM],
@@ -136,9 +134,18 @@ function createCutPass(cut, pass) {
   return {
     passIndex,
     outlines: removeHole(cut, outlines),
+    fusionLines: spans.map((span) => traceColumns(cut, floorMm, span)),
     labelPoint: findLabelPoint(cut, pass),
     crownPoint: convertFaceToPlateFrame(cut.joint, cut.acrossMm[crownIndex], ceilingMm[crownIndex]),
   };
+}
+
+function traceJointLine(cut) {
+  if (cut.passes.length === 0) return null;
+  return traceColumns(cut, cut.baseMm, {
+    firstIndex: Math.min(...cut.passes.map(({ spans }) => spans[0].firstIndex)),
+    lastIndex: Math.max(...cut.passes.map(({ spans }) => spans.at(-1).lastIndex)),
+  });
 }
 
 /**
@@ -155,10 +162,11 @@ export function createCutSection(geometry, distanceMm) {
   const heatInputsJPerMm = geometry.layers.map(({ sections }) => sections.heatInputJPerMm[sectionIndex]);
   const heatAffectedWidthMm = HEAT_AFFECTED_MM_PER_ROOT_HEAT * Math.sqrt(Math.max(0, ...heatInputsJPerMm));
   return {
-    plates: createWeldedPlates(geometry, cut),
+    plates: createWeldedPlates(cut),
     heatAffectedWidthMm,
     heatAffectedZones: createHeatAffectedZones(geometry, cut, heatAffectedWidthMm),
     passes: columns.passes.map((pass) => createCutPass(cut, pass)),
+    jointLine: traceJointLine(cut),
     pores: findPores(geometry, sectionIndex, columns),
     flaws: findFlaws(geometry, sectionIndex, columns, hole),
   };

@@ -3,5 +3,5 @@ export const ETCH_COLORS = {
   baseMetal: '#A9B1BA',
   heatAffectedZone: '#656C75',
   weldMetal: '#E6E3DC',
-  void: '#12161A',
+  void: '#171B20',
 };

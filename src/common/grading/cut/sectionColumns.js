@@ -1,7 +1,6 @@
 // One section of the bead geometry, as heights per column in the face frame.
 
 import { clampValue, interpolateLinear } from '../../math/scalar.js';
-import { MM_PER_INCH } from '../../units/conversions.js';
 import {
   COLUMN_COUNT,
   getColumnAcrossMm,
@@ -9,7 +8,6 @@ import {
   getSectionSurfaceMm,
   ROOT_COLUMN_INDEX,
 } from '../../welding/beadGeometry.js';
-import { getPlateOutlines } from '../../welding/jointPlates.js';
 
 /** Thinner weld metal is rounding error from the coupon file. */
 export const MIN_METAL_MM = 0.02;
@@ -23,19 +21,6 @@ export const MIN_METAL_MM = 0.02;
  * @property {Float32Array} remeltFloorMm Above this height, later passes melted the metal again.
  * @property {{ firstIndex: number, lastIndex: number }[]} spans Columns from toe to toe of each piece of metal.
  */
-
-/** Returns, per column, the height at which a line into the metal leaves the back of the joint. */
-function getBackHeightsMm(geometry, acrossMm) {
-  const thicknessMm = geometry.thicknessIn * MM_PER_INCH;
-  if (geometry.joint === 'bead_on_plate') return acrossMm.map(() => -thicknessMm);
-  if (geometry.joint === 'v_groove') {
-    const [backingMinXMm, backingMinYMm] = getPlateOutlines(geometry).at(-1)[0];
-    return acrossMm.map((across) => (Math.abs(across) < -backingMinXMm ? backingMinYMm : 0));
-  }
-  const diagonalMm = Math.SQRT2 * thicknessMm;
-  const isBehindUpright = (across) => geometry.joint === 't_joint' && across < -diagonalMm / 2;
-  return acrossMm.map((across) => (isBehindUpright(across) ? -across : across) - diagonalMm);
-}
 
 function findMetalSpans(floorMm, ceilingMm) {
   const spans = [];
@@ -56,37 +41,37 @@ function getLowerHeightsMm(firstMm, secondMm) {
   return lowerMm;
 }
 
-function getFloorHeightsMm(startSurfaceMm, fusionDepthMm, backMm) {
-  const floorMm = backMm.slice();
+function getFloorHeightsMm(startSurfaceMm, fusionDepthMm, ceilingMm) {
+  const floorMm = ceilingMm.slice();
   for (let index = 0; index < COLUMN_COUNT; index++) {
     const heightMm = startSurfaceMm[index] - fusionDepthMm[index];
-    if (heightMm > floorMm[index]) floorMm[index] = heightMm;
+    if (heightMm < floorMm[index]) floorMm[index] = heightMm;
   }
   return floorMm;
 }
 
 /**
- * @returns {{ acrossMm: Float32Array, surfaceMm: Float32Array, passes: PassColumns[] }}
+ * @returns {{ acrossMm: Float32Array, baseMm: Float32Array, surfaceMm: Float32Array, passes: PassColumns[] }}
  *   `passes` holds only those that left metal in the section.
  */
 export function readSectionColumns(geometry, sectionIndex) {
   const acrossMm = new Float32Array(COLUMN_COUNT).map((_, index) => getColumnAcrossMm(geometry, index));
-  const backMm = getBackHeightsMm(geometry, acrossMm);
   const surfaceMm = getSectionSurfaceMm(geometry, sectionIndex);
+  const baseMm = getSectionSurfaceMm(geometry, sectionIndex, 0);
   const passes = [];
   let remeltFloorMm = new Float32Array(COLUMN_COUNT).fill(Infinity);
   for (let passIndex = geometry.layers.length - 1; passIndex >= 0; passIndex--) {
     const layer = geometry.layers[passIndex];
-    const startSurfaceMm = getSectionSurfaceMm(geometry, sectionIndex, passIndex);
+    const startSurfaceMm = passIndex === 0 ? baseMm : getSectionSurfaceMm(geometry, sectionIndex, passIndex);
     const ceilingMm = getLowerHeightsMm(getSectionRow(layer.surfaceMm, sectionIndex), surfaceMm);
     const fusionDepthMm = getSectionRow(layer.fusionDepthMm, sectionIndex);
-    const floorMm = getLowerHeightsMm(getFloorHeightsMm(startSurfaceMm, fusionDepthMm, backMm), ceilingMm);
+    const floorMm = getFloorHeightsMm(startSurfaceMm, fusionDepthMm, ceilingMm);
     const spans = findMetalSpans(floorMm, ceilingMm);
     if (spans.length === 0) continue;
     passes.unshift({ passIndex, startSurfaceMm, floorMm, ceilingMm, remeltFloorMm, spans });
     remeltFloorMm = getLowerHeightsMm(remeltFloorMm, floorMm);
   }
-  return { acrossMm, surfaceMm, passes };
+  return { acrossMm, baseMm, surfaceMm, passes };
 }
 
 /** Returns the index of the column nearest to `acrossMm`, clamped to the grid. */

@@ -74,11 +74,10 @@ function findToeFlaws(geometry, sectionIndex, columns, pass) {
 }
 
 /** Returns the stretch of the original joint faces, around the root, that lies unmelted under weld metal. */
-function findUnfusedRoot(geometry, { acrossMm, surfaceMm, passes }) {
+function findUnfusedRoot(geometry, { acrossMm, baseMm, surfaceMm, passes }) {
   function isUnfused(index) {
-    const baseMm = getBaseHeightMm(geometry, acrossMm[index]);
-    const isCovered = surfaceMm[index] > baseMm + MIN_METAL_MM;
-    return isCovered && passes.every(({ floorMm }) => floorMm[index] > baseMm - MIN_METAL_MM);
+    const isCovered = surfaceMm[index] > baseMm[index] + MIN_METAL_MM;
+    return isCovered && passes.every(({ floorMm }) => floorMm[index] > baseMm[index] - MIN_METAL_MM);
   }
   if (geometry.joint === 'bead_on_plate' || !isUnfused(ROOT_COLUMN_INDEX)) return null;
 

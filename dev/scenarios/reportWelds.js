@@ -1,0 +1,62 @@
+// The welds behind the Inspection, Cut View and Run Log scenarios.
+
+import { createScriptedWeld } from '../scripted-welder/scriptedWeld.js';
+
+function createTechnique(faults) {
+  return { tremorGain: 1, ...faults };
+}
+
+/** Options for `createScriptedWeld`. The default joint is a flat 1/4 in T-joint. */
+export const REPORT_WELDS = {
+  clean: { technique: createTechnique() },
+  rushedStretch: { technique: createTechnique({ excursion: { startIn: 3.3, endIn: 4.5, speedRatio: 1.7 } }) },
+  minorDefects: {
+    technique: createTechnique({ excursion: { startIn: 1.6, endIn: 2.6, stickoutIn: 0.95 } }),
+  },
+  failed: { machine: { gasCfh: 12 }, technique: createTechnique({ speedRatio: 2, fillsCrater: false }) },
+  slowPlate: { joint: 'bead_on_plate', technique: createTechnique({ speedRatio: 0.5 }) },
+  plate: { joint: 'bead_on_plate', thicknessIn: 0.1875, technique: createTechnique() },
+  lap: { joint: 'lap', thicknessIn: 0.1875, technique: createTechnique() },
+  sheetLap: { joint: 'lap', thicknessIn: 0.0239, technique: createTechnique() },
+  burnThrough: {
+    joint: 'bead_on_plate',
+    thicknessIn: 0.0598,
+    technique: createTechnique({ speedRatio: 0.4 }),
+  },
+  missedRoot: { technique: createTechnique({ aimOffsetIn: 0.22 }) },
+  threePassFillet: { thicknessIn: 0.375, technique: createTechnique() },
+  eightPassGroove: { joint: 'v_groove', thicknessIn: 0.5, passCount: 8, technique: createTechnique() },
+  grooveDraft: { joint: 'v_groove', thicknessIn: 0.375, completedPassCount: 2, technique: createTechnique() },
+  verticalWeave: {
+    position: 'vertical_up',
+    technique: createTechnique({ tremorGain: 2.5, speedRatio: 0.8 }),
+  },
+  shortBead: { technique: createTechnique({ lengthRatio: 0.5 }) },
+  gyroStretch: {
+    technique: createTechnique({ excursion: { startIn: 2, endIn: 3.2, trackingSource: 'gyro' } }),
+  },
+  gyroOnly: { technique: createTechnique({ trackingSource: 'gyro', travelDeg: 18 }) },
+};
+
+/** Welds and stores a coupon, and opens `routeName` on it. */
+export async function openScriptedWeld(preview, routeName, weldOptions, params) {
+  const weld = createScriptedWeld(weldOptions);
+  // The save-failed scenarios make this reject.
+  await Promise.allSettled([preview.services.repository.saveWeld(weld)]);
+  await preview.openScreen(routeName, { couponId: weld.coupon.id, ...params });
+}
+
+/** Returns a Scenario for Cut View or Run Log, at `distanceIn`. */
+export function createPositionScenario(
+  routeName,
+  weldOptions,
+  { distanceIn = 3.9, units = 'in', scrollText } = {},
+) {
+  return {
+    async run(preview) {
+      preview.updateSettings({ units });
+      await openScriptedWeld(preview, routeName, weldOptions, { distanceIn });
+      if (scrollText) await preview.scrollToText(scrollText);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+// Positions along the bead: where it ends, and which defects lie at a cut.
+
+import { MM_PER_INCH } from '../../units/conversions.js';
+import { SECTION_COUNT, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
+import { DEFECT_TYPES } from '../defectTypes.js';
+import { judgeWeld } from '../judgement.js';
+import { hasDeposit } from '../sectionMeasurements.js';
+
+const SECTION_SPACING_IN = SECTION_SPACING_MM / MM_PER_INCH;
+
+/** Wider than the bare plate that a full-length bead leaves at each end of the coupon. */
+const SNAP_DISTANCE_IN = 0.5;
+
+/** Returns the theme tone of a verdict. */
+export function getVerdictTone(verdict) {
+  return verdict === 'out_of_limit' ? 'error' : 'warning';
+}
+
+/** Returns the weld's Defects with their `label`, and their `verdict` and `tone` under `judge`, worst first. */
+export function listJudgedDefects(weld, judge) {
+  return judgeWeld(weld, judge).findings.flatMap(({ type, defects, verdict }) =>
+    defects.map((defect) => ({
+      ...defect,
+      label: DEFECT_TYPES[type].label,
+      verdict,
+      tone: getVerdictTone(verdict),
+    })),
+  );
+}
+
+/** Returns the first defect of each type among `defects`. */
+export function selectOnePerType(defects) {
+  return defects.filter(({ type }, index) => defects.findIndex((other) => other.type === type) === index);
+}
+
+/** Returns one defect for each type that the cut at `distanceIn` passes through. */
+export function findDefectsAt(defects, distanceIn) {
+  const marginIn = SECTION_SPACING_IN / 2;
+  return selectOnePerType(
+    defects.filter(
+      ({ startIn, endIn }) => distanceIn >= startIn - marginIn && distanceIn <= endIn + marginIn,
+    ),
+  );
+}
+
+/** Returns the distance of every section that holds weld metal, in order. */
+export function listWeldedDistancesIn(geometry) {
+  return Array.from({ length: SECTION_COUNT }, (_, sectionIndex) => sectionIndex)
+    .filter((sectionIndex) => geometry.layers.some((layer) => hasDeposit(layer, sectionIndex)))
+    .map((sectionIndex) => sectionIndex * SECTION_SPACING_IN);
+}
+
+export function getBeadMiddleIn(weldedDistancesIn) {
+  return weldedDistancesIn[Math.floor(weldedDistancesIn.length / 2)] ?? 0;
+}
+
+/** Moves a cut just past either end of the bead onto that end. A cut further out stays on bare plate. */
+export function snapToBeadEnd(distanceIn, weldedDistancesIn) {
+  const startIn = weldedDistancesIn[0];
+  const endIn = weldedDistancesIn.at(-1);
+  if (distanceIn < startIn && distanceIn >= startIn - SNAP_DISTANCE_IN) return startIn;
+  if (distanceIn > endIn && distanceIn <= endIn + SNAP_DISTANCE_IN) return endIn;
+  return distanceIn;
+}

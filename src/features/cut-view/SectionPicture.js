@@ -1,0 +1,121 @@
+import { useMemo } from 'react';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import etchGrainImage from '../../../assets/etch-grain.png';
+import { ETCH_COLORS } from '../../common/grading/cut/etchColors.js';
+import { createSectionView, measureWeldBounds } from '../../common/grading/cut/sectionView.js';
+import { colors, MAX_FONT_SCALE, radii, spacing } from '../../common/theme/theme.js';
+import { EtchedSection } from '../../components/EtchedSection.js';
+import { Text } from '../../components/Text.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
+import { useUnits } from '../../hooks/useUnits.js';
+import { createCutDrawing, PASS_NUMBER_SIZE_PX } from './cutDrawing.js';
+import { getPicturePaddingPx } from './sectionDimensions.js';
+
+const MIN_HEIGHT = 216;
+/** Lets a label that is wider than its estimate overflow its box instead of wrapping. */
+const LABEL_OVERFLOW = 40;
+
+/** A dark edge keeps the line readable on bright metal. */
+function OutlinedPath({ path, tone, widthPx }) {
+  return (
+    <>
+      <Path d={path} stroke={ETCH_COLORS.void} strokeOpacity={0.8} strokeWidth={widthPx + 2} />
+      <Path d={path} stroke={colors[tone]} strokeWidth={widthPx} />
+    </>
+  );
+}
+
+function PictureLabel({ text, tone }) {
+  return (
+    <View style={styles.labelArea}>
+      <View style={styles.label}>
+        <Text variant="small" tone={tone}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function SectionDrawing({ size, geometry, ...cut }) {
+  const units = useUnits();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const bounds = useMemo(() => measureWeldBounds(geometry), [geometry]);
+  const view = createSectionView(bounds, size, getPicturePaddingPx(geometry.joint));
+  const drawing = createCutDrawing({ ...cut, geometry, bounds, view, units, fontScale });
+  const layerStyle = { position: 'absolute', width: size.widthPx, height: size.heightPx };
+  return (
+    <>
+      <Svg style={layerStyle}>
+        <EtchedSection paths={drawing.paths} />
+      </Svg>
+      <Image source={etchGrainImage} resizeMode="cover" style={layerStyle} />
+      <Svg style={layerStyle}>
+        <G fill="none" strokeLinecap="round">
+          {drawing.jointLine && (
+            <Path d={drawing.jointLine} stroke={ETCH_COLORS.void} strokeOpacity={0.7} strokeDasharray="3 4" />
+          )}
+          <Path d={drawing.extensionLines} stroke={colors.info} strokeWidth={0.8} />
+          <OutlinedPath path={drawing.dimensionLines} tone="info" widthPx={1.6} />
+          {drawing.labels.map(
+            ({ text, tone, leader }) =>
+              leader && <OutlinedPath key={text} path={leader} tone={tone} widthPx={1.1} />,
+          )}
+        </G>
+      </Svg>
+      {drawing.passNumbers.map(({ number, box }) => (
+        <View key={number} style={[styles.box, styles.passNumber, box]}>
+          <Text variant="small" allowFontScaling={false}>
+            {number}
+          </Text>
+        </View>
+      ))}
+      {drawing.labels.map(({ text, tone, box }) => (
+        <View key={text} style={[styles.box, box]}>
+          <PictureLabel text={text} tone={tone} />
+        </View>
+      ))}
+      <View style={[styles.box, drawing.scaleBar.box]}>
+        <View style={[styles.scaleBar, { width: drawing.scaleBar.lengthPx }]} />
+        <PictureLabel text={drawing.scaleBar.text} tone="textMuted" />
+      </View>
+    </>
+  );
+}
+
+/** The etched section with its dimensions and callouts. `cut` has the props of `createCutDrawing`. */
+export function SectionPicture(cut) {
+  const [size, handleLayout] = useLayoutSize();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Etched cross section"
+      onLayout={handleLayout}
+      style={styles.picture}
+    >
+      {size && <SectionDrawing size={size} {...cut} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    flexGrow: 1,
+    minHeight: MIN_HEIGHT,
+    borderRadius: radii.card,
+    backgroundColor: ETCH_COLORS.void,
+    overflow: 'hidden',
+  },
+  box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  labelArea: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: -LABEL_OVERFLOW },
+  label: {
+    paddingHorizontal: spacing.xs + 2,
+    paddingVertical: 2,
+    borderRadius: radii.tag,
+    backgroundColor: ETCH_COLORS.void,
+  },
+  passNumber: { borderRadius: PASS_NUMBER_SIZE_PX / 2, backgroundColor: colors.outline },
+  scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textMuted },
+});
