@@ -12,8 +12,8 @@ function useIsForeground() {
 }
 
 /** Reads the permission again on each return to the foreground, since system settings can change it. */
-function useCameraPermission(isForeground) {
-  const { camera, linking } = useServices();
+function useCameraPermission() {
+  const { appState, camera, linking } = useServices();
   const [permissionStatus, setPermissionStatus] = useState(null);
 
   const refreshPermission = useCallback(
@@ -21,8 +21,9 @@ function useCameraPermission(isForeground) {
     [camera],
   );
   useEffect(() => {
-    if (isForeground) refreshPermission();
-  }, [isForeground, refreshPermission]);
+    refreshPermission();
+    return appState.subscribe((isForeground) => isForeground && refreshPermission());
+  }, [appState, refreshPermission]);
 
   const requestCamera = useCallback(async () => {
     if (permissionStatus === 'denied') await linking.openAppSettings();
@@ -66,12 +67,15 @@ function getCameraStatus(permissionStatus, streamStatus) {
  * Runs a tracker on the phone's sensors while `isActive` and the app is in the foreground. Frames reach
  * it only while a `<CameraPreview tracking={tracking} />` is mounted.
  *
- * @param {{ surface: 'bench' | 'wall', isActive: boolean, onUpdate?: (trackerState: object) => void }} options
- *   `onUpdate` is called 30 times per second of sample time, with or without the camera.
+ * @param {object} options
+ * @param {'bench' | 'wall'} options.surface
+ * @param {boolean} [options.isFocusLocked] Set it once the phone is at its working distance.
+ * @param {(trackerState: object) => void} [options.onUpdate] Called 30 times per second of sample time,
+ *   with or without the camera.
  * @returns `tracker`; `cameraStatus` ('starting', 'on', 'denied' or 'error'; the last two mean gyro only);
  *   `requestCamera()`, which prompts for the permission or opens the system settings; and `feed`.
  */
-export function useTracker({ surface, isActive, onUpdate }) {
+export function useTracker({ surface, isActive, isFocusLocked = false, onUpdate }) {
   const { motionSensors } = useServices();
   const store = useStore();
   // Settings are read once, so that storing a new camera height does not replace the running tracker.
@@ -83,7 +87,7 @@ export function useTracker({ surface, isActive, onUpdate }) {
 
   const isForeground = useIsForeground();
   const isRunning = isActive && isForeground;
-  const { permissionStatus, refreshPermission, requestCamera } = useCameraPermission(isForeground);
+  const { permissionStatus, refreshPermission, requestCamera } = useCameraPermission();
   const isCameraActive = isRunning && permissionStatus === 'granted';
   const { streamStatus, onFrame, onError } = useCameraStream(feed, isCameraActive, refreshPermission);
   const cameraStatus = getCameraStatus(permissionStatus, streamStatus);
@@ -101,8 +105,8 @@ export function useTracker({ surface, isActive, onUpdate }) {
       feed,
       cameraStatus,
       requestCamera,
-      cameraViewProps: { isActive: isCameraActive, onFrame, onError },
+      cameraViewProps: { isActive: isCameraActive, isFocusLocked, onFrame, onError },
     }),
-    [tracker, feed, cameraStatus, requestCamera, isCameraActive, onFrame, onError],
+    [tracker, feed, cameraStatus, requestCamera, isCameraActive, isFocusLocked, onFrame, onError],
   );
 }

@@ -1,3 +1,7 @@
+import { createCamera } from './sensing/camera.js';
+import { createMotionSensors } from './sensing/motionSensors.js';
+
 export function createSensingServices() {
-  return {};
+  const motionSensors = createMotionSensors();
+  return { motionSensors, camera: createCamera({ getSensorTimeS: motionSensors.getLatestTimeS }) };
 }
