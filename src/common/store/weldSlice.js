@@ -7,6 +7,7 @@ export const PREPARATION_PHASES = ['grip', 'touch_off', 'touch_off_failed'];
 
 const CLOSED_STATE = {
   phase: 'closed',
+  couponId: null,
   setup: null,
   passIndex: 0,
   machine: null,
@@ -26,15 +27,15 @@ export const weldSlice = createSlice({
   name: 'weld',
   initialState: CLOSED_STATE,
   reducers: {
-    openWeld: (_weld, { payload: { setup, passIndex, machine, targets } }) => ({
+    openWeld: (_weld, { payload: { couponId, setup, passPlan } }) => ({
       ...CLOSED_STATE,
+      ...passPlan,
       phase: 'grip',
+      couponId,
       setup,
-      passIndex,
-      machine,
-      targets,
     }),
-    closeWeld: () => CLOSED_STATE,
+    /** A closing screen unmounts after its transition, by which time another weld can be open. */
+    closeWeld: (weld, { payload: couponId }) => (weld.couponId === couponId ? CLOSED_STATE : undefined),
 
     startTouchOff: createTransition(['grip', 'touch_off_failed'], 'touch_off'),
     failTouchOff: createTransition(['touch_off'], 'touch_off_failed'),
@@ -51,8 +52,9 @@ export const weldSlice = createSlice({
     /** Starts without a bead: after a discard, for a redo, or for the next pass. */
     beginPass: createTransition(['interrupted', 'pass_complete'], 'ready', { hasStruck: false }),
 
-    setPassPlan(weld, { payload: { passIndex, machine, targets } }) {
-      Object.assign(weld, { passIndex, machine, targets });
+    /** `passPlan` is `{ passIndex, machine, targets }`. */
+    setPassPlan(weld, { payload: passPlan }) {
+      Object.assign(weld, passPlan);
     },
     setSaveFailed(weld, { payload: hasSaveFailed }) {
       weld.hasSaveFailed = hasSaveFailed;

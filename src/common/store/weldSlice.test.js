@@ -15,7 +15,10 @@ const ACTION_NAMES_BY_PHASE = {
 };
 
 function reduceFromPhase(phase, ...actionNames) {
-  const openState = weldSlice.reducer(undefined, weldActions.openWeld({ setup: {}, ...PASS_PLAN }));
+  const openState = weldSlice.reducer(
+    undefined,
+    weldActions.openWeld({ couponId: 'current', setup: {}, passPlan: PASS_PLAN }),
+  );
   return [...ACTION_NAMES_BY_PHASE[phase], ...actionNames].reduce(
     (state, actionName) => weldSlice.reducer(state, weldActions[actionName]()),
     openState,
@@ -35,7 +38,6 @@ test.each([
   ['too_short', 'strikeArc', 'arc_on'],
   ['interrupted', 'continuePass', 'ready'],
   ['pass_complete', 'beginPass', 'ready'],
-  ['arc_on', 'closeWeld', 'closed'],
 ])('in %s, %s leads to %s', (phase, actionName, expectedPhase) => {
   expect(reduceFromPhase(phase, actionName).phase).toBe(expectedPhase);
 });
@@ -58,4 +60,12 @@ test('a discarded pass has no unfinished bead', () => {
 
 test.each(['ready', 'too_short', 'pass_complete'])('phase %s has no unfinished bead', (phase) => {
   expect(hasUnfinishedBead(reduceFromPhase(phase))).toBe(false);
+});
+
+test.each([
+  ['current', 'closed'],
+  ['previous', 'ready'],
+])('closing the %s weld leaves phase %s', (couponId, expectedPhase) => {
+  const state = weldSlice.reducer(reduceFromPhase('ready'), weldActions.closeWeld(couponId));
+  expect(state.phase).toBe(expectedPhase);
 });

@@ -1,0 +1,118 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { selectWeld } from '../../../common/store/weldSlice.js';
+import { applyOpacity, colors, radii, spacing } from '../../../common/theme/theme.js';
+import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
+import { useSettings } from '../../../hooks/useSettings.js';
+import { isCameraOff } from '../cameraStatus.js';
+import { CueBanner } from '../coaching/CueBanner.js';
+import { GaugePanel } from '../gauges/GaugePanel.js';
+import { CAMERA_PREVIEW_SIZE } from '../preparation/SurfaceCard.js';
+import { WeldScene } from '../scene/WeldScene.js';
+import { WeldHeader } from '../WeldHeader.js';
+import { InterruptedPanel } from './InterruptedPanel.js';
+import { JointProgress } from './JointProgress.js';
+import { PassCompletePanel } from './PassCompletePanel.js';
+import { PassTools } from './PassTools.js';
+import { StatusHint } from './StatusHint.js';
+import { Trigger } from './Trigger.js';
+
+export const HOOD_UP_PHASES = ['ready', 'too_short'];
+
+const DECISION_PANELS = { interrupted: InterruptedPanel, pass_complete: PassCompletePanel };
+
+function TriggerPanel({ session }) {
+  return (
+    <>
+      <JointProgress session={session} />
+      <Trigger session={session} />
+    </>
+  );
+}
+
+/** The hint at the top of the scene, beside the camera preview; the cue or the tools at its bottom. */
+function SceneOverlay({ session, tracking, isTipVisible }) {
+  const { phase, setup } = useSelector(selectWeld);
+  const { coachingOn } = useSettings();
+  const isHoodUp = HOOD_UP_PHASES.includes(phase);
+  return (
+    <>
+      <View style={setup.hand === 'left' ? styles.reversedRow : styles.row}>
+        {isHoodUp && !isCameraOff(tracking.cameraStatus) && <View style={styles.cameraSpace} />}
+        <StatusHint session={session} tracking={tracking} isTipVisible={isTipVisible} style={styles.hint} />
+      </View>
+      {isHoodUp && <PassTools session={session} />}
+      {phase === 'arc_on' && coachingOn && <CueBanner session={session} />}
+    </>
+  );
+}
+
+/** The 3D scene with the gauges above it and the trigger below. `topHeightPx` is the gauges' lower edge. */
+export function HoodView({ session, tracking, isActive, topHeightPx, onTopLayout }) {
+  const { phase, setup } = useSelector(selectWeld);
+  const { coachingOn } = useSettings();
+  const safeArea = useSafeAreaInsets();
+  const [bottomSize, handleBottomLayout] = useLayoutSize();
+  const [isTipVisible, setIsTipVisible] = useState(true);
+  // The session dispatches a pass plan whenever it replaces its attempt.
+  const { passRun, machine, frame } = useSelector(() => session.getAttempt());
+  const frameRef = useMemo(() => ({ current: frame }), [frame]);
+  const hasTrigger = !DECISION_PANELS[phase];
+  const BottomPanel = DECISION_PANELS[phase] ?? TriggerPanel;
+
+  return (
+    <>
+      <WeldScene
+        setup={setup}
+        machine={machine}
+        passRun={passRun}
+        frameRef={frameRef}
+        isCoachingOn={coachingOn}
+        isActive={isActive}
+        insets={{ top: topHeightPx, bottom: bottomSize?.heightPx ?? 0 }}
+        onTipVisibilityChange={setIsTipVisible}
+        style={StyleSheet.absoluteFill}
+      />
+      <View onLayout={onTopLayout}>
+        <View style={[styles.header, { paddingTop: safeArea.top }]}>
+          <WeldHeader session={session} cameraStatus={tracking.cameraStatus} />
+        </View>
+        <View style={styles.gauges}>{coachingOn && hasTrigger && <GaugePanel session={session} />}</View>
+      </View>
+      <View style={styles.overlay}>
+        {hasTrigger && <SceneOverlay session={session} tracking={tracking} isTipVisible={isTipVisible} />}
+      </View>
+      <View
+        onLayout={handleBottomLayout}
+        style={[styles.bottomPanel, { paddingBottom: Math.max(safeArea.bottom, spacing.md) }]}
+      >
+        <BottomPanel session={session} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {},
+  gauges: { paddingHorizontal: spacing.lg },
+  overlay: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  row: { flexDirection: 'row' },
+  reversedRow: { flexDirection: 'row-reverse' },
+  cameraSpace: { width: CAMERA_PREVIEW_SIZE.width + spacing.sm },
+  hint: { flexShrink: 1 },
+  bottomPanel: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: applyOpacity(colors.background, 0.92),
+  },
+});

@@ -1,0 +1,24 @@
+import { useSelector } from 'react-redux';
+import { selectWeld } from '../../../common/store/weldSlice.js';
+import { formatDistance } from '../../../common/units/format.js';
+import { Button } from '../../../components/Button.js';
+import { Text } from '../../../components/Text.js';
+import { useUnits } from '../../../hooks/useUnits.js';
+import { ButtonRow } from '../ButtonRow.js';
+import { DecisionPanel } from './DecisionPanel.js';
+
+export function InterruptedPanel({ session }) {
+  const { passIndex } = useSelector(selectWeld);
+  const lengthText = formatDistance(session.getAttempt().passRun.getLengthIn(), useUnits()).text;
+  return (
+    <DecisionPanel icon="pause-circle-outline" tone="warning" title="Weld interrupted">
+      <Text tone="textMuted">
+        {`The arc stopped after ${lengthText}. Pick up in the crater, or discard this pass and run it again.`}
+      </Text>
+      <ButtonRow>
+        <Button label="Discard pass" onPress={() => session.beginPass(passIndex)} />
+        <Button variant="primary" label="Continue pass" onPress={session.continuePass} />
+      </ButtonRow>
+    </DecisionPanel>
+  );
+}

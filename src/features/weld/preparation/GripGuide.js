@@ -1,0 +1,27 @@
+import { useWindowDimensions } from 'react-native';
+import { getGripInstructions } from '../../../components/grip-illustration/gripInstructions.js';
+import { GripIllustration } from '../../../components/GripIllustration.js';
+import { IconList } from '../../../components/IconList.js';
+import { Text } from '../../../components/Text.js';
+import { useUnits } from '../../../hooks/useUnits.js';
+
+const MAX_ILLUSTRATION_HEIGHT_FRACTION = 0.44;
+
+export function GripGuide({ setup }) {
+  const units = useUnits();
+  const { height } = useWindowDimensions();
+  return (
+    <>
+      <GripIllustration
+        joint={setup.joint}
+        position={setup.position}
+        hand={setup.hand}
+        style={{ maxHeight: MAX_ILLUSTRATION_HEIGHT_FRACTION * height }}
+      />
+      <Text role="heading" variant="title">
+        Take your grip
+      </Text>
+      <IconList items={getGripInstructions(setup, units)} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useSelector } from 'react-redux';
+import { selectWeld } from '../../../common/store/weldSlice.js';
+import { Button } from '../../../components/Button.js';
+import { Notice } from '../../../components/Notice.js';
+import { Screen } from '../../../components/Screen.js';
+import { ButtonRow } from '../ButtonRow.js';
+import { isCameraOff } from '../cameraStatus.js';
+import { WeldHeader } from '../WeldHeader.js';
+import { GripGuide } from './GripGuide.js';
+import { SurfaceCard } from './SurfaceCard.js';
+import { TouchOffGuide } from './TouchOffGuide.js';
+
+function GyroOnlyPreparation({ session, tracking: { tracker, cameraStatus, requestCamera } }) {
+  const isDenied = cameraStatus === 'denied';
+  const buttons = (
+    <ButtonRow>
+      {isDenied && <Button label="Use camera" onPress={requestCamera} />}
+      <Button variant="primary" label="Start welding" onPress={() => session.finishPreparation(tracker)} />
+    </ButtonRow>
+  );
+  return (
+    <Screen header={<WeldHeader session={session} cameraStatus={cameraStatus} />} footer={buttons}>
+      <Notice
+        tone={isDenied ? 'info' : 'warning'}
+        icon="camera-off-outline"
+        title={isDenied ? 'Gyro only' : "The camera isn't working"}
+        message="Your angles are measured. Speed, stickout and aim are estimated."
+      />
+      <GripGuide setup={session.setup} />
+    </Screen>
+  );
+}
+
+function CameraPreparation({ session, tracking: { tracker, cameraStatus } }) {
+  const { phase } = useSelector(selectWeld);
+  const hasFailed = phase === 'touch_off_failed';
+  const header = (
+    <>
+      <WeldHeader session={session} cameraStatus={cameraStatus} />
+      <SurfaceCard session={session} cameraStatus={cameraStatus} />
+    </>
+  );
+  const buttons = (
+    <ButtonRow>
+      <Button label="Skip" onPress={() => session.finishPreparation(tracker)} />
+      {phase !== 'touch_off' && (
+        <Button
+          variant="primary"
+          label={hasFailed ? 'Try again' : 'Start touch-off'}
+          onPress={() => session.startTouchOff(tracker)}
+        />
+      )}
+    </ButtonRow>
+  );
+  return (
+    <Screen header={header} footer={buttons}>
+      {phase === 'grip' ? (
+        <GripGuide setup={session.setup} />
+      ) : (
+        <TouchOffGuide session={session} hasFailed={hasFailed} />
+      )}
+    </Screen>
+  );
+}
+
+/** The grip guide and the touch-off. Without a camera there is nothing to touch off. */
+export function PreparationView({ session, tracking }) {
+  const Preparation = isCameraOff(tracking.cameraStatus) ? GyroOnlyPreparation : CameraPreparation;
+  return <Preparation session={session} tracking={tracking} />;
+}

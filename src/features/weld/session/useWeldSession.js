@@ -1,0 +1,32 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useStore } from 'react-redux';
+import { getSurface } from '../../../common/tracking/torch/grip.js';
+import { useServices } from '../../../hooks/useServices.js';
+import { useTracker } from '../../../hooks/useTracker.js';
+import { useWeldFeedback } from '../feedback/useWeldFeedback.js';
+import { createWeldSession } from './weldSession.js';
+
+function useKeepAwake(isActive) {
+  const { keepAwake } = useServices();
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const reportError = (error) => console.warn('Cannot change the keep-awake lock', error);
+    keepAwake.acquireLock().catch(reportError);
+    return () => {
+      keepAwake.releaseLock().catch(reportError);
+    };
+  }, [isActive, keepAwake]);
+}
+
+/** Opens a weld session, and connects it to the phone's sensors, speaker and screen while `isActive`. */
+export function useWeldSession({ setup, storedWeld, isActive }) {
+  const store = useStore();
+  const services = useServices();
+  const [session] = useState(() => createWeldSession({ store, services, setup, storedWeld }));
+  useLayoutEffect(() => session.openSession(), [session]);
+
+  const tracking = useTracker({ surface: getSurface(setup), isActive, onUpdate: session.addTrackerState });
+  useWeldFeedback(session, isActive);
+  useKeepAwake(isActive);
+  return { session, tracking };
+}
