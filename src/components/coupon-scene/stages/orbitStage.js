@@ -22,6 +22,7 @@ const EASING_TIME_CONSTANT_S = 0.09;
 const MAX_FRAME_DURATION_S = 0.06;
 
 const HALF_TURN_ABOUT_JOINT = new Quaternion(1, 0, 0, 0);
+const ROTATION_STEP = new Quaternion().setFromEuler(new Euler(0, Math.PI / 4));
 
 /**
  * The coupon in three dimensions, with the commands that turn, zoom and cut it.
@@ -105,6 +106,11 @@ export function createOrbitStage(
     multiplyZoom(factor) {
       goal.zoom = clampValue(goal.zoom * factor, ZOOM_RANGE.min, ZOOM_RANGE.max);
       onZoomChange?.(goal.zoom);
+      animateToGoal();
+    },
+
+    rotateOneStep() {
+      goal.rotation.premultiply(ROTATION_STEP);
       animateToGoal();
     },
 

@@ -1,5 +1,59 @@
-import { CouponScene } from '../../../components/coupon-scene/CouponScene.js';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { colors } from '../../../common/theme/theme.js';
+import { SceneCanvas } from '../../../components/coupon-scene/SceneCanvas.js';
+import { TipMarker } from './TipMarker.js';
+import { createWeldStage } from './weldStage.js';
 
-export function WeldScene({ passRun, style }) {
-  return <CouponScene geometry={passRun.simulation.geometry} style={style} />;
+/**
+ * The view through the hood. It polls `frameRef` and draws only when the frame has changed.
+ *
+ * @param {object} props
+ * @param {{ current: import('./weldStage.js').WeldFrame }} props.frameRef
+ * @param {{ top: number, bottom: number }} props.insets The pixels that other views cover.
+ */
+export function WeldScene({
+  setup,
+  machine,
+  passRun,
+  frameRef,
+  isCoachingOn,
+  isActive,
+  insets: { top, bottom },
+  onTipVisibilityChange,
+  style,
+}) {
+  const isMotionReduced = useReducedMotion();
+  const tipPlacement = useSharedValue(null);
+  const [tipMode, setTipMode] = useState('aiming');
+  const stage = useMemo(() => createWeldStage(setup, passRun), [setup, passRun]);
+
+  useEffect(() => {
+    stage.setOptions({
+      getFrame: () => frameRef.current,
+      shade: machine.shade,
+      insets: { top, bottom },
+      isCoachingOn,
+      isMotionReduced,
+      onTipPlacement: (placement) => tipPlacement.set(placement),
+      onTipModeChange: setTipMode,
+    });
+  }, [stage, frameRef, machine.shade, top, bottom, isCoachingOn, isMotionReduced, tipPlacement]);
+
+  const isTipVisible = tipMode !== 'out_of_view';
+  useEffect(() => {
+    onTipVisibilityChange?.(isTipVisible);
+  }, [isTipVisible, onTipVisibilityChange]);
+
+  return (
+    <View aria-hidden style={[styles.scene, style]}>
+      <SceneCanvas stage={stage} isPolling={isActive} />
+      <TipMarker placement={tipPlacement} mode={tipMode} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  scene: { backgroundColor: colors.background, overflow: 'hidden', pointerEvents: 'none' },
+});

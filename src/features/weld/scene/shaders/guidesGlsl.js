@@ -1,0 +1,36 @@
+/** The aim line, a weave's toe lines and the pace marker, drawn onto the face in display colours. */
+export const GUIDES_GLSL = /* glsl */ `
+  uniform vec4 aimLine; // Start distance, end distance, across, and the weave's half width, in millimetres
+  uniform vec2 paceMarker; // Distance, and 1 when shown
+  uniform float pointMm; // The size of one layout point
+  uniform vec3 aimColor;
+  uniform vec3 paceColor;
+
+  float getStrokeCoverage(float offsetMm, float widthMm, float pixelMm) {
+    return fadeOut(0.5 * (widthMm - pixelMm), 0.5 * (widthMm + pixelMm), abs(offsetMm));
+  }
+
+  float getAimCoverage(vec2 point, float pixelMm) {
+    float offsetMm = point.y - aimLine.z;
+    float widthMm = 1.8 * pointMm;
+    float beyondEndsMm = max(aimLine.x - point.x, point.x - aimLine.y);
+    float dashes = getStrokeCoverage(mod(point.x - aimLine.x, 4.0) - 2.0, 2.4, pixelMm);
+    float centerLine = getStrokeCoverage(offsetMm, widthMm, pixelMm) * dashes;
+    float toeLines = aimLine.w > 0.0 ? 0.8 * getStrokeCoverage(abs(offsetMm) - aimLine.w, 0.7 * widthMm, pixelMm) : 0.0;
+    float endBars = getStrokeCoverage(beyondEndsMm, widthMm, pixelMm) * getStrokeCoverage(offsetMm, 2.0 * aimLine.w + 8.0, pixelMm);
+    return max(step(beyondEndsMm, 0.0) * max(centerLine, toeLines), endBars);
+  }
+
+  // Two arrowheads that point at the joint from outside the puddle. Returns the distance inside them.
+  float getPaceMarkerDepthMm(vec2 point) {
+    float fromApexMm = abs(point.y - aimLine.z) - min(aimLine.w + puddleSize.z + 1.2, 36.0 * columnSpacingMm);
+    return min(0.55 * fromApexMm - 0.83 * abs(point.x - paceMarker.x), 14.0 * pointMm - fromApexMm);
+  }
+
+  vec3 drawGuides(vec3 color, vec2 point, bool isWelded, float pixelMm) {
+    if (!isWelded) color = mix(color, aimColor, getAimCoverage(point, pixelMm) * mix(0.85, 0.4, lensLevel));
+    float depthMm = getPaceMarkerDepthMm(point);
+    color *= 1.0 - 0.7 * paceMarker.y * smoothstep(-2.5 * pointMm, -pointMm, depthMm);
+    return mix(color, paceColor, paceMarker.y * smoothstep(-0.5 * pixelMm, 0.5 * pixelMm, depthMm));
+  }
+`;

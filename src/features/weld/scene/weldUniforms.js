@@ -1,0 +1,62 @@
+// The values that the weld scene's shaders share. shaders/weldLighting.js and puddleGlsl.js document each.
+
+import { Color, RedFormat, Vector2, Vector3, Vector4 } from 'three';
+import { clampValue } from '../../../common/math/scalar.js';
+import { colors } from '../../../common/theme/theme.js';
+import { SECTION_COUNT } from '../../../common/welding/beadGeometry.js';
+import { createFloatTexture } from '../../../components/coupon-scene/model/meshes.js';
+
+/** Any bead has stopped glowing by this age. It stands in for the infinite age of unwelded sections. */
+const COLD_AGE_S = 30;
+
+const ARC_LENGTH_RANGE_MM = { min: 0.6, max: 6 };
+
+function createDisplayColor(hexColor) {
+  return new Color(hexColor).convertLinearToSRGB();
+}
+
+/** The arc lengthens with voltage, and is drawn shorter at low current to suit the smaller puddle. */
+export function getArcLengthMm({ voltageRatio, amps }) {
+  const lengthMm = (1.2 + amps / 110) * (1 + 2.5 * (voltageRatio - 1));
+  return clampValue(lengthMm, ARC_LENGTH_RANGE_MM.min, ARC_LENGTH_RANGE_MM.max);
+}
+
+export function createWeldUniforms(targets) {
+  const agesS = new Float32Array(SECTION_COUNT).fill(COLD_AGE_S);
+  const { startDistanceMm, endDistanceMm, aimAcrossMm, weaveHalfWidthMm } = targets;
+  return {
+    timeS: { value: 0 },
+    lensLevel: { value: 0 },
+    lensExposure: { value: 1 },
+    arcLevel: { value: 0 },
+    arcBase: { value: new Vector3() },
+    arcTop: { value: new Vector3() },
+    puddleCenter: { value: new Vector2() },
+    puddleSize: { value: new Vector3(1, 1, 1) },
+    puddleState: { value: new Vector3() },
+    ageMap: { value: createFloatTexture(agesS, SECTION_COUNT, 1, RedFormat) },
+    aimLine: { value: new Vector4(startDistanceMm, endDistanceMm, aimAcrossMm, weaveHalfWidthMm) },
+    pointMm: { value: 1 },
+    paceMarker: { value: new Vector2() },
+    aimColor: { value: createDisplayColor(colors.text) },
+    paceColor: { value: createDisplayColor(colors.info) },
+    backgroundColor: { value: createDisplayColor(colors.background) },
+  };
+}
+
+/** Copies the simulation's puddle, and each section's time since it froze, as of sample time `timeS`. */
+export function updatePuddleUniforms(uniforms, { puddle, lastMoltenTimeS }, timeS) {
+  uniforms.puddleCenter.value.set(puddle.distanceMm, puddle.acrossMm);
+  uniforms.puddleSize.value
+    .set(puddle.frontLengthMm, puddle.tailLengthMm, puddle.widthMm / 2)
+    .clampScalar(0.5, Infinity);
+  uniforms.puddleState.value.set(puddle.sag, puddle.shieldingLoss, puddle.spatterRate);
+
+  const ageMap = uniforms.ageMap.value;
+  const agesS = ageMap.image.data;
+  for (let index = 0; index < SECTION_COUNT; index++) {
+    const ageS = timeS - lastMoltenTimeS[index];
+    agesS[index] = ageS < COLD_AGE_S ? ageS : COLD_AGE_S;
+  }
+  ageMap.needsUpdate = true;
+}
