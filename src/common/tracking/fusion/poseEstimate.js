@@ -1,0 +1,94 @@
+import { Quaternion, Vector3 } from 'three';
+import { WORLD_UP } from '../attitudeFilter.js';
+import { applyWorldRotation, setFromRotationVector } from '../rotation.js';
+import { ASSUMED_FOCAL_LENGTH_PX } from '../vision/lens.js';
+import {
+  ACCELEROMETER_BIAS,
+  DISPLACEMENT,
+  DISTORTION,
+  FOCAL_LENGTH,
+  GYRO_BIAS,
+  KEYFRAME_ROTATION,
+  ROTATION,
+  SURFACE_ROTATION,
+  TIME_OFFSET,
+  VELOCITY,
+} from './errorState.js';
+
+const vector = new Vector3();
+const rotation = new Quaternion();
+
+/** The pose filter's estimate. Vectors are in world axes and millimetres unless noted. */
+export function createPoseEstimate(heightMm) {
+  return {
+    /** On the IMU's clock. */
+    timeS: -Infinity,
+    /** Of the camera, from where it took the keyframe. */
+    displacement: new Vector3(),
+    velocity: new Vector3(),
+    isCoasting: true,
+    gyroToWorld: new Quaternion(),
+    keyframePosition: new Vector3(),
+    keyframeOrientation: new Quaternion(),
+    keyframeHeightMm: heightMm,
+    /** Points toward the phone. */
+    surfaceNormal: WORLD_UP.clone(),
+    /** What the attitude filter's bias leaves over: device axes, rad/s. */
+    gyroBias: new Vector3(),
+    /** Device axes, mm/s². */
+    accelerometerBias: new Vector3(),
+    lens: { focalLengthPx: ASSUMED_FOCAL_LENGTH_PX, distortion: 0 },
+    /** Added to a frame's timestamp to give its exposure time on the IMU's clock. */
+    timeOffsetS: 0,
+
+    // Set by refreshDerivedFields.
+    orientation: new Quaternion(),
+    angularVelocity: new Vector3(),
+    heightMm,
+    imageSpeedPxPerS: 0,
+  };
+}
+
+export function refreshDerivedFields(pose, imuHistory) {
+  imuHistory.getOrientation(pose.timeS, pose.orientation).premultiply(pose.gyroToWorld);
+  imuHistory.getAngularRate(pose.timeS, pose.angularVelocity).applyQuaternion(pose.orientation);
+  pose.heightMm = pose.keyframeHeightMm + pose.displacement.dot(pose.surfaceNormal);
+  const viewRateRadPerS = pose.angularVelocity.length() + pose.velocity.length() / pose.keyframeHeightMm;
+  pose.imageSpeedPxPerS = viewRateRadPerS * pose.lens.focalLengthPx;
+}
+
+/** Sets `target` to the normal of a level bench, or of a plumb wall that the camera faces. */
+export function getAssumedNormal(surface, orientation, target) {
+  if (surface !== 'wall') return target.copy(WORLD_UP);
+  target.set(0, 0, 1).applyQuaternion(orientation).setZ(0);
+  return target.lengthSq() > 0 ? target.normalize() : target.set(0, -1, 0);
+}
+
+export function moveKeyframeToCamera(pose) {
+  pose.keyframePosition.add(pose.displacement);
+  pose.keyframeOrientation.copy(pose.orientation);
+  pose.keyframeHeightMm = pose.heightMm;
+  pose.displacement.set(0, 0, 0);
+}
+
+export function resetCalibration(pose, focalLengthPx) {
+  pose.gyroBias.set(0, 0, 0);
+  pose.accelerometerBias.set(0, 0, 0);
+  pose.lens.focalLengthPx = focalLengthPx || ASSUMED_FOCAL_LENGTH_PX;
+  pose.lens.distortion = 0;
+}
+
+/** Adds the error state `correction` to `pose`. */
+export function applyCorrection(pose, correction) {
+  const readVector = (firstIndex) => vector.fromArray(correction, firstIndex);
+  pose.displacement.add(readVector(DISPLACEMENT));
+  pose.velocity.add(readVector(VELOCITY));
+  applyWorldRotation(pose.gyroToWorld, readVector(ROTATION));
+  applyWorldRotation(pose.keyframeOrientation, readVector(KEYFRAME_ROTATION));
+  pose.surfaceNormal.applyQuaternion(setFromRotationVector(rotation, readVector(SURFACE_ROTATION)));
+  pose.gyroBias.add(readVector(GYRO_BIAS));
+  pose.accelerometerBias.add(readVector(ACCELEROMETER_BIAS));
+  pose.lens.focalLengthPx *= 1 + correction[FOCAL_LENGTH];
+  pose.lens.distortion += correction[DISTORTION];
+  pose.timeOffsetS += correction[TIME_OFFSET];
+}

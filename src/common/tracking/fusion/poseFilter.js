@@ -1,0 +1,183 @@
+// Error-state Kalman filter: the IMU predicts the pose at each frame, and the frame's constraints correct it.
+
+import { Vector3 } from 'three';
+import { correctInclination } from '../attitudeFilter.js';
+import { applyWorldRotation } from '../rotation.js';
+import { createCovariance } from './covariance.js';
+import { FOCAL_LENGTH, STATE_COUNT, TIME_OFFSET } from './errorState.js';
+import { computeCorrection } from './frameUpdate.js';
+import {
+  applyCorrection,
+  createPoseEstimate,
+  getAssumedNormal,
+  moveKeyframeToCamera,
+  refreshDerivedFields,
+  resetCalibration,
+} from './poseEstimate.js';
+import {
+  GRAVITY_MM_PER_S2,
+  moveUncertaintyToKeyframe,
+  PRIOR,
+  propagateMotionUncertainty,
+  propagateRotationUncertainty,
+  resetGyroBiasUncertainty,
+  resetMotionUncertainty,
+  resetUncertainty,
+} from './uncertainty.js';
+
+const ASSUMED_SCALE_ERROR = 0.3;
+const MEASURED_SCALE_ERROR = 0.02;
+/** While coasting, tilt returns to the attitude filter's gravity at this rate. */
+const INCLINATION_TIME_CONSTANT_S = 10;
+
+export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
+  const pose = createPoseEstimate(heightMm);
+  const covariance = createCovariance(STATE_COUNT);
+  const [start, startVelocity, offsetAcceleration, velocityChange, gyroBias] = [0, 1, 2, 3, 4].map(
+    () => new Vector3(),
+  );
+  let scaleError = ASSUMED_SCALE_ERROR;
+  let isFocalLengthAssumed = false;
+
+  function followAttitude() {
+    pose.gyroToWorld.copy(attitude.gyroToWorld);
+    getAssumedNormal(surface, attitude.orientation, pose.surfaceNormal);
+    refreshDerivedFields(pose, imuHistory);
+  }
+
+  /** Forgets what the camera has taught the filter, and starts again from the attitude filter. */
+  function resetEstimate(focalLengthPx) {
+    moveKeyframeToCamera(pose);
+    resetCalibration(pose, focalLengthPx);
+    followAttitude();
+    resetUncertainty(covariance, surface);
+    scaleError = ASSUMED_SCALE_ERROR;
+    isFocalLengthAssumed = !focalLengthPx;
+  }
+
+  /** Gravity and accelerometer bias: the part of the specific force that is not motion. */
+  function getOffsetAcceleration() {
+    offsetAcceleration.copy(pose.accelerometerBias).applyQuaternion(pose.orientation);
+    offsetAcceleration.z += GRAVITY_MM_PER_S2;
+    return offsetAcceleration;
+  }
+
+  /** Sets `target` to the displacement from the keyframe at `timeS`, without changing the estimate. */
+  function predictDisplacement(timeS, target) {
+    const intervalS = timeS - pose.timeS;
+    if (pose.isCoasting) return target.copy(pose.displacement).addScaledVector(pose.velocity, intervalS);
+    return imuHistory
+      .getPosition(timeS, target)
+      .sub(imuHistory.getPosition(pose.timeS, start))
+      .addScaledVector(imuHistory.getVelocity(pose.timeS, startVelocity), -intervalS)
+      .applyQuaternion(pose.gyroToWorld)
+      .addScaledVector(getOffsetAcceleration(), (-intervalS * intervalS) / 2)
+      .addScaledVector(pose.velocity, intervalS)
+      .add(pose.displacement);
+  }
+
+  /** Sets `target.position` and `target.orientation` to the camera's world pose at `timeS`. */
+  function predictPose(timeS, target) {
+    predictDisplacement(timeS, target.position).add(pose.keyframePosition);
+    imuHistory.getOrientation(timeS, target.orientation).premultiply(pose.gyroToWorld);
+  }
+
+  /** Call when the attitude filter has taken over a newly measured bias. */
+  function clearGyroBias() {
+    pose.gyroBias.set(0, 0, 0);
+    resetGyroBiasUncertainty(covariance);
+  }
+
+  function integrateAcceleration(timeS, step) {
+    imuHistory
+      .getVelocity(timeS, velocityChange)
+      .sub(imuHistory.getVelocity(pose.timeS, startVelocity))
+      .applyQuaternion(pose.gyroToWorld)
+      .addScaledVector(getOffsetAcceleration(), -step.intervalS);
+    pose.velocity.add(velocityChange);
+    propagateMotionUncertainty(
+      covariance,
+      pose,
+      step,
+      (scaleError * velocityChange.length()) / step.intervalS,
+    );
+  }
+
+  function advanceTo(timeS) {
+    const intervalS = timeS - pose.timeS;
+    if (intervalS <= 0) return;
+    const hasSamples = imuHistory.hasSampleNear(pose.timeS) && imuHistory.hasSampleNear(timeS);
+    const step = { intervalS, hasSamples };
+    pose.displacement.copy(predictDisplacement(timeS, velocityChange));
+    if (pose.isCoasting) {
+      correctInclination(
+        pose.gyroToWorld,
+        attitude.gravity,
+        Math.min(1, intervalS / INCLINATION_TIME_CONSTANT_S),
+      );
+    } else {
+      integrateAcceleration(timeS, step);
+    }
+    gyroBias.copy(pose.gyroBias).applyQuaternion(pose.orientation);
+    applyWorldRotation(pose.gyroToWorld, gyroBias, -intervalS);
+    propagateRotationUncertainty(covariance, pose, step);
+    pose.timeS = timeS;
+    refreshDerivedFields(pose, imuHistory);
+  }
+
+  function applyConstraints(constraints) {
+    applyCorrection(pose, computeCorrection(covariance, constraints, pose));
+    refreshDerivedFields(pose, imuHistory);
+  }
+
+  /** Makes the current pose the keyframe's. */
+  function startKeyframe() {
+    moveKeyframeToCamera(pose);
+    moveUncertaintyToKeyframe(covariance, pose);
+  }
+
+  /** Stops integrating acceleration, which diverges within a second or two, and holds `velocity`. */
+  function startCoasting(velocity) {
+    pose.isCoasting = true;
+    pose.velocity.copy(velocity);
+  }
+
+  /** Declares position and velocity unknown, so that the next frames set them. */
+  function resetMotion() {
+    pose.isCoasting = false;
+    resetMotionUncertainty(covariance);
+  }
+
+  function multiplyScale(factor) {
+    pose.keyframeHeightMm *= factor;
+    pose.keyframePosition.addScaledVector(pose.displacement, 1 - factor);
+    pose.displacement.multiplyScalar(factor);
+    pose.velocity.multiplyScalar(factor);
+    refreshDerivedFields(pose, imuHistory);
+  }
+
+  /** With a measured scale, the accelerometer tells translation from rotation, which reveals the lens. */
+  function applyTouchOff({ scaleFactor, timeOffsetS }) {
+    multiplyScale(scaleFactor);
+    if (scaleError === MEASURED_SCALE_ERROR) return;
+    scaleError = MEASURED_SCALE_ERROR;
+    pose.timeOffsetS = timeOffsetS;
+    covariance.resetState(TIME_OFFSET, PRIOR.measuredTimeOffsetS);
+    if (isFocalLengthAssumed) covariance.resetState(FOCAL_LENGTH, PRIOR.assumedFocalLengthRatio);
+  }
+
+  return {
+    pose,
+    followAttitude,
+    resetEstimate,
+    predictPose,
+    clearGyroBias,
+    advanceTo,
+    applyConstraints,
+    startKeyframe,
+    startCoasting,
+    resetMotion,
+    multiplyScale,
+    applyTouchOff,
+  };
+}

@@ -1,0 +1,97 @@
+import { Quaternion, Vector3 } from 'three';
+import { MAX_SAMPLE_INTERVAL_S } from './attitudeFilter.js';
+import { applyDeviceRotation } from './rotation.js';
+
+const MM_PER_M = 1000;
+/** 1 s at 500 Hz, which is more than any frame is late by. */
+const CAPACITY = 512;
+/** How long a sample's angular rate and force stay valid when no sample follows. */
+const SAMPLE_VALIDITY_S = 0.04;
+
+const createEntry = () => ({
+  timeS: 0,
+  deviceToGyro: new Quaternion(),
+  velocity: new Vector3(),
+  position: new Vector3(),
+  // The remaining fields describe the interval that starts at `timeS`.
+  validityS: 0,
+  angularRate: new Vector3(),
+  force: new Vector3(),
+  gravity: new Vector3(),
+});
+
+/**
+ * The recent IMU motion in the gyro frame, for look-up at a frame's time. `velocity` (mm/s) and `position`
+ * (mm) are the running integrals of specific force, gravity included, so only differences have meaning.
+ * Every getter needs at least one sample.
+ */
+export function createImuHistory() {
+  const entries = Array.from({ length: CAPACITY }, createEntry);
+  let sampleCount = 0;
+
+  /** Returns the last entry at or before `timeS`, or the oldest. */
+  function findEntry(timeS) {
+    const oldestIndex = Math.max(0, sampleCount - CAPACITY + 1);
+    let index = sampleCount - 1;
+    while (index > oldestIndex && entries[index % CAPACITY].timeS > timeS) index--;
+    return entries[index % CAPACITY];
+  }
+
+  function getOrientation(timeS, target) {
+    const entry = findEntry(timeS);
+    const validS = Math.min(timeS - entry.timeS, entry.validityS);
+    return applyDeviceRotation(target.copy(entry.deviceToGyro), entry.angularRate, validS);
+  }
+
+  // Beyond an entry's validity the force is gravity alone: the phone keeps its velocity.
+  function getVelocity(timeS, target) {
+    const entry = findEntry(timeS);
+    const elapsedS = timeS - entry.timeS;
+    const validS = Math.min(elapsedS, entry.validityS);
+    return target
+      .copy(entry.velocity)
+      .addScaledVector(entry.force, validS)
+      .addScaledVector(entry.gravity, elapsedS - validS);
+  }
+
+  function getPosition(timeS, target) {
+    const entry = findEntry(timeS);
+    const elapsedS = timeS - entry.timeS;
+    const invalidS = Math.max(0, elapsedS - entry.validityS);
+    return target
+      .copy(entry.position)
+      .addScaledVector(entry.velocity, elapsedS)
+      .addScaledVector(entry.force, (elapsedS * elapsedS - invalidS * invalidS) / 2)
+      .addScaledVector(entry.gravity, (invalidS * invalidS) / 2);
+  }
+
+  /** Records the attitude filter's state after its sample at `timeS`. */
+  function addSample(timeS, attitude) {
+    const entry = entries[sampleCount % CAPACITY];
+    entry.force.copy(attitude.specificForce).multiplyScalar(MM_PER_M);
+    if (sampleCount > 0) {
+      const previous = findEntry(timeS);
+      const intervalS = timeS - previous.timeS;
+      previous.validityS = intervalS > MAX_SAMPLE_INTERVAL_S ? 0 : intervalS;
+      previous.angularRate.copy(attitude.angularRate);
+      previous.force.lerp(entry.force, 0.5);
+      getVelocity(timeS, entry.velocity);
+      getPosition(timeS, entry.position);
+    }
+    entry.timeS = timeS;
+    entry.validityS = SAMPLE_VALIDITY_S;
+    entry.deviceToGyro.copy(attitude.deviceToGyro);
+    entry.angularRate.copy(attitude.angularRate);
+    entry.gravity.copy(attitude.gravity).multiplyScalar(MM_PER_M);
+    sampleCount++;
+  }
+
+  return {
+    addSample,
+    getOrientation,
+    getVelocity,
+    getPosition,
+    getAngularRate: (timeS, target) => target.copy(findEntry(timeS).angularRate),
+    hasSampleNear: (timeS) => Math.abs(timeS - findEntry(timeS).timeS) <= SAMPLE_VALIDITY_S,
+  };
+}

@@ -1,0 +1,60 @@
+// The pose that the app sees. It follows the estimate's motion, but never jumps and holds still at rest.
+
+import { Quaternion, Vector3 } from 'three';
+import { RADIANS_PER_DEGREE } from '../math/scalar.js';
+
+const CORRECTION_RATE_MM_PER_S = 4;
+/** Making up a larger error would look like drift. The user's "Set start" deals with it. */
+const MAX_CORRECTION_MM = 10;
+const CORRECTION_RATE_RAD_PER_S = 3 * RADIANS_PER_DEGREE;
+/** A very slow rotation passes the rest rule, so a frozen orientation follows at this distance. */
+const MAX_FROZEN_ANGLE_RAD = 1 * RADIANS_PER_DEGREE;
+const IDENTITY = new Quaternion();
+
+export function createReportedPose() {
+  const position = new Vector3();
+  const orientation = new Quaternion();
+  const previousEstimate = new Vector3();
+  const pendingCorrection = new Vector3();
+  const orientationOffset = new Quaternion();
+  const step = new Vector3();
+
+  function followEstimate(estimate, intervalS) {
+    position.add(estimate.position).sub(previousEstimate);
+    previousEstimate.copy(estimate.position);
+    step.copy(pendingCorrection).clampLength(0, CORRECTION_RATE_MM_PER_S * intervalS);
+    position.add(step);
+    pendingCorrection.sub(step);
+    orientationOffset.rotateTowards(IDENTITY, CORRECTION_RATE_RAD_PER_S * intervalS);
+    orientation.multiplyQuaternions(orientationOffset, estimate.orientation);
+  }
+
+  function holdPose(estimate) {
+    previousEstimate.copy(estimate.position);
+    pendingCorrection.set(0, 0, 0);
+    const excessRad = orientation.angleTo(estimate.orientation) - MAX_FROZEN_ANGLE_RAD;
+    if (excessRad > 0) orientation.rotateTowards(estimate.orientation, excessRad);
+    orientationOffset.copy(estimate.orientation).invert().premultiply(orientation);
+  }
+
+  /**
+   * Takes up the estimate's jump when the camera is found again. Errors in height and aim are made up
+   * gradually. The error along `travelVelocity` is dropped: making it up would read as a change of speed.
+   */
+  function absorbJump(estimate, travelVelocity) {
+    step.subVectors(estimate.position, previousEstimate).projectOnPlane(travelVelocity);
+    if (step.length() <= MAX_CORRECTION_MM) pendingCorrection.add(step);
+    previousEstimate.copy(estimate.position);
+    orientationOffset.copy(estimate.orientation).invert().premultiply(orientation);
+  }
+
+  /** Returns the pose that would be reported for `estimate`, without reporting it. */
+  function convertEstimate(estimate) {
+    return {
+      position: estimate.position.clone().sub(previousEstimate).add(position),
+      orientation: orientationOffset.clone().multiply(estimate.orientation),
+    };
+  }
+
+  return { position, orientation, convertEstimate, followEstimate, holdPose, absorbJump };
+}

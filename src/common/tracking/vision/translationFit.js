@@ -1,0 +1,48 @@
+// The gyro predicts rotation well, so patches on the surface differ from their prediction by one common
+// translation. Those that disagree with it are on something else, such as a hand.
+
+import { Matrix3, Vector3 } from 'three';
+
+/** Added to each constraint's own tolerance. It shrinks as the fit approaches the consensus. */
+const EXTRA_TOLERANCES_PX = [3, 1, 0.3];
+/** Tukey's biweight constant, in standard deviations. */
+const OUTLIER_DEVIATIONS = 4.685;
+
+const covariance = new Matrix3();
+const weightedResidual = new Vector3();
+const [columnX, columnY, columnZ] = [0, 1, 2].map(() => new Vector3());
+
+function assignWeights(constraints, translation, extraTolerancePx) {
+  for (const constraint of constraints) {
+    const errorPx = constraint.residualPx - constraint.byDisplacement.dot(translation);
+    const tolerancePx2 = OUTLIER_DEVIATIONS ** 2 * constraint.variancePx2 + extraTolerancePx ** 2;
+    const agreement = 1 - (errorPx * errorPx) / tolerancePx2;
+    constraint.weight = agreement > 0 ? (agreement * agreement) / constraint.variancePx2 : 0;
+  }
+}
+
+function solveWeightedLeastSquares(constraints, translation) {
+  [columnX, columnY, columnZ, weightedResidual].forEach((vector) => vector.set(0, 0, 0));
+  for (const { byDisplacement, weight, residualPx } of constraints) {
+    columnX.addScaledVector(byDisplacement, weight * byDisplacement.x);
+    columnY.addScaledVector(byDisplacement, weight * byDisplacement.y);
+    columnZ.addScaledVector(byDisplacement, weight * byDisplacement.z);
+    weightedResidual.addScaledVector(byDisplacement, weight * residualPx);
+  }
+  covariance.fromArray([...columnX, ...columnY, ...columnZ]).invert();
+  translation.copy(weightedResidual).applyMatrix3(covariance);
+}
+
+/**
+ * Sets `translation` (world mm) and each constraint's `weight`, by iteratively reweighted least squares.
+ * Returns the translation's standard deviation in mm, which is Infinity when a direction is unconstrained.
+ */
+export function fitTranslation(constraints, translation) {
+  translation.set(0, 0, 0);
+  for (const extraTolerancePx of EXTRA_TOLERANCES_PX) {
+    assignWeights(constraints, translation, extraTolerancePx);
+    solveWeightedLeastSquares(constraints, translation);
+  }
+  const varianceMm2 = covariance.elements[0] + covariance.elements[4] + covariance.elements[8];
+  return varianceMm2 > 0 ? Math.sqrt(varianceMm2) : Infinity;
+}
