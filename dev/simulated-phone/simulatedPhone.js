@@ -20,6 +20,8 @@ const INITIAL_SWITCHES = {
   isSurfacePlain: false,
   isSetDown: false,
   isShaking: false,
+  // The touch-off motion, which is otherwise made only when the Weld screen asks for it.
+  isDipping: false,
   isTouchOffSpoiled: false,
   hasGyroscope: true,
   isClockHeld: false,
@@ -82,7 +84,8 @@ export function createSimulatedPhone() {
   }
 
   function advanceStep() {
-    if (manualInput.keyDirection.lengthSq() > 0 || switches.getValues().isShaking) simulation.markChange();
+    const { isShaking, isDipping } = switches.getValues();
+    if (isShaking || isDipping || manualInput.keyDirection.lengthSq() > 0) simulation.markChange();
     simulation.advanceStep();
   }
 

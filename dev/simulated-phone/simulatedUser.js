@@ -79,7 +79,7 @@ export function createSimulatedUser({ switches, manualInput, thumb, getWeldState
   /** Returns the phone's Pose. Call it once per IMU interval. */
   function getPose(timeS) {
     const weld = getWeld();
-    const { isSetDown, isShaking, isTouchOffSpoiled } = switches.getValues();
+    const { isSetDown, isShaking, isDipping, isTouchOffSpoiled } = switches.getValues();
     const isLying = isSetDown || (weld.phase === 'closed' && isAskedToLayFlat());
     const welder = script ?? getManualWelder(weld);
     const gun = welder.advanceGun(isLying ? 0 : IMU_INTERVAL_S, weld);
@@ -89,7 +89,7 @@ export function createSimulatedUser({ switches, manualInput, thumb, getWeldState
       posture: isLying ? 'lying' : welder,
       pose: isLying ? { position: pose.position.setZ(0), orientation: new Quaternion() } : pose,
       isHandHeld: !isLying,
-      isTouchingOff: weld.phase === 'touch_off' && !isLying && !isTouchOffSpoiled,
+      isTouchingOff: !isLying && (isDipping || (weld.phase === 'touch_off' && !isTouchOffSpoiled)),
       isShaking,
     });
   }

@@ -1,11 +1,8 @@
 // Runs on the camera's thread. A worklet captures what it uses when it is defined, so each function here
 // comes after the ones that it calls.
 
-import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../../tracking/frameFormat.js';
-
-/** A typical main camera sees 67° across the long side, whatever the aspect ratio. */
-const TYPICAL_FOCAL_LENGTH_PER_LONG_SIDE = 0.5 / Math.tan((67 / 2) * RADIANS_PER_DEGREE);
+import { ASSUMED_FOCAL_LENGTH_PX } from '../../tracking/vision/lens.js';
 
 /**
  * Returns the upright picture's size, the byte index of its top-left pixel, and the index steps for one
@@ -58,7 +55,7 @@ function getFocalLengthPx(intrinsicMatrix, longSidePx, blockSize) {
   'worklet';
   if (intrinsicMatrix) return intrinsicMatrix[0] / blockSize;
   if (longSidePx === blockSize * FRAME_HEIGHT) return null;
-  return (TYPICAL_FOCAL_LENGTH_PER_LONG_SIDE * longSidePx) / blockSize;
+  return (ASSUMED_FOCAL_LENGTH_PX * longSidePx) / (blockSize * FRAME_HEIGHT);
 }
 
 /**

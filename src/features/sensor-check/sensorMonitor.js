@@ -1,0 +1,56 @@
+import { createTorchSampler } from '../../common/tracking/torch/torchSampler.js';
+import { convertMmPerSToIpm } from '../../common/units/conversions.js';
+
+const REPORT_INTERVAL_S = 0.25;
+/** Rates and speed are averaged over this many report intervals. */
+const WINDOW_INTERVAL_COUNT = 6;
+
+/** A level phone over an endless flat plate. */
+const PLATE = { joint: 'bead_on_plate', position: 'flat' };
+const PLATE_TARGETS = {
+  speedIpm: 0,
+  workDeg: 90,
+  weaveHalfWidthMm: 0,
+  weaveFrequencyHz: 0,
+  startDistanceMm: 0,
+  endDistanceMm: 0,
+};
+
+/** Measures the sensors' rates and the torch readings, at sensitivity 1 so that a ruler can check them. */
+export function createSensorMonitor({ setup, gripOffsetDeg }) {
+  const sampler = createTorchSampler({
+    setup: { ...setup, ...PLATE },
+    targets: PLATE_TARGETS,
+    gripOffsetDeg,
+  });
+  const checkpoints = [];
+
+  function getRate(field) {
+    const [first, last] = [checkpoints[0], checkpoints[checkpoints.length - 1]];
+    return (last[field] - first[field]) / (last.timeS - first.timeS);
+  }
+
+  /** Returns a new report four times a second, and otherwise null. `counts` is the tracker feed's. */
+  function addTrackerState(state, counts) {
+    const torch = sampler.getSample(state, false);
+    if (torch.timeS - checkpoints[checkpoints.length - 1]?.timeS < REPORT_INTERVAL_S) return null;
+    checkpoints.push({ ...counts, timeS: torch.timeS, distanceMm: torch.distanceMm });
+    if (checkpoints.length === 1) return null;
+    if (checkpoints.length > WINDOW_INTERVAL_COUNT + 1) checkpoints.shift();
+
+    const { featureCount, isResting, isScaleMeasured, touchOffProgress, heightMm } = state;
+    return {
+      sampleRateHz: getRate('sampleCount'),
+      frameRateHz: getRate('frameCount'),
+      speedIpm: convertMmPerSToIpm(getRate('distanceMm')),
+      torch,
+      featureCount,
+      isResting,
+      isScaleMeasured,
+      touchOffProgress,
+      heightMm,
+    };
+  }
+
+  return { addTrackerState, setStart: sampler.setStart };
+}
