@@ -2,6 +2,7 @@
 
 import { MM_PER_INCH } from '../units/conversions.js';
 import { getDoorChartRow } from '../welding/doorChart.js';
+import { computeChartBead } from './chartBead.js';
 import { getGrooveOpeningMm } from './sectionMeasurements.js';
 
 const MAX_SHEET_THICKNESS_IN = 0.1;
@@ -29,8 +30,8 @@ function getRequiredSize(setup) {
     return { sizeRule: 'groove', legMm: null, widthMm, heightMm: null };
   }
   if (joint === 'bead_on_plate' || (joint === 'lap' && isSheet(setup))) {
-    const widthMm = 2.4 * Math.sqrt(row.areaPerPassMm2);
-    return { sizeRule: 'chart_bead', legMm: null, widthMm, heightMm: row.areaPerPassMm2 / (0.644 * widthMm) };
+    const { widthMm, heightMm } = computeChartBead(setup, 1);
+    return { sizeRule: 'chart_bead', legMm: null, widthMm, heightMm };
   }
   const legMm = row.requiredLegIn * MM_PER_INCH;
   return { sizeRule: 'fillet', legMm, widthMm: Math.SQRT2 * legMm, heightMm: null };

@@ -1,13 +1,13 @@
 // Where along the coupon a pass left weld, and which parts it left unwelded.
 
-import { computeSum } from '../../math/statistics.js';
+import { computeQuantile, computeSum } from '../../math/statistics.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { SECTION_COUNT, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
 import { hasDeposit } from '../sectionMeasurements.js';
 import { countSections, createExtent, createSeries, findRanges } from './sectionSeries.js';
 
 export const MIN_WELD_LENGTH_IN = 5;
-/** A bead tapers at its start and its end, so size is not judged there. */
+/** Size is not judged this close to a bead's rounded ends, where the puddle is still settling. */
 const UNJUDGED_END_IN = 1 / 4;
 
 export function getRangeLengthMm({ firstIndex, lastIndex }) {
@@ -18,14 +18,19 @@ export function findWeldedRanges(layer) {
   return findRanges(createSeries((index) => hasDeposit(layer, index)));
 }
 
+/** A bead rounds off over about its own width at each end. */
+function trimEnds({ sections }, { firstIndex, lastIndex }) {
+  const widthsMm = sections.toeMaxMm.map((toeMaxMm, index) => toeMaxMm - sections.toeMinMm[index]);
+  const medianWidthMm = computeQuantile(widthsMm.subarray(firstIndex, lastIndex + 1), 0.5);
+  const endCount = countSections(UNJUDGED_END_IN + medianWidthMm / MM_PER_INCH);
+  return { firstIndex: firstIndex + endCount, lastIndex: lastIndex - endCount };
+}
+
 /** Returns, for each section, whether it lies in the body of the bead, clear of every start and stop. */
 export function createBodyMask(layer) {
-  const endCount = countSections(UNJUDGED_END_IN);
-  const ranges = findWeldedRanges(layer);
+  const ranges = findWeldedRanges(layer).map((range) => trimEnds(layer, range));
   return createSeries((index) =>
-    ranges.some(
-      ({ firstIndex, lastIndex }) => index >= firstIndex + endCount && index <= lastIndex - endCount,
-    ),
+    ranges.some(({ firstIndex, lastIndex }) => index >= firstIndex && index <= lastIndex),
   );
 }
 

@@ -38,7 +38,7 @@ function runChecks(sections, checks) {
 
 /** Returns the defect types that an inspection of this coupon looks for. */
 export function getCheckedDefectTypes(coupon) {
-  const sizeChecks = coupon.isDraft ? {} : createSizeChecks(getWeldRequirements(coupon));
+  const sizeChecks = coupon.isDraft ? {} : createSizeChecks(coupon);
   const isRootChecked = !coupon.isDraft || coupon.completedPassCount === 1;
   return Object.keys(DEFECT_TYPES).filter((type) => {
     if (type === 'incomplete_pen') return isRootChecked;
@@ -58,7 +58,7 @@ export function detectDefects(weld) {
   return [
     ...getInspectedPasses(weld).flatMap((pass) => createDefects(findPassDefects(geometry, pass), pass.index)),
     ...createDefects(runChecks(sections, rootChecks), 0),
-    ...createDefects(runChecks(sections, createSizeChecks(requirements)), passes.length - 1),
+    ...createDefects(runChecks(sections, createSizeChecks(coupon)), passes.length - 1),
   ]
     .filter(({ type }) => checkedTypes.includes(type))
     .sort((first, second) => first.startIn - second.startIn);

@@ -18,11 +18,14 @@ import {
   findRanges,
   findWorstIndex,
 } from './sectionSeries.js';
+import { GAUGE_RESOLUTION_MM } from './sizeChecks.js';
 
 /** An estimate from technique is not reliable over a shorter stretch. */
 const MIN_ESTIMATED_LENGTH_IN = 1 / 4;
 /** The smallest size that the report can show: 0.001 in. */
 const MIN_SIZE_MM = 0.001 * MM_PER_INCH;
+/** Of the thickness. On sheet, a crater can matter and still be too shallow for a gauge. */
+const MIN_CRATER_DEPTH_RATIO = 0.2;
 const MAX_AIM_ERROR_MM = MM_PER_INCH / 4;
 const MIN_MISSED_LENGTH_IN = 1 / 4;
 /** Closer pores are reported as one cluster. */
@@ -52,10 +55,11 @@ function findToeExtents({ sections }, channelName, isRepaired) {
   return findExtents(sizesMm, MIN_ESTIMATED_LENGTH_IN);
 }
 
-function findCraterExtents({ sections }, isRepaired) {
+function findCraterExtents({ thicknessIn }, { sections }, isRepaired) {
+  const minDepthMm = Math.min(GAUGE_RESOLUTION_MM, MIN_CRATER_DEPTH_RATIO * thicknessIn * MM_PER_INCH);
   const { craterDepthMm, toeMinMm, toeMaxMm } = sections;
   const isOpen = (index) =>
-    craterDepthMm[index] > MIN_SIZE_MM && !isRepaired(index, (toeMinMm[index] + toeMaxMm[index]) / 2);
+    craterDepthMm[index] > minDepthMm && !isRepaired(index, (toeMinMm[index] + toeMaxMm[index]) / 2);
   return findExtents(createSeries((index) => (isOpen(index) ? craterDepthMm[index] : 0)));
 }
 
@@ -100,7 +104,7 @@ export function findPassDefects(geometry, pass) {
     cold_lap: findToeExtents(layer, 'coldLap', () => false),
     overlap: findToeExtents(layer, 'overlap', isCovered),
     porosity: findPoreExtents(layer),
-    crater: findCraterExtents(layer, isCovered),
+    crater: findCraterExtents(geometry, layer, isCovered),
     burn_through: findExtents(Array.from(layer.sections.holeWidthMm)),
     missed_joint: findMissedExtents(geometry, layer, pass.targets),
     incomplete_length: findUnweldedExtents(layer),

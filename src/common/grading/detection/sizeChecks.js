@@ -1,31 +1,58 @@
 // When a section's size or profile counts as a defect. These thresholds are the same for every judge.
 
 import { MM_PER_INCH } from '../../units/conversions.js';
+import { computeBeadHeightMm, computeChartBead } from '../chartBead.js';
+import { getWeldRequirements } from '../weldRequirements.js';
 import { applyThreshold } from './sectionSeries.js';
 
-function createFilletChecks({ legMm, widthMm }) {
-  const getSmallerLegMm = ({ leg1Mm, leg2Mm }) => Math.min(leg1Mm, leg2Mm);
+/** The finest step of a weld gauge. */
+export const GAUGE_RESOLUTION_MM = MM_PER_INCH / 64;
+/** The speed band's edges, widened by what tremor adds to a single section. */
+const SLOWEST_SOUND_SPEED_RATIO = 0.75;
+const FASTEST_SOUND_SPEED_RATIO = 1.3;
+const MAX_SOUND_CAP_MM = (3 / 32) * MM_PER_INCH;
+const MAX_SOUND_LEG_DIFFERENCE_MM = MM_PER_INCH / 16;
+
+function createFilletChecks({ legMm }, setup) {
+  const slowBead = computeChartBead(setup, SLOWEST_SOUND_SPEED_RATIO);
+  // A lap's second leg cannot outgrow the top plate's edge. The metal then wraps over the corner, and
+  // the distance from the root to that toe is what shows whether the weld is too large or lopsided.
+  const getWrappedLeg2Mm = ({ toeMinMm }) => Math.max(0, -Math.SQRT2 * toeMinMm);
   return {
-    undersize: (section) => applyThreshold(legMm - getSmallerLegMm(section), 0.4),
-    oversize: (section) => applyThreshold(getSmallerLegMm(section) - legMm, 0.4 * legMm),
-    convexity: ({ convexityMm }) => applyThreshold(convexityMm, 0.25 * widthMm),
-    unequal_legs: ({ leg1Mm, leg2Mm }) => applyThreshold(Math.abs(leg1Mm - leg2Mm), MM_PER_INCH / 16),
+    undersize: ({ leg1Mm, leg2Mm }) => applyThreshold(legMm - Math.min(leg1Mm, leg2Mm), GAUGE_RESOLUTION_MM),
+    oversize: (section) =>
+      applyThreshold(Math.min(section.leg1Mm, getWrappedLeg2Mm(section)) - legMm, slowBead.legMm - legMm),
+    convexity: ({ convexityMm }) => applyThreshold(convexityMm, slowBead.crownMm + GAUGE_RESOLUTION_MM),
+    unequal_legs: (section) => {
+      const differenceMm = Math.max(
+        section.leg1Mm - getWrappedLeg2Mm(section),
+        section.leg2Mm - section.leg1Mm,
+      );
+      return applyThreshold(differenceMm, MAX_SOUND_LEG_DIFFERENCE_MM);
+    },
   };
 }
 
 function createGrooveChecks() {
   return {
-    underfill: ({ underfillMm }) => applyThreshold(underfillMm, 0.25),
-    excess_reinforcement: ({ heightMm }) => applyThreshold(heightMm, (3 / 32) * MM_PER_INCH),
+    underfill: ({ underfillMm }) => applyThreshold(underfillMm, GAUGE_RESOLUTION_MM),
+    excess_reinforcement: ({ heightMm }) => applyThreshold(heightMm, MAX_SOUND_CAP_MM),
   };
 }
 
-function createChartBeadChecks(chartBead) {
+function createChartBeadChecks(required, setup) {
+  const slowBead = computeChartBead(setup, SLOWEST_SOUND_SPEED_RATIO);
+  const fastBead = computeChartBead(setup, FASTEST_SOUND_SPEED_RATIO);
   return {
-    undersize: ({ widthMm }) => applyThreshold(chartBead.widthMm - widthMm, 0.12 * chartBead.widthMm),
-    oversize: ({ widthMm }) => applyThreshold(widthMm - chartBead.widthMm, 0.12 * chartBead.widthMm),
-    convexity: ({ heightMm, convexityMm }) =>
-      applyThreshold((heightMm ?? convexityMm) - chartBead.heightMm, 0.15 * chartBead.heightMm),
+    undersize: ({ widthMm }) =>
+      applyThreshold(required.widthMm - widthMm, required.widthMm - fastBead.widthMm),
+    oversize: ({ widthMm }) =>
+      applyThreshold(widthMm - required.widthMm, slowBead.widthMm - required.widthMm),
+    convexity: (section) => {
+      // A bead on a sheet lap lies over a step, so its height is taken from its area.
+      const heightMm = section.heightMm ?? computeBeadHeightMm(section.depositedAreaMm2, section.widthMm);
+      return applyThreshold(heightMm - required.heightMm, slowBead.heightMm - required.heightMm);
+    },
   };
 }
 
@@ -35,7 +62,11 @@ const CHECKS_BY_SIZE_RULE = {
   chart_bead: createChartBeadChecks,
 };
 
-/** Returns, for each size defect that applies, a function from a section's measurements to the defect's size in mm, or 0. */
-export function createSizeChecks(requirements) {
-  return CHECKS_BY_SIZE_RULE[requirements.sizeRule](requirements);
+/**
+ * Returns a function for each size defect that applies to the joint. It takes a section's
+ * measurements and returns the defect's size in millimetres, or 0 if there is none.
+ */
+export function createSizeChecks(setup) {
+  const requirements = getWeldRequirements(setup);
+  return CHECKS_BY_SIZE_RULE[requirements.sizeRule](requirements, setup);
 }
