@@ -1,8 +1,5 @@
-import { getBandSide, getTargetBands, RUN_VARIABLES } from '../../../common/welding/run/bands.js';
-import { createDebouncer } from './debouncer.js';
+import { createFaultDetector } from './faultDetector.js';
 
-/** A fault must last this long to be cued, and be gone this long to clear. */
-const FAULT_DELAY_S = 0.4;
 /** The time to read a cue and start to act on it. */
 const MIN_CUE_DURATION_S = 1.2;
 const WEAVE_REMINDER_S = 3;
@@ -10,31 +7,9 @@ const WEAVE_REMINDER_S = 3;
 const CRATER_ENTRY_MM = 1.5;
 const CRATER_EXIT_MM = 12;
 
-/** The variables that spoil a bead soonest come first. */
-const VARIABLE_PRIORITY = ['speed', 'aim', 'stickout', 'work_angle', 'travel_angle'];
-
-function isOutOfBand({ readings }, variable, side, bands) {
-  const isMeasured =
-    readings.trackingSource === 'camera' || !RUN_VARIABLES[variable].isEstimatedWithoutCamera;
-  return isMeasured && getBandSide(readings, variable, bands) === side;
-}
-
-function createFaultDetectors(targets) {
-  const bands = getTargetBands(targets);
-  const bandFaults = VARIABLE_PRIORITY.flatMap((variable) =>
-    ['low', 'high'].map((side) => ({
-      cueName: `${variable}_${side}`,
-      isPresent: (frame) => isOutOfBand(frame, variable, side, bands),
-    })),
-  );
-  return [{ cueName: 'burn_through', isPresent: ({ puddle }) => puddle.isBurningThrough }, ...bandFaults].map(
-    (fault) => ({ ...fault, debouncer: createDebouncer(FAULT_DELAY_S) }),
-  );
-}
-
 /** Chooses the one cue to show during one arc. Cue names are the keys of `getCueTexts`. */
 export function createCueSelector({ targets, craterPauseS }) {
-  const faultDetectors = createFaultDetectors(targets);
+  const faultDetector = createFaultDetector(targets);
   let arcStartS = null;
   let craterStartS = null;
   let faultCue = { name: null, startS: -Infinity };
@@ -49,10 +24,7 @@ export function createCueSelector({ targets, craterPauseS }) {
 
   function selectFaultCue(frame) {
     const { timeS } = frame.torch;
-    const activeNames = faultDetectors
-      .filter(({ debouncer, isPresent }) => debouncer.addValue(timeS, isPresent(frame)))
-      .map(({ cueName }) => cueName);
-    const name = activeNames[0] ?? null;
+    const name = faultDetector.detectFault(frame);
     const canChange = faultCue.name === null || timeS - faultCue.startS >= MIN_CUE_DURATION_S;
     if (name !== faultCue.name && canChange) faultCue = { name, startS: timeS };
     return faultCue.name;

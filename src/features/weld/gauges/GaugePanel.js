@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
-import { applyOpacity, colors, radii, spacing } from '../../../common/theme/theme.js';
+import { spacing } from '../../../common/theme/theme.js';
 import { getTargetBands } from '../../../common/welding/run/bands.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
@@ -11,14 +11,14 @@ import { BandMeter } from './BandMeter.js';
 import { describeGauge } from './gaugeTexts.js';
 
 /** On a narrower screen, measured in unscaled text, each unit goes below its value. */
-const MIN_INLINE_WIDTH = 375;
+const MIN_INLINE_WIDTH = 384;
 
 /** Fixed proportions keep the columns still while their digits change. */
 const COLUMNS = [
-  { variable: 'speed', label: 'Speed', inlineFlex: 92, stackedFlex: 60 },
+  { variable: 'speed', label: 'Speed', inlineFlex: 102, stackedFlex: 60 },
   { variable: 'travel_angle', label: 'Travel', inlineFlex: 70, stackedFlex: 58 },
-  { variable: 'work_angle', label: 'Work', inlineFlex: 56, stackedFlex: 50 },
-  { variable: 'stickout', label: 'Stickout', inlineFlex: 86, stackedFlex: 76 },
+  { variable: 'work_angle', label: 'Work', inlineFlex: 54, stackedFlex: 50 },
+  { variable: 'stickout', label: 'Stickout', inlineFlex: 90, stackedFlex: 76 },
 ];
 
 function ColumnGauge({ label, gauge, isStacked, flex, children }) {
@@ -90,13 +90,7 @@ export function GaugePanel({ session }) {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: applyOpacity(colors.surface, 0.92),
-  },
+  panel: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   narrowLabel: { letterSpacing: 0.3 },
   reading: { flexGrow: 1 },
   inlineReading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },

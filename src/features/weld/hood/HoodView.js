@@ -21,6 +21,7 @@ import { Trigger } from './Trigger.js';
 
 export const HOOD_UP_PHASES = ['ready', 'too_short'];
 
+const PANEL_COLOR = applyOpacity(colors.background, 0.94);
 const DECISION_PANELS = { interrupted: InterruptedPanel, pass_complete: PassCompletePanel };
 
 function TriggerPanel({ session }) {
@@ -71,15 +72,14 @@ export function HoodView({ session, tracking, isActive, topHeightPx, onTopLayout
         frameRef={frameRef}
         isCoachingOn={coachingOn}
         isActive={isActive}
+        isReviewing={phase === 'pass_complete'}
         insets={{ top: topHeightPx, bottom: bottomSize?.heightPx ?? 0 }}
         onTipVisibilityChange={setIsTipVisible}
         style={StyleSheet.absoluteFill}
       />
-      <View onLayout={onTopLayout}>
-        <View style={[styles.header, { paddingTop: safeArea.top }]}>
-          <WeldHeader session={session} cameraStatus={tracking.cameraStatus} />
-        </View>
-        <View style={styles.gauges}>{coachingOn && hasTrigger && <GaugePanel session={session} />}</View>
+      <View onLayout={onTopLayout} style={[styles.topPanel, { paddingTop: safeArea.top }]}>
+        <WeldHeader session={session} cameraStatus={tracking.cameraStatus} />
+        {coachingOn && hasTrigger && <GaugePanel session={session} />}
       </View>
       <View style={styles.overlay}>
         {hasTrigger && <SceneOverlay session={session} tracking={tracking} isTipVisible={isTipVisible} />}
@@ -95,8 +95,11 @@ export function HoodView({ session, tracking, isActive, topHeightPx, onTopLayout
 }
 
 const styles = StyleSheet.create({
-  header: {},
-  gauges: { paddingHorizontal: spacing.lg },
+  topPanel: {
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    backgroundColor: PANEL_COLOR,
+  },
   overlay: {
     flex: 1,
     justifyContent: 'space-between',
@@ -113,6 +116,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: applyOpacity(colors.background, 0.92),
+    backgroundColor: PANEL_COLOR,
   },
 });

@@ -6,9 +6,14 @@ import { Text } from '../../../components/Text.js';
 import { useUnits } from '../../../hooks/useUnits.js';
 
 const MAX_ILLUSTRATION_HEIGHT_FRACTION = 0.44;
+const TOUCH_OFF_INSTRUCTION = {
+  icon: 'swap-vertical',
+  title: 'Touch off first',
+  text: 'A few quick dips let the camera measure speed.',
+};
 
-export function GripGuide({ setup }) {
-  const units = useUnits();
+export function GripGuide({ setup, hasTouchOff }) {
+  const instructions = getGripInstructions(setup, useUnits());
   const { height } = useWindowDimensions();
   return (
     <>
@@ -21,7 +26,7 @@ export function GripGuide({ setup }) {
       <Text role="heading" variant="title">
         Take your grip
       </Text>
-      <IconList items={getGripInstructions(setup, units)} />
+      <IconList items={hasTouchOff ? [...instructions, TOUCH_OFF_INSTRUCTION] : instructions} />
     </>
   );
 }

@@ -55,7 +55,7 @@ function CameraPreparation({ session, tracking: { tracker, cameraStatus } }) {
   return (
     <Screen header={header} footer={buttons}>
       {phase === 'grip' ? (
-        <GripGuide setup={session.setup} />
+        <GripGuide setup={session.setup} hasTouchOff />
       ) : (
         <TouchOffGuide session={session} hasFailed={hasFailed} />
       )}

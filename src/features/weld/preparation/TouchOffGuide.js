@@ -7,7 +7,7 @@ import { useDisplayValue } from '../session/useSessionValues.js';
 import { TouchOffDial } from './TouchOffDial.js';
 
 const DIAL_HEIGHT_FRACTION = 0.32;
-const DIP_DEPTH_TEXTS = { in: '2 in', mm: '5 cm' };
+const DIP_DEPTH_TEXTS = { in: '2 inches', mm: '5 cm' };
 
 export function TouchOffGuide({ session, hasFailed }) {
   const progress = useDisplayValue(session, 'touchOffProgress');

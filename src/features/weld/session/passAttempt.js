@@ -2,6 +2,7 @@ import { createTorchSampler } from '../../../common/tracking/torch/torchSampler.
 import { createPassRun } from '../../../common/welding/run/passRun.js';
 import { createCueSelector } from '../coaching/cueSelector.js';
 import { advancePaceMarker } from '../coaching/paceMarker.js';
+import { createTipAnchor } from './tipAnchor.js';
 
 /**
  * @typedef {object} WeldFrame What the scene, gauges, sound and haptics read. It is mutated in place.
@@ -31,19 +32,18 @@ export function createPassAttempt({ setup, machine, geometry, seed, settings }) 
   const { targets } = passRun;
   const { sensitivity, gripOffsetDeg } = settings;
   const sampler = createTorchSampler({ setup, targets, sensitivity, gripOffsetDeg });
+  const tipAnchor = createTipAnchor(sampler);
   const frame = createFrame(passRun);
   let cueSelector = null;
   let lastArcSample = null;
-  // The sensors can be off when a button is pressed, so the tip is anchored at the next tracker state.
-  let anchorTip = sampler.setStart;
 
   /** Puts the tip back at the start of the joint, or in the crater once there is a bead. */
   function setStart() {
-    anchorTip = (trackerState) => sampler.setStart(trackerState, lastArcSample?.distanceMm);
+    tipAnchor.holdTip(lastArcSample ? frame.puddle.distanceMm : targets.startDistanceMm);
   }
 
   function startArc() {
-    if (!frame.hasStruck) anchorTip = sampler.setStartAtStrike;
+    tipAnchor.releaseTip({ isFirstStrike: !frame.hasStruck });
     cueSelector = createCueSelector({ targets, craterPauseS: setup.thicknessIn < 0.1 ? 0.2 : 0.5 });
     Object.assign(frame, { isArcOn: true, hasStruck: true });
   }
@@ -62,8 +62,7 @@ export function createPassAttempt({ setup, machine, geometry, seed, settings }) 
   }
 
   function addTrackerState(trackerState) {
-    anchorTip?.(trackerState);
-    anchorTip = null;
+    tipAnchor.addTrackerState(trackerState);
     frame.torch = sampler.getSample(trackerState, frame.isArcOn);
     passRun.addSample(frame.torch, frame.isArcOn);
     if (!frame.isArcOn) return;
@@ -71,5 +70,6 @@ export function createPassAttempt({ setup, machine, geometry, seed, settings }) 
     lastArcSample = frame.torch;
   }
 
+  setStart();
   return { passRun, machine, frame, setStart, startArc, stopArc, addTrackerState };
 }

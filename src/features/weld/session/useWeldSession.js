@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
+import { PREPARATION_PHASES } from '../../../common/store/weldSlice.js';
 import { getSurface } from '../../../common/tracking/torch/grip.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useTracker } from '../../../hooks/useTracker.js';
@@ -25,7 +26,13 @@ export function useWeldSession({ setup, storedWeld, isActive }) {
   const [session] = useState(() => createWeldSession({ store, services, setup, storedWeld }));
   useLayoutEffect(() => session.openSession(), [session]);
 
-  const tracking = useTracker({ surface: getSurface(setup), isActive, onUpdate: session.addTrackerState });
+  const isFocusLocked = useSelector(({ weld }) => !['closed', ...PREPARATION_PHASES].includes(weld.phase));
+  const tracking = useTracker({
+    surface: getSurface(setup),
+    isActive,
+    isFocusLocked,
+    onUpdate: session.addTrackerState,
+  });
   useWeldFeedback(session, isActive);
   useKeepAwake(isActive);
   return { session, tracking };
