@@ -19,11 +19,13 @@ import { getColumnAtPath, interpolateColumns } from './substrate.js';
  */
 
 export const PARABOLA_FILL_FACTOR = 2 / 3;
-const MIN_FACE_RAD = -35 * RADIANS_PER_DEGREE;
+const MIN_FACE_RAD = -45 * RADIANS_PER_DEGREE;
 const MAX_FACE_RAD = 120 * RADIANS_PER_DEGREE;
 const SQUARE_CORNER_VALLEY_RAD = Math.PI / 4;
 /** A corner's hot walls draw the liquid out, which removes this fraction of the face's curvature. */
 const CORNER_FLATTENING = 0.6;
+/** The pool freezes from its walls inward, which leaves a corner's face convex by this angle. */
+const CORNER_CROWN_RAD = 6 * RADIANS_PER_DEGREE;
 const MAX_HALF_PATH_MM = 64;
 const BISECTION_COUNT = 8;
 
@@ -54,7 +56,11 @@ function createChord(substrate, centerPathMm, halfPathMm) {
 }
 
 function computeHeldAreaMm2(chord, contactAngleRad) {
-  const freeFaceRad = (contactAngleRad - chord.valleyRad) * (1 - CORNER_FLATTENING * getConfinement(chord));
+  // The thin liquid at a bead's ends has a small contact angle, and clings to the walls instead.
+  const cornerEffect = getConfinement(chord) * Math.min(1, contactAngleRad / SQUARE_CORNER_VALLEY_RAD) ** 2;
+  const freeFaceRad =
+    (contactAngleRad - chord.valleyRad) * (1 - CORNER_FLATTENING * cornerEffect) +
+    CORNER_CROWN_RAD * cornerEffect;
   const crownPerLength = Math.tan(clampValue(freeFaceRad, MIN_FACE_RAD, MAX_FACE_RAD) / 2) / 2;
   return chord.valleyAreaMm2 + PARABOLA_FILL_FACTOR * crownPerLength * chord.squaredLengthMm2;
 }

@@ -1,5 +1,6 @@
 import { convertIpmToMmPerS, MM_PER_INCH } from '../units/conversions.js';
 import { createMachineHeatSource } from './beadSize.js';
+import { getCraterPauseS } from './craters.js';
 import { getDoorChartRow } from './doorChart.js';
 import { computeNetPowerW, estimateAmps } from './electrical.js';
 import { JOINTS } from './options.js';
@@ -20,6 +21,7 @@ import { JOINTS } from './options.js';
  * @property {number} travelDeg Target.
  * @property {number} workDeg Target.
  * @property {number} aimAcrossMm
+ * @property {number} craterPauseS
  * @property {number} procedurePowerW Net arc power of a sound procedure for this work.
  * @property {number} procedureSpeedMmPerS Travel speed of that procedure.
  */
@@ -38,6 +40,7 @@ export function createPassConditions({ setup, machine, targets }) {
     travelDeg: targets.travelDeg,
     workDeg: targets.workDeg,
     aimAcrossMm: targets.aimAcrossMm,
+    craterPauseS: getCraterPauseS(setup),
     procedurePowerW: computeNetPowerW(chartRow.volts, estimateAmps(chartRow.wireSpeedIpm)),
     procedureSpeedMmPerS: convertIpmToMmPerS(chartRow.travelSpeedIpm),
   };

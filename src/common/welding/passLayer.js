@@ -7,7 +7,9 @@ import {
   getSectionSurfaceMm,
   SECTION_CHANNELS,
   SECTION_COUNT,
+  SECTION_SPACING_MM,
 } from './beadGeometry.js';
+import { getHollowFraction } from './craters.js';
 import { getUndersideHeightMm } from './jointPlates.js';
 import { solveSectionBead } from './sectionBead.js';
 import { createExposure } from './sectionExposure.js';
@@ -46,7 +48,7 @@ export function copyLayer(layer) {
   };
 }
 
-function writeChannels(channels, index, { conditions, exposure, substrate }, bead) {
+function writeChannels(channels, index, { conditions, exposure, substrate, bead }) {
   for (const name of FAULT_CHANNELS) channels[name][index] = bead.faults[name];
   channels.depositedAreaMm2[index] = bead.depositedAreaMm2;
   channels.toeMinMm[index] = getColumnAcrossMm(substrate, bead.chord.minColumn);
@@ -85,22 +87,24 @@ export function createPassLayer(conditions, geometry) {
       surfaceMm: getSectionRow(layer.surfaceMm, index),
       fusionDepthMm: getSectionRow(layer.fusionDepthMm, index),
       bead: null,
-      drawnDwellSPerMm: 0,
     };
     return sections[index];
   }
 
-  /** Brings one section of the layer up to date with its exposure, and returns the section. */
-  function relaxSection(index) {
+  /** Redraws an exposed section. `pools` are the live pool and the frozen ones whose craters are open. */
+  function relaxSection(index, pools) {
     const section = getSection(index);
-    if (section.drawnDwellSPerMm === section.exposure.dwellSPerMm) return section;
-    section.drawnDwellSPerMm = section.exposure.dwellSPerMm;
-    section.bead = solveSectionBead(section);
+    section.bead = solveSectionBead(section, getHollowFraction(pools, index * SECTION_SPACING_MM));
     drawSurface(section, section.bead);
     drawFusion(section, section.bead);
-    writeChannels(layer.sections, index, section, section.bead);
-    return section;
+    writeChannels(layer.sections, index, section);
   }
 
-  return { layer, exposures, relaxSection };
+  function relaxSections({ firstIndex, lastIndex }, pools) {
+    for (let index = firstIndex; index <= lastIndex; index++) {
+      if (exposures[index].dwellSPerMm > 0) relaxSection(index, pools);
+    }
+  }
+
+  return { layer, exposures, getSection, relaxSections };
 }

@@ -2,6 +2,7 @@
 
 import { computeArcState, isOnCoupon } from './arcState.js';
 import { getSectionIndex, SECTION_COUNT } from './beadGeometry.js';
+import { isCraterCovered } from './craters.js';
 import { createPassConditions } from './passConditions.js';
 import { copyLayer, createPassLayer } from './passLayer.js';
 import { advancePool, createPool, STEP_S } from './poolMotion.js';
@@ -26,10 +27,12 @@ function mergeRanges(range, addedRange) {
 export function createBeadSimulation({ conditions, geometry, seed }) {
   const passLayer = createPassLayer(conditions, geometry);
   const passSeed = seed + PASS_SEED_STRIDE * geometry.layers.length;
-  const addPoresAndSpatter = createPoreAndSpatterSource(conditions, passLayer, passSeed);
+  const poresAndSpatter = createPoreAndSpatterSource(conditions, passLayer, passSeed);
   const puddle = createPuddle(conditions);
   const lastMoltenTimeS = new Float64Array(SECTION_COUNT).fill(-Infinity);
   let pool = null;
+  /** The pools of earlier arcs whose craters have not been covered. */
+  let frozenPools = [];
   /** A copy of the latest sample while the trigger is held, or null. */
   let previousSample = null;
   /** The middle of the next time step. */
@@ -38,16 +41,31 @@ export function createBeadSimulation({ conditions, geometry, seed }) {
   let changedSections = null;
 
   function extinguishArc() {
+    if (pool) frozenPools.push(pool);
     pool = null;
     extinguishPuddle(puddle);
   }
 
+  function markExposed(exposedPool) {
+    exposedSections = mergeRanges(exposedSections, getPoolSections(exposedPool));
+  }
+
+  function remeltCoveredCrater() {
+    const coveredPool = frozenPools.find((frozenPool) => isCraterCovered(frozenPool, pool));
+    if (!coveredPool) return;
+    frozenPools = frozenPools.filter((frozenPool) => frozenPool !== coveredPool);
+    markExposed(coveredPool);
+  }
+
   function runStep(arc) {
     pool ??= createPool(conditions, arc);
+    // The sections that the pool leaves are redrawn too, without its hollow.
+    markExposed(pool);
     advancePool(pool, conditions, arc);
+    markExposed(pool);
     exposeSections(passLayer.exposures, pool, arc);
-    exposedSections = mergeRanges(exposedSections, getPoolSections(pool));
-    addPoresAndSpatter(pool, arc);
+    remeltCoveredCrater();
+    poresAndSpatter.addStep(pool, arc);
     movePuddle(puddle, conditions, pool, arc);
   }
 
@@ -63,7 +81,8 @@ export function createBeadSimulation({ conditions, geometry, seed }) {
   /** A section's shape depends only on its exposure, so it is solved once a sample, not once a step. */
   function relaxExposedSections(timeS) {
     const { firstIndex, lastIndex } = exposedSections;
-    for (let index = firstIndex; index <= lastIndex; index++) passLayer.relaxSection(index);
+    passLayer.relaxSections(exposedSections, pool ? [...frozenPools, pool] : frozenPools);
+    poresAndSpatter.placeEvents();
     const tailIndex = getSectionIndex(puddle.distanceMm - puddle.tailLengthMm) + 1;
     lastMoltenTimeS.fill(timeS, Math.min(firstIndex, tailIndex), lastIndex + 1);
     if (pool) measurePuddle(puddle, conditions, pool, passLayer);

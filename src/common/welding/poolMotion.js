@@ -1,8 +1,9 @@
 // How the pool of liquid follows one arc, from its strike until it goes out. Arc pressure holds the liquid
 // behind the wire, so a start is full and rounded, and a sudden stop leaves a crater.
 
-import { clampValue, computeRamp } from '../math/scalar.js';
+import { clampValue } from '../math/scalar.js';
 import { computePlateWidthMm } from './beadSize.js';
+import { computeCraterFill } from './craters.js';
 
 export const STEP_S = 1 / 60;
 
@@ -11,25 +12,34 @@ export const MIN_SIZING_SPEED_RATIO = 0.05;
 const HALF_LENGTH_PER_WIDTH = 0.6;
 /** The lower bound keeps five sections in the pool. */
 const HALF_LENGTH_RANGE_MM = { min: 2.5, max: 25 };
-/** Distance from the pool's centre to the arc, in pool half-lengths: at the target speed, and at most. */
-const TARGET_LAG = 0.45;
+/** Distance from the pool's centre to the arc, in pool half-lengths: at the strike, at the target speed and at most. */
+const STRIKE_LAG = 0.15;
+const TARGET_LAG = 0.35;
 const MAX_LAG = 0.75;
-/** Time constants: of the pool's size, and of its sideways motion, which ignores hand tremor. */
+/** Time constants: of the pool's size, of its sideways motion, and of the estimate of the hand's tremor. */
 const SIZE_RESPONSE_S = 2;
 const LATERAL_RESPONSE_S = 0.07;
+const TREMOR_RESPONSE_S = 4;
 
 /** Advancing slower than this fraction of the target speed counts as a pause. */
 const PAUSE_SPEED_RATIO = 0.6;
 /** A strike or a crater fill may take this long without overheating or flooding the joint. */
 const GRACE_PERIOD_S = 0.7;
-const MAX_SHEET_THICKNESS_MM = 2;
-/** A little under the 0.5 s and 0.2 s that welders are taught, since a hand takes time to stop. */
-const PLATE_CRATER_FILL_S = 0.35;
-const SHEET_CRATER_FILL_S = 0.13;
+/** Time constant of the hand's speed, as a fraction of the pause that fills a crater. */
+const HAND_RESPONSE_RATIO = 0.75;
+/** A filled crater takes this long to open again, so a twitch on releasing the trigger does no harm. */
+const CRATER_REOPENING_S = 0.2;
+
+function applyLowPass(value, input, timeConstantS) {
+  return value + ((input - value) * STEP_S) / timeConstantS;
+}
+
+function getTravelSpeedMmPerS(pool, conditions) {
+  return Math.max(Math.abs(pool.meanSpeedMmPerS), MIN_SIZING_SPEED_RATIO * conditions.targetSpeedMmPerS);
+}
 
 function computeHalfLengthMm(conditions, speedMmPerS) {
-  const sizingSpeedMmPerS = Math.max(speedMmPerS, MIN_SIZING_SPEED_RATIO * conditions.targetSpeedMmPerS);
-  const halfLengthMm = HALF_LENGTH_PER_WIDTH * computePlateWidthMm(conditions, sizingSpeedMmPerS);
+  const halfLengthMm = HALF_LENGTH_PER_WIDTH * computePlateWidthMm(conditions, speedMmPerS);
   return clampValue(halfLengthMm, HALF_LENGTH_RANGE_MM.min, HALF_LENGTH_RANGE_MM.max);
 }
 
@@ -39,15 +49,19 @@ export function createPool(conditions, arc) {
   return {
     lagTimeS: (TARGET_LAG * halfLengthMm) / conditions.targetSpeedMmPerS,
     ageS: 0,
-    centerMm: arc.distanceMm,
+    centerMm: Math.max(0, arc.distanceMm - STRIKE_LAG * halfLengthMm),
     halfLengthMm,
     speedMmPerS: 0,
-    sizingSpeedMmPerS: conditions.targetSpeedMmPerS,
+    meanSpeedMmPerS: conditions.targetSpeedMmPerS,
     aimOffsetMm: arc.aimOffsetMm,
     lateralSpeedMmPerS: 0,
+    arcMm: arc.distanceMm,
+    handSpeedMmPerS: conditions.targetSpeedMmPerS,
+    tremorMmPerS: 0,
     furthestArcMm: arc.distanceMm,
     pauseS: 0,
     craterFill: 0,
+    filledAtAgeS: -Infinity,
     isInGracePeriod: true,
   };
 }
@@ -63,12 +77,12 @@ function followArc(pool, arc) {
 }
 
 function resizePool(pool, conditions) {
-  pool.sizingSpeedMmPerS += ((pool.speedMmPerS - pool.sizingSpeedMmPerS) * STEP_S) / SIZE_RESPONSE_S;
-  pool.halfLengthMm = computeHalfLengthMm(conditions, Math.abs(pool.sizingSpeedMmPerS));
+  pool.meanSpeedMmPerS = applyLowPass(pool.meanSpeedMmPerS, pool.speedMmPerS, SIZE_RESPONSE_S);
+  pool.halfLengthMm = computeHalfLengthMm(conditions, getTravelSpeedMmPerS(pool, conditions));
 }
 
-/** Pausing or stepping back fills the crater. Advancing by half a pool length opens it again. */
-function trackPause(pool, conditions, arc) {
+/** A pause uses up the grace period, and advancing by half a pool length restores it. */
+function trackGracePeriod(pool, conditions, arc) {
   const advanceMm = Math.max(0, arc.distanceMm - pool.furthestArcMm);
   const isPausing = advanceMm < PAUSE_SPEED_RATIO * conditions.targetSpeedMmPerS * STEP_S;
   const pauseChangeS = isPausing ? STEP_S : (-GRACE_PERIOD_S * advanceMm) / pool.halfLengthMm;
@@ -77,11 +91,28 @@ function trackPause(pool, conditions, arc) {
 
   const isStarting = pool.ageS < Math.max(GRACE_PERIOD_S, pool.lagTimeS);
   pool.isInGracePeriod = isStarting || (isPausing && pool.pauseS < GRACE_PERIOD_S);
+}
 
-  const fillTimeS =
-    conditions.thicknessMm <= MAX_SHEET_THICKNESS_MM ? SHEET_CRATER_FILL_S : PLATE_CRATER_FILL_S;
+function trackCraterFill(pool, conditions, arc) {
+  const stepSpeedMmPerS = (arc.distanceMm - pool.arcMm) / STEP_S;
+  pool.arcMm = arc.distanceMm;
+  pool.handSpeedMmPerS = applyLowPass(
+    pool.handSpeedMmPerS,
+    stepSpeedMmPerS,
+    HAND_RESPONSE_RATIO * conditions.craterPauseS,
+  );
+  pool.tremorMmPerS = applyLowPass(
+    pool.tremorMmPerS,
+    Math.abs(pool.handSpeedMmPerS - pool.meanSpeedMmPerS),
+    TREMOR_RESPONSE_S,
+  );
+
   // Without the camera a pause cannot be seen, so the crater is assumed to be filled.
-  pool.craterFill = arc.isTravelMeasured ? computeRamp(pool.pauseS, 0, fillTimeS) : 1;
+  const craterFill = arc.isTravelMeasured
+    ? computeCraterFill(pool, getTravelSpeedMmPerS(pool, conditions))
+    : 1;
+  if (craterFill === 1) pool.filledAtAgeS = pool.ageS;
+  pool.craterFill = pool.ageS - pool.filledAtAgeS < CRATER_REOPENING_S ? 1 : craterFill;
 }
 
 /** Advances `pool` by STEP_S. */
@@ -89,5 +120,6 @@ export function advancePool(pool, conditions, arc) {
   pool.ageS += STEP_S;
   followArc(pool, arc);
   resizePool(pool, conditions);
-  trackPause(pool, conditions, arc);
+  trackGracePeriod(pool, conditions, arc);
+  trackCraterFill(pool, conditions, arc);
 }

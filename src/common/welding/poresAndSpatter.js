@@ -59,35 +59,50 @@ function samplePore(random, sectionIndex, { bead, substrate, surfaceMm, fusionDe
 }
 
 /** Returns null for a droplet that lands outside the grid. */
-function sampleSpatter(random, arc, { bead, substrate }) {
+function sampleSpatter(random, sectionIndex, { bead, substrate }) {
   const throwMm = SPATTER_SCATTER_MM * random.sampleGaussian();
   const toeColumn = throwMm < 0 ? bead.chord.minColumn : bead.chord.maxColumn;
   const diameterMm = sampleDiameterMm(random, SPATTER_DIAMETER_RANGE_MM);
   const acrossMm = getColumnAcrossMm(substrate, toeColumn) + throwMm + Math.sign(throwMm) * diameterMm;
-  const distanceMm = arc.distanceMm + SPATTER_SCATTER_MM * random.sampleGaussian();
+  const distanceMm = sectionIndex * SECTION_SPACING_MM + SPATTER_SCATTER_MM * random.sampleGaussian();
   const isOnGrid =
     Math.abs(acrossMm) < -getColumnAcrossMm(substrate, 0) &&
     distanceMm === clampValue(distanceMm, 0, COUPON_LENGTH_MM);
   return isOnGrid ? { distanceMm, acrossMm, diameterMm } : null;
 }
 
-/** Returns a function that adds one time step's pores and spatter to `passLayer`. */
+/** Events are timed in `addStep`, and placed by `placeEvents` once their sections have been redrawn. */
 export function createPoreAndSpatterSource(conditions, passLayer, seed) {
   const { pores, spatter } = passLayer.layer;
-  const poreRandom = createRandom(seed);
-  const spatterRandom = createRandom(~seed);
-  const isPoreDue = createPoissonProcess(poreRandom);
-  const isSpatterDue = createPoissonProcess(spatterRandom);
+  // Each use has its own sequence, so that the sample rate cannot change the order of the draws.
+  const seeds = createRandom(seed);
+  const createSequence = () => createRandom(seeds.sampleUniform() * 2 ** 31);
+  const isPoreDue = createPoissonProcess(createSequence());
+  const isSpatterDue = createPoissonProcess(createSequence());
+  const poreRandom = createSequence();
+  const spatterRandom = createSequence();
+  const poreSectionIndices = [];
+  const spatterSectionIndices = [];
 
-  return function addPoresAndSpatter(pool, arc) {
-    const hasPore = isPoreDue(PORES_PER_MM * arc.shieldingLoss * conditions.targetSpeedMmPerS * STEP_S);
-    const hasSpatter = isSpatterDue(SPATTER_PER_S * arc.spatterRate ** 2 * STEP_S);
-    if (!hasPore && !hasSpatter) return;
+  function addStep(pool, arc) {
+    if (isPoreDue(PORES_PER_MM * arc.shieldingLoss * conditions.targetSpeedMmPerS * STEP_S)) {
+      poreSectionIndices.push(getSectionIndex(pool.centerMm - PORE_LAG * pool.halfLengthMm));
+    }
+    if (isSpatterDue(SPATTER_PER_S * arc.spatterRate ** 2 * STEP_S)) {
+      spatterSectionIndices.push(getSectionIndex(pool.centerMm));
+    }
+  }
 
-    const sectionIndex = getSectionIndex(pool.centerMm - PORE_LAG * pool.halfLengthMm);
-    const section = passLayer.relaxSection(sectionIndex);
-    if (hasPore && pores.length < MAX_PORE_COUNT) pores.push(samplePore(poreRandom, sectionIndex, section));
-    const droplet = hasSpatter ? sampleSpatter(spatterRandom, arc, section) : null;
-    if (droplet && spatter.length < MAX_SPATTER_COUNT) spatter.push(droplet);
-  };
+  function placeEvents() {
+    for (const index of poreSectionIndices.splice(0)) {
+      if (pores.length < MAX_PORE_COUNT)
+        pores.push(samplePore(poreRandom, index, passLayer.getSection(index)));
+    }
+    for (const index of spatterSectionIndices.splice(0)) {
+      const droplet = sampleSpatter(spatterRandom, index, passLayer.getSection(index));
+      if (droplet && spatter.length < MAX_SPATTER_COUNT) spatter.push(droplet);
+    }
+  }
+
+  return { addStep, placeEvents };
 }

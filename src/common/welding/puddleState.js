@@ -58,12 +58,12 @@ function hasToeFault({ undercutMinMm, undercutMaxMm, overlapMaxMm, coldLapMaxMm 
 
 /** Reads the puddle's shape and faults back from the sections under `pool`. */
 export function measurePuddle(puddle, conditions, pool, passLayer) {
-  const { surfaceMm, substrate } = passLayer.relaxSection(getSectionIndex(puddle.distanceMm));
+  const { surfaceMm, substrate } = passLayer.getSection(getSectionIndex(puddle.distanceMm));
   puddle.heightMm = interpolateColumns(surfaceMm, getColumnAtAcross(substrate, puddle.acrossMm));
 
   // A travelling pool is fullest behind its centre, and a resting one at its centre.
-  const centerBead = passLayer.relaxSection(getSectionIndex(pool.centerMm)).bead;
-  const rearBead = passLayer.relaxSection(
+  const centerBead = passLayer.getSection(getSectionIndex(pool.centerMm)).bead;
+  const rearBead = passLayer.getSection(
     getSectionIndex(pool.centerMm - FORMED_BEAD_LAG * pool.halfLengthMm),
   ).bead;
   const bead = rearBead.depositedAreaMm2 > centerBead.depositedAreaMm2 ? rearBead : centerBead;

@@ -8,20 +8,19 @@ import { computeContactAngleRad, findWettedChord, getConfinement } from './beadW
 import { MIN_SIZING_SPEED_RATIO } from './poolMotion.js';
 import { getWeaveSpreadMm } from './sectionExposure.js';
 import { estimateFaults } from './sectionFaults.js';
-import { computeUndercutAreaMm2 } from './sectionSurface.js';
 import { getPathMm } from './substrate.js';
 
 /** Width of a uniform distribution over its standard deviation. */
 const WEAVE_WIDTH_PER_SPREAD = Math.sqrt(12);
 /** Contact angle that each fault adds at its worst. The width fit already covers stubbing on plate. */
-const FLOODING_CONTACT_DEG = { plate: 14, joint: 45 };
+const FLOODING_CONTACT_DEG = { plate: 14, joint: 70 };
 const STUBBING_CONTACT_DEG = { plate: 0, joint: 35 };
 const OVERHEATING_CONTACT_DEG = { plate: 30, joint: 60 };
 
 /** A joint holds the pool on its aim line until the arc is this far off, and has lost it at the end. */
-const POOL_ESCAPE_RAMP_MM = { start: 2.4, end: 6.35 };
+const POOL_ESCAPE_RAMP_MM = { start: 2.6, end: 6.35 };
 /** The arc stops melting the aim line over this range of aim offsets. */
-const ROOT_MISS_RAMP_MM = { start: 2.8, end: 3.8 };
+const ROOT_MISS_RAMP_MM = { start: 3.15, end: 4.1 };
 // Sideways shifts of the pool, as fractions of the square root of its area.
 const HELD_SHIFT_PER_AIM_MM = 0.012;
 const SHIFT_PER_WORK_DEG = 0.003;
@@ -37,7 +36,7 @@ const CUSHIONED_SPEED_RATIO = 0.7;
 const CORNER_PENETRATION_LOSS = 0.35;
 /** Heat builds up in thin metal: penetration gains `gain` as the thickness falls over this range in mm. */
 const HEAT_BUILDUP = { start: 6, end: 3, gain: 0.3 };
-const CRATER_DEPTH_PER_SIZE = 0.4;
+const CRATER_DEPTH_PER_SIZE = 0.55;
 const MAX_CRATER_DEPTH_PER_THICKNESS = 0.8;
 /** A hole opens at a burn-through ratio of 1, and grows to `spanFraction` of the bead's width. */
 const HOLE_GROWTH = { start: 1, end: 1.6, spanFraction: 0.75 };
@@ -94,9 +93,10 @@ function computePenetrationMm(conditions, heatSource, speedMmPerS, chord) {
 
 /**
  * @param {object} section `{ conditions, exposure, substrate }`; the exposure's dwell must be positive.
+ * @param {number} hollowFraction See craters.js.
  * @returns The bead that sectionSurface.js and sectionFusion.js draw.
  */
-export function solveSectionBead(section) {
+export function solveSectionBead(section, hollowFraction) {
   const { conditions, exposure, substrate } = section;
   const { volts, depositionMm3PerS, initialTemperatureC, thicknessMm } = conditions;
   const heatSource = {
@@ -113,12 +113,11 @@ export function solveSectionBead(section) {
   const speedMmPerS = computeSizingSpeedMmPerS(conditions, exposure);
   const stringerWidthMm = computePlateWidthMm(heatSource, speedMmPerS);
   const widthMm = computeWeaveWidthMm(stringerWidthMm, getWeaveSpreadMm(exposure));
-  const areaMm2 = depositedAreaMm2 + computeUndercutAreaMm2(section, faults);
   const chord = findWettedChord(substrate, {
     centerPathMm: computeCenterPathMm(section, faults, sizeMm),
-    areaMm2,
+    areaMm2: depositedAreaMm2,
     contactAngleRad:
-      computeContactAngleRad(areaMm2, widthMm * exposure.footprint) +
+      computeContactAngleRad(depositedAreaMm2, widthMm * exposure.footprint) +
       computeFaultContactRad(conditions, faults) * exposure.footprint ** 2,
   });
 
@@ -132,9 +131,9 @@ export function solveSectionBead(section) {
     lean: LEAN_PER_WORK_DEG * exposure.workErrorDeg + FILLET_SAG_LEAN * faults.filletSag,
     penetrationMm: computePenetrationMm(conditions, heatSource, speedMmPerS, chord) * heatConcentration,
     rootMiss: conditions.isPlate ? 0 : computeSeverity(Math.abs(exposure.aimOffsetMm), ROOT_MISS_RAMP_MM),
+    hollowFraction,
     craterDepthMm:
-      exposure.craterFraction *
-      Math.min(CRATER_DEPTH_PER_SIZE * sizeMm, MAX_CRATER_DEPTH_PER_THICKNESS * thicknessMm),
+      hollowFraction * Math.min(CRATER_DEPTH_PER_SIZE * sizeMm, MAX_CRATER_DEPTH_PER_THICKNESS * thicknessMm),
     holeWidthMm:
       chord.spanMm *
       HOLE_GROWTH.spanFraction *

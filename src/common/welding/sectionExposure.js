@@ -4,10 +4,6 @@
 import { SECTION_COUNT, SECTION_SPACING_MM } from './beadGeometry.js';
 import { STEP_S } from './poolMotion.js';
 
-/** Half-length of the hollow that the arc presses into the pool, in pool half-lengths. */
-const CRATER_HALF_LENGTH = 0.7;
-/** The pool's outer rim is too thin to refill an earlier crater. In pool half-lengths. */
-const REFILL_HALF_LENGTH = 0.9;
 /** Leaves out a section that lies on the pool's very edge, where its weight would be zero. */
 const EDGE_MARGIN_MM = 0.01;
 
@@ -19,8 +15,6 @@ export function createExposure() {
     sustainedDwellSPerMm: 0,
     /** Widest part of the elliptical pool that has covered the section, as a fraction of its full width. */
     footprint: 0,
-    /** Depth of the arc's hollow when the pool was last here, as a fraction of its full depth. */
-    craterFraction: 0,
     // The rest are means over the dwell.
     speedMmPerS: 0,
     amps: 0,
@@ -59,16 +53,10 @@ function addDwell(exposure, dwellSPerMm, pool, arc) {
   exposure.squaredLateralSpeed += weight * (lateralSpeed * lateralSpeed - exposure.squaredLateralSpeed);
 }
 
-function recordPoolShape(exposure, poolOffset, pool) {
-  const footprint = Math.sqrt(1 - poolOffset * poolOffset);
-  if (footprint > exposure.footprint) {
-    exposure.footprint = footprint;
-    exposure.passingAimOffsetMm = pool.aimOffsetMm;
-  }
-  if (Math.abs(poolOffset) < REFILL_HALF_LENGTH) {
-    const craterOffset = poolOffset / CRATER_HALF_LENGTH;
-    exposure.craterFraction = (1 - pool.craterFill) * Math.max(0, 1 - craterOffset * craterOffset);
-  }
+function recordFootprint(exposure, footprint, pool) {
+  if (footprint <= exposure.footprint) return;
+  exposure.footprint = footprint;
+  exposure.passingAimOffsetMm = pool.aimOffsetMm;
 }
 
 /** Returns the range of sections under `pool`, whose centre must be on the coupon. */
@@ -80,18 +68,20 @@ export function getPoolSections(pool) {
   };
 }
 
-/** Shares one time step among the sections under `pool`, with parabolic weights. */
+const footprints = new Float64Array(SECTION_COUNT);
+
+/** Shares one time step among the sections under `pool`, in proportion to an ellipsoid's cross sections. */
 export function exposeSections(exposures, pool, arc) {
   const { firstIndex, lastIndex } = getPoolSections(pool);
-  const getPoolOffset = (index) => (index * SECTION_SPACING_MM - pool.centerMm) / pool.halfLengthMm;
-
-  let totalWeight = 0;
-  for (let index = firstIndex; index <= lastIndex; index++) totalWeight += 1 - getPoolOffset(index) ** 2;
-
+  let weightSum = 0;
   for (let index = firstIndex; index <= lastIndex; index++) {
-    const poolOffset = getPoolOffset(index);
-    const timeS = (STEP_S * (1 - poolOffset * poolOffset)) / totalWeight;
+    const poolOffset = (index * SECTION_SPACING_MM - pool.centerMm) / pool.halfLengthMm;
+    footprints[index] = Math.sqrt(1 - poolOffset * poolOffset);
+    weightSum += footprints[index] ** 2;
+  }
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const timeS = (STEP_S * footprints[index] ** 2) / weightSum;
     addDwell(exposures[index], timeS / SECTION_SPACING_MM, pool, arc);
-    recordPoolShape(exposures[index], poolOffset, pool);
+    recordFootprint(exposures[index], footprints[index], pool);
   }
 }

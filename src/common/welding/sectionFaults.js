@@ -9,15 +9,15 @@ import { getWeaveSpreadMm } from './sectionExposure.js';
 // Undercut is counted in units of the usual code limit: 1/32 in, and at most a quarter of the thickness.
 const UNDERCUT_UNIT_MM = MM_PER_INCH / 32;
 const UNDERCUT_UNIT_PER_THICKNESS = 0.25;
-const MAX_UNDERCUT_UNITS = 2.2;
-const FAST_TRAVEL_UNDERCUT = { start: 1.3, end: 1.96, units: 2.2 }; // Of the target speed; 1 unit at 1.6.
+const MAX_UNDERCUT_UNITS = 2.1;
+const FAST_TRAVEL_UNDERCUT = { start: 1.3, end: 1.93, units: 2.1 }; // Of the target speed; 1 unit at 1.6.
 const WORK_ANGLE_UNDERCUT = { start: 10, end: 35, units: 2 }; // Degrees off target.
-const AIM_UNDERCUT = { start: 3.2, end: 7, units: 1.2 }; // Millimetres off the aim line.
+const AIM_UNDERCUT = { start: 3.5, end: 7, units: 1.2 }; // Millimetres off the aim line.
 const UNPAUSED_WEAVE_UNDERCUT = { start: 0.68, end: 0.85, units: 1.5 }; // See computeUnpausedWeave.
 const LONG_ARC_UNDERCUT_UNITS = 2;
 const VERTICAL_SAG_UNDERCUT_UNITS = 1.6;
-/** A cause that acts on both toes cuts the better-fed toe this much less deep. */
-const FED_TOE_UNDERCUT_RATIO = 0.5;
+/** A cause that acts on both toes cuts the better-fed toe to this fraction of the depth. */
+const FED_TOE_UNDERCUT_RATIO = 0.4;
 
 // Sideways motion counts as a weave once it is both this wide and this quick.
 const WEAVE_SPREAD_RAMP_MM = { start: 0.8, end: 1.2 };

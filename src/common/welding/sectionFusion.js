@@ -7,7 +7,9 @@ import { getConfinement, PARABOLA_FILL_FACTOR } from './beadWetting.js';
 import { getColumnAtAcross, interpolateColumns } from './substrate.js';
 
 /** The bowl is 1 - |position| ** exponent: a parabola on plate, and steeper-sided in a groove. */
-const BOWL_EXPONENT_RANGE = { min: 1.7, max: 6 };
+const BOWL_EXPONENT_RANGE = { min: 1.7, max: 5 };
+/** Share of the penetration that is a parabola whatever the bowl's shape, which rounds its bottom. */
+const ROUNDED_DEPTH_RATIO = 0.6;
 /** Least melted depth under the middle of the liquid, as a fraction of the penetration. */
 const MIN_WETTING_DEPTH_RATIO = 0.35;
 /** Fraction of the thickness that can melt while the plate still carries the pool. */
@@ -26,15 +28,19 @@ function createBowl({ substrate, undersideMm }, { chord, penetrationMm }, meltTh
   const metalMm = centerHeightMm - interpolateColumns(undersideMm, centerColumn);
   const soundDepthMm = limitSmoothly(penetrationMm, meltFraction * metalMm);
   const centerDepthMm = interpolateLinear(soundDepthMm, metalMm, meltThrough);
-  const depthMm = Math.max(0, chord.minHeightMm + chord.riseMm / 2 - centerHeightMm) + centerDepthMm;
+  const roundedDepthMm = ROUNDED_DEPTH_RATIO * centerDepthMm;
+  const valleyDepthMm = Math.max(0, chord.minHeightMm + chord.riseMm / 2 - centerHeightMm);
+  const depthMm = valleyDepthMm + centerDepthMm - roundedDepthMm;
 
   // The bowl holds the valley and the melted metal. A corner's walls offer more surface than its chord.
-  const meltedAreaMm2 = PARABOLA_FILL_FACTOR * centerDepthMm * chord.spanMm * (1 + getConfinement(chord));
+  const meltedAreaMm2 =
+    PARABOLA_FILL_FACTOR * chord.spanMm * (centerDepthMm * (1 + getConfinement(chord)) - roundedDepthMm);
   const areaMm2 = Math.max(0, chord.valleyAreaMm2) + meltedAreaMm2;
   const emptyAreaMm2 = depthMm * chord.spanMm - areaMm2;
   const exponent = emptyAreaMm2 > 0 ? areaMm2 / emptyAreaMm2 : Infinity;
   return {
     depthMm,
+    roundedDepthMm,
     wettingDepthMm: MIN_WETTING_DEPTH_RATIO * soundDepthMm,
     exponent: clampValue(exponent, BOWL_EXPONENT_RANGE.min, BOWL_EXPONENT_RANGE.max),
   };
@@ -48,10 +54,14 @@ function drawBowl(section, bead) {
   const bowl = createBowl(section, bead, meltThrough, meltFraction);
   for (let column = Math.floor(minColumn) + 1; column < maxColumn; column++) {
     const fraction = (column - minColumn) / (maxColumn - minColumn);
-    const profile = 1 - Math.abs(2 * fraction - 1) ** bowl.exponent;
+    const position = 2 * fraction - 1;
+    const profile = 1 - Math.abs(position) ** bowl.exponent;
     const solidMm = substrate.heightsMm[column];
     const fusionLineMm = Math.min(
-      minHeightMm + riseMm * fraction - bowl.depthMm * profile,
+      minHeightMm +
+        riseMm * fraction -
+        bowl.depthMm * profile -
+        bowl.roundedDepthMm * (1 - position * position),
       Math.min(solidMm, surfaceMm[column]) - bowl.wettingDepthMm * profile,
     );
     fusionDepthMm[column] = Math.min(solidMm - fusionLineMm, meltFraction * (solidMm - undersideMm[column]));

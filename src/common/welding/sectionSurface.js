@@ -1,44 +1,20 @@
 // Draws a bead's surface into one row of the height field. `position` runs from -1 at one toe to 1 at the other.
 
-import { clampValue } from '../math/scalar.js';
+import { clampValue, computeRamp, interpolateLinear } from '../math/scalar.js';
 import { COLUMN_COUNT } from './beadGeometry.js';
 import { PARABOLA_FILL_FACTOR } from './beadWetting.js';
+import { interpolateColumns } from './substrate.js';
 
-/** A raised cosine over a whole number of columns has the same area wherever it falls on the grid. */
-const UNDERCUT_COLUMN_COUNT = 4;
 /** Half-width of the crater's hollow, as a fraction of the bead's. */
 const CRATER_HALF_WIDTH = 0.8;
-const MAX_LEAN = 0.9;
-/** How much a flooded pool bulges at its toes; 1 is close to a semicircle. */
+const MAX_LEAN = 0.7;
+// How much the crown's metal moves out toward the toes; 1 is close to a semicircle.
 const FLOODED_BULGE = 0.9;
+const CRATER_RIM_BULGE = 2;
 
-/** A fillet's plates slope at 45° in the face frame, so a depth square to them is longer along `heightMm`. */
-function getDepthScale(conditions) {
-  return conditions.isFillet ? Math.SQRT2 : 1;
-}
-
-/** Area that the arc washes out of both toes and into the bead. */
-export function computeUndercutAreaMm2({ conditions, substrate }, faults) {
-  const depthMm = (faults.undercutMinMm + faults.undercutMaxMm) * getDepthScale(conditions);
-  return (depthMm * UNDERCUT_COLUMN_COUNT * substrate.columnSpacingMm) / 2;
-}
-
-/** Cuts a groove from `startColumn` toward larger columns, and returns the sum of the depths removed. */
-function cutUndercut({ conditions, surfaceMm, undersideMm }, startColumn, depthMm) {
-  if (depthMm === 0) return 0;
-  const lastColumn = Math.min(COLUMN_COUNT - 1, Math.floor(startColumn + UNDERCUT_COLUMN_COUNT));
-  let removedMm = 0;
-  for (let column = Math.max(0, Math.ceil(startColumn)); column <= lastColumn; column++) {
-    const profile = Math.sin((Math.PI * (column - startColumn)) / UNDERCUT_COLUMN_COUNT) ** 2;
-    const cutMm = Math.min(
-      depthMm * getDepthScale(conditions) * profile,
-      surfaceMm[column] - undersideMm[column],
-    );
-    surfaceMm[column] -= cutMm;
-    removedMm += cutMm;
-  }
-  return removedMm;
-}
+const UNDERCUT_HALF_WIDTH_PER_DEPTH = 0.5;
+/** A narrower flank would show the grid's columns. */
+const MIN_FLANK_COLUMNS = 2;
 
 /** A crown stands square to its chord, so in a height field it leans toward a sloping chord's lower toe. */
 function computeTotalLean({ chord, depositedAreaMm2, lean }) {
@@ -49,21 +25,22 @@ function computeTotalLean({ chord, depositedAreaMm2, lean }) {
 
 const crownProfile = new Float64Array(COLUMN_COUNT);
 
-/** Lays the chord and the crater's hollow, then adds the crown that makes the heights gain `addedMm` in sum. */
-function drawFace({ surfaceMm }, bead, addedMm) {
+/** Lays the chord and the crater's hollow, then adds the crown that brings the gain to the deposited area. */
+function drawFace({ surfaceMm, substrate }, bead) {
   const { minColumn, maxColumn, minHeightMm, riseMm } = bead.chord;
   const firstColumn = Math.floor(minColumn) + 1;
   const lean = computeTotalLean(bead);
-  const bulge = FLOODED_BULGE * bead.faults.flooding;
-  let remainingMm = addedMm;
+  const bulge = FLOODED_BULGE * bead.faults.flooding + CRATER_RIM_BULGE * bead.hollowFraction ** 2;
+  const squaredHollowHalfWidth = CRATER_HALF_WIDTH ** 2 * Math.sqrt(bead.hollowFraction);
+  let remainingMm = bead.depositedAreaMm2 / substrate.columnSpacingMm;
   let profileSum = 0;
   for (let column = firstColumn; column < maxColumn; column++) {
     const fraction = (column - minColumn) / (maxColumn - minColumn);
     const position = 2 * fraction - 1;
     const squaredPosition = position * position;
-    const hollow = 1 - squaredPosition / (CRATER_HALF_WIDTH * CRATER_HALF_WIDTH);
-    const heightMm =
-      minHeightMm + riseMm * fraction - (hollow > 0 ? bead.craterDepthMm * hollow * hollow : 0);
+    const hollow =
+      squaredPosition < squaredHollowHalfWidth ? 1 - squaredPosition / squaredHollowHalfWidth : 0;
+    const heightMm = minHeightMm + riseMm * fraction - bead.craterDepthMm * hollow * hollow;
     remainingMm -= heightMm - surfaceMm[column];
     surfaceMm[column] = heightMm;
     crownProfile[column] = (1 - squaredPosition) * (1 + lean * position) * (1 + bulge * squaredPosition);
@@ -74,26 +51,56 @@ function drawFace({ surfaceMm }, bead, addedMm) {
   }
 }
 
-/** Drops the metal inside a burn-through hole to the underside, and keeps the rest above it. */
-function cutHole({ surfaceMm, undersideMm, substrate }, { chord, holeWidthMm }) {
-  const centerColumn = (chord.minColumn + chord.maxColumn) / 2;
-  const radiusColumns = holeWidthMm / 2 / substrate.columnSpacingMm;
-  for (let column = Math.floor(chord.minColumn) + 1; column < chord.maxColumn; column++) {
-    if (surfaceMm[column] < undersideMm[column]) surfaceMm[column] = undersideMm[column];
-    if (holeWidthMm === 0) continue;
-    // The wall slopes over one column, so that it moves smoothly from section to section.
-    const lostFraction = clampValue(radiusColumns + 1 - Math.abs(column - centerColumn), 0, 1);
-    surfaceMm[column] -= lostFraction * (surfaceMm[column] - undersideMm[column]);
+/** Slope at which the substrate climbs away from a toe, limited to 45° either way. */
+function getOutwardSlopeRad({ heightsMm, columnSpacingMm }, toeColumn, direction) {
+  const outerColumn = clampValue(toeColumn + direction * 2 * MIN_FLANK_COLUMNS, 0, COLUMN_COUNT - 1);
+  const riseMm = interpolateColumns(heightsMm, outerColumn) - interpolateColumns(heightsMm, toeColumn);
+  return Math.atan(clampValue(riseMm / (2 * MIN_FLANK_COLUMNS * columnSpacingMm), -1, 1));
+}
+
+/** Cuts a groove outside a toe, `depthMm` deep square to the plate. `direction` is -1 or 1, away from the bead. */
+function cutUndercut({ surfaceMm, substrate }, toeColumn, direction, depthMm) {
+  if (depthMm === 0) return;
+  const slopeRad = getOutwardSlopeRad(substrate, toeColumn, direction);
+  const depthColumns = depthMm / substrate.columnSpacingMm;
+  const halfWidthColumns = UNDERCUT_HALF_WIDTH_PER_DEPTH * depthColumns * Math.cos(slopeRad);
+  const tiltColumns = depthColumns * Math.sin(slopeRad);
+  const innerColumns = Math.max(MIN_FLANK_COLUMNS, halfWidthColumns + tiltColumns);
+  const outerColumns = Math.max(MIN_FLANK_COLUMNS, halfWidthColumns - tiltColumns);
+  const verticalDepthMm = depthMm / Math.cos(slopeRad);
+  for (let column = Math.round(toeColumn); column >= 0 && column < COLUMN_COUNT; column += direction) {
+    const offsetColumns = direction * (column - toeColumn) - innerColumns;
+    const flankPosition = offsetColumns / (offsetColumns < 0 ? innerColumns : outerColumns);
+    if (flankPosition >= 1) break;
+    if (flankPosition > -1) surfaceMm[column] -= verticalDepthMm * (1 - flankPosition * flankPosition) ** 1.5;
   }
 }
 
-/** Rewrites `section.surfaceMm`. Short of a hole, it gains exactly the bead's deposited area. */
+/** The pool drains through a burn-through hole, which leaves a low rim that rolls down to the underside. */
+function cutHole({ surfaceMm, undersideMm, substrate }, { chord, holeWidthMm }) {
+  if (holeWidthMm === 0) return;
+  const holePosition = holeWidthMm / chord.spanMm;
+  for (let column = Math.floor(chord.minColumn) + 1; column < chord.maxColumn; column++) {
+    const position = (2 * (column - chord.minColumn)) / (chord.maxColumn - chord.minColumn) - 1;
+    const rimMm = interpolateLinear(surfaceMm[column], substrate.heightsMm[column], holePosition);
+    const keptFraction = Math.sqrt(1 - computeRamp(Math.abs(position), 1, holePosition) ** 2);
+    surfaceMm[column] = interpolateLinear(undersideMm[column], rimMm, keptFraction);
+  }
+}
+
+function keepAboveUnderside({ surfaceMm, undersideMm }) {
+  for (let column = 0; column < COLUMN_COUNT; column++) {
+    if (surfaceMm[column] < undersideMm[column]) surfaceMm[column] = undersideMm[column];
+  }
+}
+
+/** Rewrites `section.surfaceMm`. Short of a hole, it gains exactly the deposited area between the toes. */
 export function drawSurface(section, bead) {
   const { chord, faults } = bead;
   section.surfaceMm.set(section.substrate.heightsMm);
-  const washedInMm =
-    cutUndercut(section, chord.minColumn - UNDERCUT_COLUMN_COUNT, faults.undercutMinMm) +
-    cutUndercut(section, chord.maxColumn, faults.undercutMaxMm);
-  drawFace(section, bead, bead.depositedAreaMm2 / section.substrate.columnSpacingMm + washedInMm);
+  drawFace(section, bead);
+  cutUndercut(section, chord.minColumn, -1, faults.undercutMinMm);
+  cutUndercut(section, chord.maxColumn, 1, faults.undercutMaxMm);
   cutHole(section, bead);
+  keepAboveUnderside(section);
 }
