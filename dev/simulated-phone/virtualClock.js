@@ -3,7 +3,8 @@ import { IMU_INTERVAL_S } from './imuSynthesizer.js';
 const TICK_INTERVAL_MS = 33;
 /** A machine that cannot keep up slows the simulation down instead of building a backlog. */
 const MAX_TICK_S = 0.25;
-const STEPS_PER_YIELD = 100;
+/** Each yield lets the browser draw the 3D scene, which without a GPU costs more than the simulation. */
+const STEPS_PER_YIELD = 2000;
 
 function yieldToBrowser() {
   return new Promise((resolve) => setTimeout(resolve));
