@@ -21,10 +21,15 @@ function mergeLocations(defects) {
   return locations;
 }
 
+function formatCauseText({ causeText, passIndex, isEstimated }, defect) {
+  const passText = passIndex === defect.passIndex ? '' : `It began in pass ${passIndex + 1}. `;
+  return `${passText}${causeText}${isEstimated ? ' That reading is an estimate.' : ''}`;
+}
+
 function createRow(weld, finding, units) {
   const { type, verdict, defects, worstDefect } = finding;
   const requirements = getWeldRequirements(weld.coupon);
-  const { causeText, correctionText, isEstimated } = explainDefect(weld, worstDefect, units);
+  const cause = explainDefect(weld, worstDefect, units);
   return {
     type,
     label: DEFECT_TYPES[type].label,
@@ -35,8 +40,8 @@ function createRow(weld, finding, units) {
     passIndex: worstDefect.passIndex,
     measuredText: formatMeasuredText(finding, requirements, units),
     limitText: formatLimitText(finding, requirements, units),
-    causeText: isEstimated ? `${causeText} That reading is an estimate.` : causeText,
-    correctionText,
+    causeText: formatCauseText(cause, worstDefect),
+    correctionText: cause.correctionText,
   };
 }
 

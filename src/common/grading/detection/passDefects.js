@@ -22,10 +22,9 @@ import { GAUGE_RESOLUTION_MM } from './sizeChecks.js';
 
 /** An estimate from technique is not reliable over a shorter stretch. */
 const MIN_ESTIMATED_LENGTH_IN = 1 / 4;
-/** The smallest size that the report can show: 0.001 in. */
-const MIN_SIZE_MM = 0.001 * MM_PER_INCH;
-/** Of the thickness. On sheet, a crater can matter and still be too shallow for a gauge. */
-const MIN_CRATER_DEPTH_RATIO = 0.2;
+/** The smallest sizes that count. On sheet less matters, so each is also capped at a share of the thickness. */
+const MIN_TOE_FAULT = { sizeMm: 0.003 * MM_PER_INCH, thicknessRatio: 0.05 };
+const MIN_CRATER = { sizeMm: GAUGE_RESOLUTION_MM, thicknessRatio: 0.2 };
 const MAX_AIM_ERROR_MM = MM_PER_INCH / 4;
 const MIN_MISSED_LENGTH_IN = 1 / 4;
 /** Closer pores are reported as one cluster. */
@@ -42,21 +41,26 @@ export function isCoveredByLaterPass(geometry, passIndex, sectionIndex, acrossMm
   );
 }
 
+function getMinSizeMm({ thicknessIn }, { sizeMm, thicknessRatio }) {
+  return Math.min(sizeMm, thicknessRatio * thicknessIn * MM_PER_INCH);
+}
+
 /** `channelName` is a section channel without its toe suffix. `isRepaired` takes a section and an `acrossMm`. */
-function findToeExtents({ sections }, channelName, isRepaired) {
+function findToeExtents(geometry, { sections }, channelName, isRepaired) {
+  const minSizeMm = getMinSizeMm(geometry, MIN_TOE_FAULT);
   const [minToeSizesMm, maxToeSizesMm] = ['MinMm', 'MaxMm'].map((suffix) => {
     const sizesMm = sections[channelName + suffix];
     const toesMm = sections[`toe${suffix}`];
     return createSeries((index) =>
-      sizesMm[index] > MIN_SIZE_MM && !isRepaired(index, toesMm[index]) ? sizesMm[index] : 0,
+      sizesMm[index] > minSizeMm && !isRepaired(index, toesMm[index]) ? sizesMm[index] : 0,
     );
   });
   const sizesMm = minToeSizesMm.map((sizeMm, index) => Math.max(sizeMm, maxToeSizesMm[index]));
   return findExtents(sizesMm, MIN_ESTIMATED_LENGTH_IN);
 }
 
-function findCraterExtents({ thicknessIn }, { sections }, isRepaired) {
-  const minDepthMm = Math.min(GAUGE_RESOLUTION_MM, MIN_CRATER_DEPTH_RATIO * thicknessIn * MM_PER_INCH);
+function findCraterExtents(geometry, { sections }, isRepaired) {
+  const minDepthMm = getMinSizeMm(geometry, MIN_CRATER);
   const { craterDepthMm, toeMinMm, toeMaxMm } = sections;
   const isOpen = (index) =>
     craterDepthMm[index] > minDepthMm && !isRepaired(index, (toeMinMm[index] + toeMaxMm[index]) / 2);
@@ -99,10 +103,10 @@ export function findPassDefects(geometry, pass) {
   const isCovered = (sectionIndex, acrossMm) =>
     isCoveredByLaterPass(geometry, pass.index, sectionIndex, acrossMm);
   return {
-    undercut: findToeExtents(layer, 'undercut', isCovered),
+    undercut: findToeExtents(geometry, layer, 'undercut', isCovered),
     // Cold lap lies under the bead, where a later pass buries it and does not reach it.
-    cold_lap: findToeExtents(layer, 'coldLap', () => false),
-    overlap: findToeExtents(layer, 'overlap', isCovered),
+    cold_lap: findToeExtents(geometry, layer, 'coldLap', () => false),
+    overlap: findToeExtents(geometry, layer, 'overlap', isCovered),
     porosity: findPoreExtents(layer),
     crater: findCraterExtents(geometry, layer, isCovered),
     burn_through: findExtents(Array.from(layer.sections.holeWidthMm)),

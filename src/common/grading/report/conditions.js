@@ -39,6 +39,12 @@ export function summarizeConditions(coupon, pass, samples) {
   return conditions;
 }
 
+/** Returns the position of each stop of the arc, the last one included. */
+export function findStopsIn(samples) {
+  const isStop = ({ tMs }, index) => (samples[index + 1]?.tMs ?? Infinity) - tMs > MAX_SAMPLE_INTERVAL_MS;
+  return samples.filter(isStop).map(({ distIn }) => distIn);
+}
+
 function findNearbySamples(samples, distanceIn) {
   const getGapIn = ({ distIn }) => Math.abs(distIn - distanceIn);
   const maxGapIn = Math.min(...samples.map(getGapIn)) + NEARBY_DISTANCE_IN;

@@ -1,11 +1,10 @@
 // Finds what caused a defect in this run, from the samples and machine settings at its position.
 
-import { computeSum } from '../../math/statistics.js';
-import { getDoorChartRow } from '../../welding/doorChart.js';
 import { DEFECT_TYPES } from '../defectTypes.js';
 import { getConditionsAt } from './conditions.js';
 import { getDeviationAdvice } from './deviationAdvice.js';
 import { getHabitAdvice } from './habitAdvice.js';
+import { findCertainHabit, findLikelyHabit } from './habits.js';
 
 const TOO_LITTLE_METAL = { speed: [1], wireSpeedIpm: [-2], aim: [-1.3, 1.3], work_angle: [-2, 2] };
 const TOO_MUCH_METAL = { speed: [-1], wireSpeedIpm: [2.5] };
@@ -56,8 +55,6 @@ const ONSET_DEVIATIONS = {
   },
   unequal_legs: { work_angle: [-1.5, 1.5], aim: [-1, 1], speed: [-2], wireSpeedIpm: [4] },
   missed_joint: { aim: [-1, 1], work_angle: [-5, 5] },
-  crater: {},
-  incomplete_length: {},
 };
 
 /** Returns the out-of-band condition that is furthest toward causing the defect, or null if all were in band. */
@@ -68,42 +65,38 @@ function findStrongestDeviation(weld, defect) {
   for (const pass of passes) {
     const conditions = getConditionsAt(weld.coupon, pass, defect.worstAtIn);
     for (const [name, onsets] of Object.entries(ONSET_DEVIATIONS[defect.type])) {
-      const condition = conditions[name];
-      const strength = Math.max(...onsets.map((onset) => condition.deviation / onset));
-      if (Math.abs(condition.deviation) > 1 && strength > (strongest?.strength ?? 0)) {
-        strongest = { name, condition, pass, strength };
+      const { deviation } = conditions[name];
+      const strength = Math.max(...onsets.map((onset) => deviation / onset));
+      if (Math.abs(deviation) >= 1 && strength >= (strongest?.strength ?? 0)) {
+        strongest = { name, conditions, pass, strength };
       }
     }
   }
   return strongest;
 }
 
-function findHabit({ coupon, passes }, { type, passIndex }) {
-  const extraPassCount = coupon.passCount - computeSum(getDoorChartRow(coupon).beadsPerLayer);
-  if (type === 'crater') return 'no_crater_pause';
-  if (type === 'incomplete_length') return 'unwelded_stretch';
-  if (type === 'undercut' && passes[passIndex].targets.weaveHalfWidthMm > 0) return 'no_toe_pause';
-  if (!DEFECT_TYPES[type].isSizeCheck) return null;
-  if (type === 'undersize' || type === 'underfill') return extraPassCount < 0 ? 'too_few_passes' : null;
-  return extraPassCount > 0 ? 'too_many_passes' : null;
+function explainHabit(name, { coupon }, defect, units) {
+  return {
+    name,
+    passIndex: defect.passIndex,
+    isEstimated: false,
+    ...getHabitAdvice(name, { coupon, defect, units }),
+  };
 }
 
 /**
- * Returns the defect's Advice, with the cause's `name` (a run variable, machine setting or habit)
- * and whether it rests on an estimated reading.
+ * Returns the defect's Advice, with the cause's `name` (a run variable, machine setting or habit),
+ * its `passIndex`, and `isEstimated` if it rests on an estimated reading.
  */
 export function explainDefect(weld, defect, units) {
-  const { coupon } = weld;
+  const certainHabit = findCertainHabit(weld, defect);
+  if (certainHabit) return explainHabit(certainHabit, weld, defect, units);
+
   const deviation = findStrongestDeviation(weld, defect);
-  const habit = findHabit(weld, defect);
-  if (deviation && (deviation.strength >= 1 || !habit)) {
-    const { name, condition, pass } = deviation;
-    return {
-      name,
-      isEstimated: condition.isEstimated,
-      ...getDeviationAdvice(name, condition, { coupon, pass, units }),
-    };
-  }
-  const name = habit ?? 'uneven_hand';
-  return { name, isEstimated: false, ...getHabitAdvice(name, { coupon, defect, units }) };
+  const likelyHabit = deviation?.strength >= 1 ? null : findLikelyHabit(weld, defect);
+  if (likelyHabit || !deviation) return explainHabit(likelyHabit ?? 'uneven_hand', weld, defect, units);
+
+  const { name, conditions, pass } = deviation;
+  const advice = getDeviationAdvice(name, { conditions, coupon: weld.coupon, pass, units });
+  return { name, passIndex: pass.index, isEstimated: conditions[name].isEstimated, ...advice };
 }

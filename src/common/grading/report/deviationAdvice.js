@@ -88,49 +88,62 @@ function adviseOnAim({ value }, { coupon, pass, units }) {
   };
 }
 
-function createSettingAdviser({ name, formatValue, lowEffect, highEffect }) {
-  return ({ value, band, deviation }, { units }) => {
-    const direction = deviation > 0 ? 'down' : 'up';
-    return {
-      title: `Turn the ${name} ${direction}`,
-      causeText: `You set the ${name} to ${formatValue(value, units).text}, ${deviation > 0 ? highEffect : lowEffect}.`,
-      correctionText: `Turn it ${direction} to the door chart's ${formatBand(band, formatValue, units)}.`,
-    };
+/** Voltage and wire speed are set as a pair, so each names the other as `pairedName`. */
+const SETTINGS = {
+  volts: {
+    label: 'voltage',
+    formatValue: formatVolts,
+    lowEffect: 'too cold to wet the toes in',
+    highEffect: 'too hot for this joint',
+    pairedName: 'wireSpeedIpm',
+  },
+  wireSpeedIpm: {
+    label: 'wire speed',
+    formatValue: formatWireSpeed,
+    lowEffect: 'too little current and metal for this joint',
+    highEffect: 'more current and metal than this joint takes',
+    pairedName: 'volts',
+  },
+  gasCfh: {
+    label: 'gas',
+    formatValue: formatGasFlow,
+    lowEffect: 'too little to keep air off the puddle',
+    highEffect: 'enough to swirl air into the puddle',
+  },
+};
+
+function adviseOnSetting(name, { conditions, units }) {
+  const { label, formatValue, lowEffect, highEffect, pairedName } = SETTINGS[name];
+  const { value, deviation } = conditions[name];
+  const [direction, effect] = deviation > 0 ? ['down', highEffect] : ['up', lowEffect];
+  const formatTarget = (settingName) =>
+    SETTINGS[settingName].formatValue(conditions[settingName].target, units).text;
+  const isPairOff = pairedName && Math.abs(conditions[pairedName].deviation) > 1;
+  const pairText = isPairOff
+    ? `, and set the ${SETTINGS[pairedName].label} to ${formatTarget(pairedName)}`
+    : '';
+  return {
+    title: `Turn the ${label} ${direction}`,
+    causeText: `You set the ${label} to ${formatValue(value, units).text}, ${effect}.`,
+    correctionText: `Turn it ${direction} to the door chart's ${formatTarget(name)}${pairText}.`,
   };
 }
 
-const ADVISERS = {
+const READING_ADVISERS = {
   speed: adviseOnSpeed,
   travel_angle: adviseOnTravelAngle,
   work_angle: adviseOnWorkAngle,
   stickout: adviseOnStickout,
   aim: adviseOnAim,
-  volts: createSettingAdviser({
-    name: 'voltage',
-    formatValue: formatVolts,
-    lowEffect: 'too cold to wet the toes in',
-    highEffect: 'too hot for this joint',
-  }),
-  wireSpeedIpm: createSettingAdviser({
-    name: 'wire speed',
-    formatValue: formatWireSpeed,
-    lowEffect: 'too little current and metal for this joint',
-    highEffect: 'more current and metal than this joint takes',
-  }),
-  gasCfh: createSettingAdviser({
-    name: 'gas',
-    formatValue: formatGasFlow,
-    lowEffect: 'too little to keep air off the puddle',
-    highEffect: 'enough to swirl air into the puddle',
-  }),
 };
 
 /**
  * @param {string} name A run variable or machine setting.
- * @param {import('./conditions.js').Condition} condition
- * @param {{ coupon: object, pass: object, units: string }} context
+ * @param {{ conditions: object, coupon: object, pass: object, units: string }} context
  * @returns {Advice}
  */
-export function getDeviationAdvice(name, condition, context) {
-  return ADVISERS[name](condition, context);
+export function getDeviationAdvice(name, context) {
+  return name in SETTINGS
+    ? adviseOnSetting(name, context)
+    : READING_ADVISERS[name](context.conditions[name], context);
 }

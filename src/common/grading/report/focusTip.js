@@ -1,7 +1,9 @@
 // Chooses the one thing to work on next.
 
+import { clampValue } from '../../math/scalar.js';
 import { computeSum } from '../../math/statistics.js';
-import { formatPercent } from '../../units/format.js';
+import { formatDistance, formatPercent } from '../../units/format.js';
+import { COUPON_LENGTH_IN } from '../../welding/beadGeometry.js';
 import { getBandSide, getTargetBands, isReadingEstimated, RUN_VARIABLES } from '../../welding/run/bands.js';
 import { getInspectedPasses } from '../judgement.js';
 import { measureBandTimesS } from '../timeInBand.js';
@@ -12,51 +14,80 @@ import { getDeviationAdvice } from './deviationAdvice.js';
 /** Tremor alone can take a reading out of band for this share of a run. */
 const TREMOR_TIME_FRACTION = 0.1;
 const MIN_SHOWN_FRACTION = 0.01;
+/** With this share of its out-of-band time on each side, a variable is unsteady and not off to one side. */
+const UNSTEADY_SIDE_FRACTION = 0.3;
+/** An excursion that spans more of the bead is not tied to one location. */
+const MAX_LOCATED_SPAN_IN = 3;
 
+const UNSTEADY_TITLES = {
+  speed: 'Hold a steady speed',
+  travel_angle: 'Hold your travel angle',
+  work_angle: 'Hold your work angle',
+  stickout: 'Hold a steady stickout',
+  aim: 'Stay on the line',
+};
 const CLEAN_RUN_TIP = {
   variable: null,
   title: 'Do it again, just like that',
-  detail:
-    'Every reading stayed in its band. Repeat it until it is habit, then try a harder joint or position.',
+  detail: 'Every reading stayed in its band. Repeat it until it is habit.',
 };
 const ESTIMATED_RUN_TIP = {
   variable: null,
-  title: 'Let the camera measure your travel',
+  title: 'Let the camera see your travel',
   detail:
-    'Your angles held, but speed was estimated. Keep the camera on a textured surface and do the touch-off.',
+    'Your angles held, but speed was estimated. Point the camera at a textured surface and do the touch-off.',
 };
 
-function findMaxBy(items, getValue) {
-  return items.reduce((best, item) => (getValue(item) > getValue(best) ? item : best));
+function findLongest(items) {
+  return items.reduce((longest, item) => (item.timeS > longest.timeS ? item : longest));
 }
 
-/** Returns the variable with the most time out of band, and the pass and side where most of that time was. */
-function findLongestLapse(passes) {
-  const lapses = Object.keys(RUN_VARIABLES).map((variable) => {
-    const parts = passes.flatMap((pass) => {
-      const timesS = measureBandTimesS(pass, variable);
-      return ['low', 'high'].map((side) => ({ pass, side, timeS: timesS[side] }));
-    });
-    const { pass, side } = findMaxBy(parts, ({ timeS }) => timeS);
-    return { variable, pass, side, timeS: computeSum(parts.map(({ timeS }) => timeS)) };
+/** Returns a variable's time out of band, and the pass and side where most of it was. */
+function measureExcursion(passes, variable) {
+  const parts = passes.flatMap((pass) => {
+    const timesS = measureBandTimesS(pass, variable);
+    return ['low', 'high'].map((side) => ({ pass, side, timeS: timesS[side] }));
   });
-  return findMaxBy(lapses, ({ timeS }) => timeS);
+  const { pass, side } = findLongest(parts);
+  const timeS = computeSum(parts.map((part) => part.timeS));
+  const otherSideTimeS = computeSum(parts.map((part) => (part.side === side ? 0 : part.timeS)));
+  return {
+    variable,
+    pass,
+    side,
+    timeS,
+    timeFraction: timeS / computeSum(passes.map(({ durationS }) => durationS)),
+    isUnsteady: otherSideTimeS > UNSTEADY_SIDE_FRACTION * timeS,
+  };
 }
 
-function createLapseTip(coupon, { variable, pass, side }, timeFraction, units) {
+function formatLocation(samples, units) {
+  const distancesIn = samples.map(({ distIn }) => clampValue(distIn, 0, COUPON_LENGTH_IN));
+  const [startIn, endIn] = [Math.min(...distancesIn), Math.max(...distancesIn)];
+  if (endIn - startIn > MAX_LOCATED_SPAN_IN) return '';
+  const [start, end] = [formatDistance(startIn, units), formatDistance(endIn, units)];
+  return start.value === end.value ? `, at ${end.text}` : `, from ${start.value} to ${end.text}`;
+}
+
+function createExcursionTip(coupon, { variable, pass, side, timeFraction, isUnsteady }, units) {
+  const shareText = `${formatPercent(Math.max(MIN_SHOWN_FRACTION, timeFraction))} of the time`;
+  if (isUnsteady) {
+    const detail = `${RUN_VARIABLES[variable].label} swung out of band both ways, ${shareText}. Brace with both hands and slide your forearm.`;
+    return { variable, title: UNSTEADY_TITLES[variable], detail };
+  }
   const bands = getTargetBands(pass.targets);
   const samples = pass.samples.filter(
     (sample) => !isReadingEstimated(sample, variable) && getBandSide(sample, variable, bands) === side,
   );
-  const condition = summarizeConditions(coupon, pass, samples)[variable];
-  const { title, causeText, correctionText } = getDeviationAdvice(variable, condition, {
+  const conditions = summarizeConditions(coupon, pass, samples);
+  const { title, causeText, correctionText } = getDeviationAdvice(variable, {
+    conditions,
     coupon,
     pass,
     units,
   });
-  const shareText = formatPercent(Math.max(MIN_SHOWN_FRACTION, timeFraction));
-  const lapseText = `${RUN_VARIABLES[variable].label} was out of band ${shareText} of the time.`;
-  return { variable, title, detail: `${lapseText} ${causeText} ${correctionText}` };
+  const detail = `Out of band ${shareText}${formatLocation(samples, units)}. ${causeText} ${correctionText}`;
+  return { variable, title, detail };
 }
 
 /**
@@ -66,16 +97,18 @@ function createLapseTip(coupon, { variable, pass, side }, timeFraction, units) {
  */
 export function createFocusTip(weld, findings, units) {
   const passes = getInspectedPasses(weld);
-  const lapse = findLongestLapse(passes);
-  const timeFraction = lapse.timeS / computeSum(passes.map(({ durationS }) => durationS));
+  const excursion = findLongest(
+    Object.keys(RUN_VARIABLES).map((variable) => measureExcursion(passes, variable)),
+  );
   const cause = findings
     .map(({ worstDefect }) => explainDefect(weld, worstDefect, units))
     .find(({ isEstimated }) => !isEstimated);
   const isSettingOrHabit = cause && !(cause.name in RUN_VARIABLES) && cause.name !== 'uneven_hand';
-  if (timeFraction > (isSettingOrHabit ? TREMOR_TIME_FRACTION : 0)) {
-    return createLapseTip(weld.coupon, lapse, timeFraction, units);
+  if (excursion.timeFraction > (isSettingOrHabit ? TREMOR_TIME_FRACTION : 0)) {
+    return createExcursionTip(weld.coupon, excursion, units);
   }
   if (cause)
     return { variable: null, title: cause.title, detail: `${cause.causeText} ${cause.correctionText}` };
-  return weld.coupon.isSpeedEstimated ? ESTIMATED_RUN_TIP : CLEAN_RUN_TIP;
+  // Any finding left was caused by an estimated reading.
+  return weld.coupon.isSpeedEstimated || findings.length > 0 ? ESTIMATED_RUN_TIP : CLEAN_RUN_TIP;
 }

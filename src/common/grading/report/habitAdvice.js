@@ -4,6 +4,8 @@ import { formatCount, formatDistance } from '../../units/format.js';
 import { COUPON_LENGTH_IN } from '../../welding/beadGeometry.js';
 import { isSheet } from '../weldRequirements.js';
 
+const RESTART_CORRECTION = 'Restart in the crater, and move on when the puddle is as wide as the bead.';
+
 function adviseOnLength({ defect, units }) {
   const [startText, endText] = [defect.startIn, defect.endIn].map(
     (valueIn) => formatDistance(valueIn, units).text,
@@ -25,7 +27,7 @@ function adviseOnLength({ defect, units }) {
   return {
     title: 'Restart in the crater',
     causeText: `The bead stops at ${startText} and picks up again at ${endText}.`,
-    correctionText: 'Restart in the crater and let it fill before you move on.',
+    correctionText: RESTART_CORRECTION,
   };
 }
 
@@ -37,6 +39,21 @@ const ADVISERS = {
     title: 'Fill the crater',
     causeText: 'You let go of the trigger before the crater had filled.',
     correctionText: `Hold still for ${isSheet(coupon) ? 'a beat' : 'half a second'}, or step back, before you let go.`,
+  }),
+  ran_off_end: () => ({
+    title: 'Stop short of the edge',
+    causeText: 'You ran off the end of the coupon, so the crater never filled.',
+    correctionText: 'Stop just short of the edge and hold still before you let go.',
+  }),
+  long_dwell: () => ({
+    title: 'Keep your stops short',
+    causeText: 'You held the arc in one spot too long where you stopped.',
+    correctionText: 'Let go, or move on, as soon as the crater is full.',
+  }),
+  poor_restart: () => ({
+    title: 'Restart in the crater',
+    causeText: 'The arc stopped here, and the restart did not tie in.',
+    correctionText: RESTART_CORRECTION,
   }),
   no_toe_pause: () => ({
     title: 'Pause at the toes',
