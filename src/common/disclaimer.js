@@ -19,3 +19,5 @@ export const DISCLAIMER_POINTS = [
 ];
 
 export const SHORT_DISCLAIMER = 'Practice aid, not a certification. Not affiliated with AWS or ISO.';
+
+export const JUDGE_DISCLAIMER = 'Each judge is a simplified model and is not official.';

@@ -22,7 +22,7 @@ export function Button({ label, variant = 'secondary', icon, isDisabled, isLoadi
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.button, style]}
       contentStyle={{ minHeight: variant === 'text' ? sizes.touchTarget : sizes.button }}
-      labelStyle={[styles.label, !icon && styles.labelWithoutIcon]}
+      labelStyle={[styles.label, !icon && styles.labelWithoutIcon, variant === 'text' && styles.textLabel]}
     >
       {label}
     </PaperButton>
@@ -32,5 +32,6 @@ export function Button({ label, variant = 'secondary', icon, isDisabled, isLoadi
 const styles = StyleSheet.create({
   button: { borderRadius: radii.card },
   label: { ...textStyles.bodyStrong, fontSize: 17 },
+  textLabel: { fontSize: 15 },
   labelWithoutIcon: { marginHorizontal: spacing.sm },
 });

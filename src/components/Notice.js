@@ -12,13 +12,13 @@ const TONE_ICONS = {
 };
 
 /** An inline message. `children` is an optional action below the text. */
-export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message, children }) {
+export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message, style, children }) {
   return (
     <Row
       role="alert"
       gap="md"
       align="flex-start"
-      style={[styles.notice, { backgroundColor: applyOpacity(colors[tone], 0.1) }]}
+      style={[styles.notice, { backgroundColor: applyOpacity(colors[tone], 0.1) }, style]}
     >
       <Icon name={icon} size={20} tone={tone} />
       <View style={styles.texts}>

@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { computeRamp } from '../common/math/scalar.js';
 import { colors } from '../common/theme/theme.js';
 
-const TRACK_HEIGHT = 5;
-const THUMB_SIZE = 18;
+const TRACK_HEIGHT = 6;
+// A narrow thumb leaves the band visible on both sides of it.
+const THUMB_WIDTH = 7;
+const THUMB_HEIGHT = 22;
 
 /** Draws a SliderArea's track and thumb. `band` is the `{ min, max }` that is marked as suggested. */
 export function SliderTrack({ range, band, value }) {
@@ -23,13 +25,11 @@ const styles = StyleSheet.create({
   band: { position: 'absolute', height: TRACK_HEIGHT, backgroundColor: colors.success },
   thumb: {
     position: 'absolute',
-    top: (TRACK_HEIGHT - THUMB_SIZE) / 2,
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    marginLeft: -THUMB_SIZE / 2,
-    borderRadius: THUMB_SIZE / 2,
-    borderWidth: 2,
-    borderColor: colors.surface,
+    top: (TRACK_HEIGHT - THUMB_HEIGHT) / 2,
+    width: THUMB_WIDTH,
+    height: THUMB_HEIGHT,
+    marginLeft: -THUMB_WIDTH / 2,
+    borderRadius: THUMB_WIDTH / 2,
     backgroundColor: colors.text,
   },
 });

@@ -26,16 +26,16 @@ export const JUDGES = {
 };
 
 export const DIFFICULTIES = {
-  easy: { label: 'Easy', initialSensitivity: 0.7 },
-  normal: { label: 'Normal', initialSensitivity: 0.85 },
-  hard: { label: 'Hard', initialSensitivity: 1 },
+  easy: { label: 'Easy', description: 'Steadies your hand the most', initialSensitivity: 0.7 },
+  normal: { label: 'Normal', description: 'Takes the edge off small shakes', initialSensitivity: 0.85 },
+  hard: { label: 'Hard', description: 'The tip follows every move you make', initialSensitivity: 1 },
 };
 
 export const SENSITIVITY_RANGE = { min: 0.5, max: 2, step: 0.05 };
 
 export const HANDS = {
-  right: { label: 'Right' },
   left: { label: 'Left' },
+  right: { label: 'Right' },
 };
 
 export const NECK_BENDS_DEG = [30, 40];

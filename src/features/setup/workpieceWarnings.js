@@ -1,0 +1,36 @@
+import { computeSum } from '../../common/math/statistics.js';
+import { formatCount } from '../../common/units/format.js';
+import { getDoorChartMachine, getDoorChartRow } from '../../common/welding/doorChart.js';
+import { predictFillFraction } from '../../common/welding/jointFill.js';
+import { JOINTS } from '../../common/welding/options.js';
+
+/** A weld with more than this multiple of the chart's own metal is an overfill. */
+const OVERFILL_RATIO = 1.2;
+
+export function getSuitabilityWarning(setup) {
+  if (getDoorChartRow(setup).isRecommended) return null;
+  return {
+    title: 'An unusual choice',
+    message:
+      setup.joint === 'v_groove'
+        ? 'Plate this thin is normally welded with square edges, not bevelled.'
+        : 'Sheet metal is normally welded downhill. Going up, it burns through easily.',
+  };
+}
+
+function formatPassCount({ passCount }) {
+  return formatCount(passCount, 'pass', 'passes');
+}
+
+export function getPassCountWarning(setup) {
+  if (JOINTS[setup.joint].maxPassCount === 1) return null;
+  const passCount = computeSum(getDoorChartRow(setup).beadsPerLayer);
+  const chartSetup = { ...setup, passCount, machine: getDoorChartMachine(setup) };
+  const message = `At its own wire speed, the chart uses ${formatPassCount(chartSetup)}.`;
+  const fillFraction = predictFillFraction(setup);
+  if (fillFraction < 1) return { title: `${formatPassCount(setup)} won't fill this joint`, message };
+  if (fillFraction > OVERFILL_RATIO * predictFillFraction(chartSetup)) {
+    return { title: `${formatPassCount(setup)} will overfill this joint`, message };
+  }
+  return null;
+}
