@@ -1,1 +1,45 @@
-export const FIRST_LAUNCH_SCENARIOS = {};
+const CAMERA_REQUEST_CONTROLS = ['I understand', 'Continue'];
+
+/** Sets the simulated phone's `switches`, presses each of `controls`, then awaits `finish`. */
+function createFirstLaunchScenario({ switches = {}, controls = CAMERA_REQUEST_CONTROLS, finish }) {
+  async function run(preview) {
+    preview.phone.switches.setValues(switches);
+    for (const control of controls) await preview.pressControl(control);
+    await finish?.(preview);
+  }
+  return { isFirstLaunch: true, run };
+}
+
+async function startMeasuring(preview) {
+  await preview.findText('Set it down');
+  await preview.phone.advanceClock(3.6);
+}
+
+export const FIRST_LAUNCH_SCENARIOS = {
+  'first-launch-notice': createFirstLaunchScenario({ controls: [] }),
+  'first-launch-camera': createFirstLaunchScenario({ controls: ['I understand'] }),
+  'first-launch-camera-denied': createFirstLaunchScenario({
+    switches: { isCameraDenied: true },
+    finish: (preview) => preview.findText('Use gyro only'),
+  }),
+  'first-launch-lay-flat': createFirstLaunchScenario({
+    switches: { isClockHeld: true },
+    finish: startMeasuring,
+  }),
+  'first-launch-moved-too-soon': createFirstLaunchScenario({
+    switches: { isClockHeld: true },
+    async finish(preview) {
+      await startMeasuring(preview);
+      preview.phone.switches.setValues({ isShaking: true });
+      await preview.phone.advanceClock(0.6);
+      await preview.findText('The phone moved');
+    },
+  }),
+  'first-launch-torch-position': createFirstLaunchScenario({
+    finish: (preview) => preview.findText('That is square'),
+  }),
+  'first-launch-no-gyroscope': createFirstLaunchScenario({
+    switches: { hasGyroscope: false },
+    finish: (preview) => preview.findText('This phone has no gyroscope'),
+  }),
+};

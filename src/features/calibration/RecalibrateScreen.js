@@ -1,5 +1,6 @@
-import { Screen } from '../../components/Screen.js';
+import { SensorCalibration } from './SensorCalibration.js';
 
-export function RecalibrateScreen() {
-  return <Screen title="Recalibrate" />;
+export function RecalibrateScreen({ navigation }) {
+  const closeScreen = () => navigation.goBack();
+  return <SensorCalibration firstStepIndex={0} onBack={closeScreen} onComplete={closeScreen} />;
 }

@@ -1,0 +1,27 @@
+import { createLevelFilter, limitGripOffset } from './levelFilter.js';
+
+test.each([
+  ['top edge raised', [0, 1, 1], [45, 0]],
+  ['right edge lowered', [-1, 0, 1], [0, 45]],
+  ['face down', [0, 0, -1], [180, 0]],
+])('reads the tilt of a phone with its %s', (_, acceleration, expectedDeg) => {
+  const { tiltDeg } = createLevelFilter().addSample({ timeS: 0, acceleration });
+  expect(tiltDeg).toEqual(expectedDeg.map((value) => expect.closeTo(value)));
+});
+
+test.each([
+  [
+    [0, 0],
+    [0, 0],
+  ],
+  [
+    [1, -2],
+    [1, -2],
+  ],
+  [
+    [3, -4],
+    [1.8, -2.4],
+  ],
+])('limits a grip offset of %j to %j', (tiltDeg, expectedDeg) => {
+  expect(limitGripOffset(tiltDeg)).toEqual(expectedDeg.map((value) => expect.closeTo(value)));
+});
