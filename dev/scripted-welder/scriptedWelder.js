@@ -1,15 +1,14 @@
 // A welder's hand as a smooth function of time, for tests, commands and the simulated phone.
 
-import { isSheet } from '../../src/common/grading/weldRequirements.js';
 import { createRandom } from '../../src/common/math/random.js';
 import { computeRamp, interpolateLinear } from '../../src/common/math/scalar.js';
 import { convertIpmToMmPerS, MM_PER_INCH } from '../../src/common/units/conversions.js';
+import { getCraterPauseS } from '../../src/common/welding/craters.js';
 import { createTremorAxis } from './handTremor.js';
 
 /** Duration of each change of speed. */
 const RAMP_S = 0.16;
 const EXCURSION_BLEND_S = 0.6;
-const CRATER_PAUSE_S = { sheet: 0.2, plate: 0.55 };
 /** Share of a weave cycle spent on each toe: 0.4 s at 0.6 Hz. */
 const TOE_PAUSE_FRACTION = 0.22;
 const DEFAULT_WEAVE_FREQUENCY_HZ = 0.6;
@@ -82,10 +81,6 @@ function getWeavePosition({ weaveFrequencyHz, pausesAtToes }, timeS) {
   if (!pausesAtToes) return Math.asin(0.98 * sine) / Math.asin(0.98);
   const crossingRadians = Math.PI * (0.5 - TOE_PAUSE_FRACTION);
   return 2 * computeSmoothStep(Math.asin(sine), -crossingRadians, crossingRadians) - 1;
-}
-
-function getCraterPauseS(setup) {
-  return isSheet(setup) ? CRATER_PAUSE_S.sheet : CRATER_PAUSE_S.plate;
 }
 
 /** The arc is on from 0 to `durationS`. `getSample` returns a TorchSample for any time, also outside that. */

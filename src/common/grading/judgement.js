@@ -16,7 +16,7 @@ export function getInspectedPasses({ coupon, passes }) {
 }
 
 /** Returns the share of `limit` that a defect type uses: above 1 it is out of limit. */
-export function computeLimitRatio(totals, limit) {
+function computeLimitRatio(totals, limit) {
   const { sizeMm, lengthMm, sizeSumMm, count, weldLengthMm } = totals;
   const values = {
     maxSizeMm: sizeMm,
@@ -63,14 +63,21 @@ function createFinding(weld, type, limit) {
   return { type, defects, worstDefect, totals, limit, limitRatio, verdict: getVerdict(limitRatio) };
 }
 
+/** The worst comes first: the nearest to its limit and, among those out of limit, the longest. */
+function compareFindings(first, second) {
+  const areBothOutOfLimit = first.limitRatio > 1 && second.limitRatio > 1;
+  return areBothOutOfLimit
+    ? second.totals.lengthMm - first.totals.lengthMm
+    : second.limitRatio - first.limitRatio;
+}
+
 /** Returns `{ grade, passed, findings }`, with one finding for each defect type present, the worst first. */
 export function judgeWeld(weld, judge) {
   const limits = getJudgeLimits(judge, getWeldRequirements(weld.coupon));
   const findings = Object.keys(DEFECT_TYPES)
     .map((type) => createFinding(weld, type, limits[type]))
     .filter(Boolean)
-    // Two infinite ratios subtract to NaN, and keep the order of DEFECT_TYPES.
-    .sort((first, second) => second.limitRatio - first.limitRatio || 0);
+    .sort(compareFindings);
   const grade = getGrade(findings.map(({ verdict }) => verdict));
   return { grade, passed: PASSING_GRADES.includes(grade), findings };
 }

@@ -1,5 +1,6 @@
 // Finds what caused a defect in this run, from the samples and machine settings at its position.
 
+import { RUN_VARIABLES } from '../../welding/run/bands.js';
 import { DEFECT_TYPES } from '../defectTypes.js';
 import { getConditionsAt } from './conditions.js';
 import { getDeviationAdvice } from './deviationAdvice.js';
@@ -57,6 +58,22 @@ const ONSET_DEVIATIONS = {
   missed_joint: { aim: [-1, 1], work_angle: [-5, 5] },
 };
 
+/** What shows under the hood while a defect of the hand is forming. It follows the correction. */
+const PUDDLE_CUES = {
+  undercut: 'Watch the toe fill before you move on.',
+  cold_lap: 'Watch the edges melt in, not just lie there.',
+  overlap: 'Keep the wire on the front edge of the puddle.',
+  porosity: 'A bubbling puddle has lost its gas.',
+  undersize: 'Let the puddle spread to full width.',
+  oversize: 'Move on as soon as the puddle is up to size.',
+  convexity: 'Do not let the puddle hump up behind the wire.',
+  incomplete_pen: 'The arc has to dig into the root itself.',
+  burn_through: 'A puddle that starts to sink is about to drop out.',
+  underfill: 'Let the cap wash over both edges of the groove.',
+  excess_reinforcement: 'Leave the last fill pass just below flush.',
+  unequal_legs: 'The puddle should climb both plates evenly.',
+};
+
 /** Returns the out-of-band condition that is furthest toward causing the defect, or null if all were in band. */
 function findStrongestDeviation(weld, defect) {
   // Every pass adds to the finished size.
@@ -98,5 +115,13 @@ export function explainDefect(weld, defect, units) {
 
   const { name, conditions, pass } = deviation;
   const advice = getDeviationAdvice(name, { conditions, coupon: weld.coupon, pass, units });
-  return { name, passIndex: pass.index, isEstimated: conditions[name].isEstimated, ...advice };
+  const cue = name in RUN_VARIABLES && PUDDLE_CUES[defect.type];
+  const correctionText = cue ? `${advice.correctionText} ${cue}` : advice.correctionText;
+  return {
+    name,
+    passIndex: pass.index,
+    isEstimated: conditions[name].isEstimated,
+    ...advice,
+    correctionText,
+  };
 }

@@ -1,6 +1,9 @@
 // The words for a reading or machine setting that was too low or too high.
 
+import { roundToStep } from '../../math/scalar.js';
+import { convertIpmToMmPerS, MM_PER_INCH } from '../../units/conversions.js';
 import {
+  formatDistance,
   formatGasFlow,
   formatShopLength,
   formatTravelAngle,
@@ -21,18 +24,25 @@ function formatBand({ min, max }, formatValue, units) {
   return `${formatValue(min, units).value}–${formatValue(max, units).text}`;
 }
 
-function adviseOnSpeed({ value, band, deviation }, { units }) {
+/** A pace that can be counted: "an inch every 7 seconds". */
+function formatPace(speedIpm, units) {
+  const secondsPerInch = MM_PER_INCH / convertIpmToMmPerS(speedIpm);
+  return `${units === 'in' ? 'an inch' : formatDistance(1, units).text} every ${roundToStep(secondsPerInch, 0.5)} seconds`;
+}
+
+function adviseOnSpeed({ value, band, target, deviation }, { units }) {
   const speedText = `${formatTravelSpeed(value, units).text} against a target of ${formatBand(band, formatTravelSpeed, units)}`;
+  const paceText = formatPace(target, units);
   return deviation > 0
     ? {
         title: 'Slow down',
         causeText: `You ran fast: ${speedText}.`,
-        correctionText: 'Let the puddle fill out to both toes before you move on.',
+        correctionText: `Slow down to ${paceText}.`,
       }
     : {
         title: 'Keep the gun moving',
         causeText: `You ran slow: ${speedText}.`,
-        correctionText: 'Pick up the pace and keep the wire on the front edge of the puddle.',
+        correctionText: `Speed up to ${paceText}.`,
       };
 }
 
@@ -84,7 +94,7 @@ function adviseOnAim({ value }, { coupon, pass, units }) {
     correctionText:
       pass.targets.weaveHalfWidthMm > 0
         ? 'Weave the same distance to each side of the line.'
-        : 'Look ahead of the puddle and steer the wire down the line.',
+        : 'Look ahead and steer the wire down the line.',
   };
 }
 
@@ -125,7 +135,7 @@ function adviseOnSetting(name, { conditions, units }) {
   return {
     title: `Turn the ${label} ${direction}`,
     causeText: `You set the ${label} to ${formatValue(value, units).text}, ${effect}.`,
-    correctionText: `Turn it ${direction} to the door chart's ${formatTarget(name)}${pairText}.`,
+    correctionText: `Turn the ${label} ${direction} to the door chart's ${formatTarget(name)}${pairText}.`,
   };
 }
 

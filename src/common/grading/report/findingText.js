@@ -49,7 +49,7 @@ function formatLimitSize(sizeMm, units) {
 export function formatMeasuredText({ type, totals, limit }, requirements, units) {
   const { sizeMm, sizeSumMm, count, lengthMm, weldLengthMm } = totals;
   if (type === 'porosity')
-    return `${formatCount(count, 'pore')}, ${formatSize(sizeSumMm, units)} ${count === 1 ? 'across' : 'in all'}`;
+    return `${formatCount(count, 'pore')}, ${formatSize(sizeSumMm, units)} ${count === 1 ? 'across' : 'total'}`;
   if (type === 'incomplete_length') return `${formatDistance(sizeMm / MM_PER_INCH, units).text} unwelded`;
   if (type === 'incomplete_pen') {
     return `${formatSize(Math.max(0, requirements.minPenetrationMm - sizeMm), units)} of penetration`;
@@ -57,7 +57,7 @@ export function formatMeasuredText({ type, totals, limit }, requirements, units)
   const suffixes = requirements.sizeRule === 'chart_bead' ? CHART_BEAD_SIZE_SUFFIXES : SIZE_SUFFIXES;
   const sizeText = `${formatSize(sizeMm, units)} ${suffixes[type]}`;
   if (!limit.maxLengthRatio) return sizeText;
-  return `${sizeText}, over ${formatPercent(Math.min(1, lengthMm / weldLengthMm))} of the weld`;
+  return `${sizeText}, on ${formatPercent(Math.min(1, lengthMm / weldLengthMm))} of the weld`;
 }
 
 /** Reads after the word "Limit": "1/32 in", "None allowed". */
@@ -66,12 +66,12 @@ export function formatLimitText({ type, totals, limit }, requirements, units) {
   if (type === 'incomplete_pen') return `At least ${formatSize(requirements.minPenetrationMm, units)}`;
   if (type === 'incomplete_length')
     return `At least ${formatDistance(MIN_WELD_LENGTH_IN, units).text} of weld, with no gap`;
-  if (maxDiameterSumRatio) return `${formatSize(maxDiameterSumRatio * totals.weldLengthMm, units)} in all`;
+  if (maxDiameterSumRatio) return `${formatSize(maxDiameterSumRatio * totals.weldLengthMm, units)} total`;
   if (maxCountPer100Mm) {
     return `${formatCount(Math.floor((maxCountPer100Mm * totals.weldLengthMm) / 100), 'pore')} in this length`;
   }
   if (maxSizeMm === undefined) return 'Noted only, never fails';
   if (maxSizeMm === 0) return 'None allowed';
   const sizeText = formatLimitSize(maxSizeMm, units);
-  return maxLengthRatio ? `${sizeText}, over ${formatPercent(maxLengthRatio)} of the weld` : sizeText;
+  return maxLengthRatio ? `${sizeText}, on at most ${formatPercent(maxLengthRatio)} of the weld` : sizeText;
 }

@@ -14,6 +14,7 @@ import { getDeviationAdvice } from './deviationAdvice.js';
 /** Tremor alone can take a reading out of band for this share of a run. */
 const TREMOR_TIME_FRACTION = 0.1;
 const MIN_SHOWN_FRACTION = 0.01;
+const TIE_RATIO = 0.95;
 /** With this share of its out-of-band time on each side, a variable is unsteady and not off to one side. */
 const UNSTEADY_SIDE_FRACTION = 0.3;
 /** An excursion that spans more of the bead is not tied to one location. */
@@ -30,6 +31,11 @@ const CLEAN_RUN_TIP = {
   variable: null,
   title: 'Do it again, just like that',
   detail: 'Every reading stayed in its band. Repeat it until it is habit.',
+};
+const CLEAN_PASS_TIP = {
+  variable: null,
+  title: 'Run the next pass the same way',
+  detail: 'Every reading stayed in its band.',
 };
 const ESTIMATED_RUN_TIP = {
   variable: null,
@@ -59,6 +65,19 @@ function measureExcursion(passes, variable) {
     timeFraction: timeS / computeSum(passes.map(({ durationS }) => durationS)),
     isUnsteady: otherSideTimeS > UNSTEADY_SIDE_FRACTION * timeS,
   };
+}
+
+/** A tie goes to `preferredVariable`. */
+function findLongestExcursion(passes, preferredVariable) {
+  const excursions = Object.keys(RUN_VARIABLES).map((variable) => measureExcursion(passes, variable));
+  const longest = findLongest(excursions);
+  const preferred = excursions.find(({ variable }) => variable === preferredVariable);
+  return preferred?.timeS >= TIE_RATIO * longest.timeS ? preferred : longest;
+}
+
+function getAllInBandTip({ isSpeedEstimated, isDraft }, hasEstimatedCause) {
+  if (isSpeedEstimated || hasEstimatedCause) return ESTIMATED_RUN_TIP;
+  return isDraft ? CLEAN_PASS_TIP : CLEAN_RUN_TIP;
 }
 
 function formatLocation(samples, units) {
@@ -96,19 +115,15 @@ function createExcursionTip(coupon, { variable, pass, side, timeFraction, isUnst
  * @param {object[]} findings From `judgeWeld`, the worst first.
  */
 export function createFocusTip(weld, findings, units) {
-  const passes = getInspectedPasses(weld);
-  const excursion = findLongest(
-    Object.keys(RUN_VARIABLES).map((variable) => measureExcursion(passes, variable)),
-  );
   const cause = findings
     .map(({ worstDefect }) => explainDefect(weld, worstDefect, units))
     .find(({ isEstimated }) => !isEstimated);
+  const excursion = findLongestExcursion(getInspectedPasses(weld), cause?.name);
   const isSettingOrHabit = cause && !(cause.name in RUN_VARIABLES) && cause.name !== 'uneven_hand';
   if (excursion.timeFraction > (isSettingOrHabit ? TREMOR_TIME_FRACTION : 0)) {
     return createExcursionTip(weld.coupon, excursion, units);
   }
   if (cause)
     return { variable: null, title: cause.title, detail: `${cause.causeText} ${cause.correctionText}` };
-  // Any finding left was caused by an estimated reading.
-  return weld.coupon.isSpeedEstimated || findings.length > 0 ? ESTIMATED_RUN_TIP : CLEAN_RUN_TIP;
+  return getAllInBandTip(weld.coupon, findings.length > 0);
 }
