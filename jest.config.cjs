@@ -40,6 +40,13 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setupScreenTests.cjs'],
     },
     { ...nodeConfig, displayName: 'storage', testMatch: ['<rootDir>/src/common/storage/**/*.test.js'] },
-    { ...nodeConfig, displayName: 'server', testMatch: ['<rootDir>/server/**/*.test.js'] },
+    {
+      ...nodeConfig,
+      displayName: 'server',
+      testMatch: ['<rootDir>/server/**/*.test.js'],
+      globalSetup: '<rootDir>/dev/testing/requireDatabaseUrl.cjs',
+      // The server runs as native ES modules, as it does in production.
+      transform: {},
+    },
   ],
 };

@@ -1,0 +1,4 @@
+import { createFakeShareServer } from './fakeShareServer.js';
+import { testShareClientContract } from './testing/shareClientContract.js';
+
+testShareClientContract(createFakeShareServer);
