@@ -15,6 +15,7 @@ export const REPORT_WELDS = {
   },
   failed: { machine: { gasCfh: 12 }, technique: createTechnique({ speedRatio: 2, fillsCrater: false }) },
   slowPlate: { joint: 'bead_on_plate', technique: createTechnique({ speedRatio: 0.5 }) },
+  coldLap: { machine: { volts: 17 }, technique: createTechnique() },
   plate: { joint: 'bead_on_plate', thicknessIn: 0.1875, technique: createTechnique() },
   lap: { joint: 'lap', thicknessIn: 0.1875, technique: createTechnique() },
   sheetLap: { joint: 'lap', thicknessIn: 0.0239, technique: createTechnique() },

@@ -4,6 +4,15 @@ import { Card } from './Card.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
+const MAX_SUMMARY_LENGTH = 22;
+
+function summarizeDefects(defects) {
+  if (defects.length === 0) return 'No defect here';
+  const allLabels = defects.map(({ label }) => label).join(', ');
+  const isShort = defects.length === 1 || allLabels.length <= MAX_SUMMARY_LENGTH;
+  return isShort ? allLabels : `${defects[0].label} +${defects.length - 1}`;
+}
+
 /**
  * Holds a BeadSlider, and names the `defects` at its position.
  * The heading keeps to one line, so that nothing moves during a drag.
@@ -22,7 +31,7 @@ export function BeadPositionCard({ heading, defects, children }) {
           numberOfLines={1}
           style={styles.defects}
         >
-          {defects.map(({ label }) => label).join(', ') || 'No defect here'}
+          {summarizeDefects(defects)}
         </Text>
       </Row>
       {children}

@@ -16,7 +16,7 @@ const TICK_LABEL_WIDTH = 40;
 /** The last label is right-aligned at the coupon's end, so it is not among `innerTicks`. */
 const AXES = {
   in: { innerTicks: [1, 2, 3, 4, 5], unitsPerInch: 1 },
-  mm: { innerTicks: [25, 50, 75, 100], unitsPerInch: MM_PER_INCH },
+  mm: { innerTicks: [50, 100], unitsPerInch: MM_PER_INCH },
 };
 
 /** Returns a style value such as "65%". */

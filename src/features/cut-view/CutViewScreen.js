@@ -10,6 +10,7 @@ import {
   snapToBeadEnd,
 } from '../../common/grading/cut/cutPositions.js';
 import { measureSection } from '../../common/grading/sectionMeasurements.js';
+import { getWeldRequirements } from '../../common/grading/weldRequirements.js';
 import { updateSettings } from '../../common/store/settingsSlice.js';
 import { sizes } from '../../common/theme/theme.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';
@@ -50,6 +51,7 @@ function CutView({ weld, params }) {
   const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const judge = params.judge ?? coupon.judge;
   const defects = useMemo(() => listJudgedDefects(weld, judge), [weld, judge]);
+  const requirements = useMemo(() => getWeldRequirements(coupon), [coupon]);
   const weldedDistancesIn = useMemo(() => listWeldedDistancesIn(geometry), [geometry]);
   const [distanceIn, setDistanceIn] = useState(params.distanceIn ?? getBeadMiddleIn(weldedDistancesIn));
 
@@ -91,7 +93,12 @@ function CutView({ weld, params }) {
         measurements={measurements}
         defects={defectsAtCut}
       />
-      <SectionReadouts measurements={measurements} defects={defectsAtCut} isCompact={isCompact} />
+      <SectionReadouts
+        measurements={measurements}
+        requirements={requirements}
+        defects={defectsAtCut}
+        isCompact={isCompact}
+      />
       {isCompact && runLogButton}
     </Screen>
   );

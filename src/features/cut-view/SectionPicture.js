@@ -4,12 +4,13 @@ import Svg, { G, Path } from 'react-native-svg';
 import etchGrainImage from '../../../assets/etch-grain.png';
 import { ETCH_COLORS } from '../../common/grading/cut/etchColors.js';
 import { createSectionView, measureWeldBounds } from '../../common/grading/cut/sectionView.js';
-import { colors, MAX_FONT_SCALE, radii, spacing } from '../../common/theme/theme.js';
+import { colors, MAX_FONT_SCALE, radii } from '../../common/theme/theme.js';
 import { EtchedSection } from '../../components/EtchedSection.js';
 import { Text } from '../../components/Text.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { createCutDrawing, PASS_NUMBER_SIZE_PX } from './cutDrawing.js';
+import { LABEL_PADDING_PX } from './labelLayout.js';
 import { getPicturePaddingPx } from './sectionDimensions.js';
 
 const MIN_HEIGHT = 216;
@@ -59,8 +60,8 @@ function SectionDrawing({ size, geometry, ...cut }) {
           <Path d={drawing.extensionLines} stroke={colors.info} strokeWidth={0.8} />
           <OutlinedPath path={drawing.dimensionLines} tone="info" widthPx={1.6} />
           {drawing.labels.map(
-            ({ text, tone, leader }) =>
-              leader && <OutlinedPath key={text} path={leader} tone={tone} widthPx={1.1} />,
+            ({ text, tone, leaderPath }) =>
+              leaderPath && <OutlinedPath key={text} path={leaderPath} tone={tone} widthPx={1.1} />,
           )}
         </G>
       </Svg>
@@ -96,6 +97,7 @@ export function SectionPicture(cut) {
       style={styles.picture}
     >
       {size && <SectionDrawing size={size} {...cut} />}
+      <View style={[StyleSheet.absoluteFill, styles.frame]} />
     </View>
   );
 }
@@ -108,11 +110,12 @@ const styles = StyleSheet.create({
     backgroundColor: ETCH_COLORS.void,
     overflow: 'hidden',
   },
+  frame: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.surfaceRaised },
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   labelArea: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: -LABEL_OVERFLOW },
   label: {
-    paddingHorizontal: spacing.xs + 2,
-    paddingVertical: 2,
+    paddingHorizontal: LABEL_PADDING_PX.horizontal,
+    paddingVertical: LABEL_PADDING_PX.vertical,
     borderRadius: radii.tag,
     backgroundColor: ETCH_COLORS.void,
   },

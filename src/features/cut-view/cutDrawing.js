@@ -4,15 +4,15 @@ import { createCutSection } from '../../common/grading/cut/cutSection.js';
 import { interpolatePoint } from '../../common/grading/cut/polygon.js';
 import { createSectionPaths } from '../../common/grading/cut/sectionPaths.js';
 import { projectPoint } from '../../common/grading/cut/sectionView.js';
+
 import { formatCircle, formatPolyline } from '../../common/math/svgPath.js';
-import { JOINTS } from '../../common/welding/options.js';
-import { layOutLabels } from './labelLayout.js';
+import { createBoundingBox, layOutLabels } from './labelLayout.js';
 import { createScaleBar } from './scaleBar.js';
 import { createCallouts } from './sectionCallouts.js';
 import { createDimensions } from './sectionDimensions.js';
 
 const TICK_HALF_LENGTH_PX = 4.5;
-const RING_RADIUS_PX = 12;
+const RING_RADIUS_PX = 14;
 export const PASS_NUMBER_SIZE_PX = 16;
 
 /** Returns the line with a square tick at each end. */
@@ -27,16 +27,15 @@ function formatDimensionLine([start, end]) {
   return [[start, end], createTick(start), createTick(end)].map(formatPolyline).join('');
 }
 
-function formatLeader({ box, anchor, hasRing }) {
-  const start = [box.left + box.width / 2, box.top + box.height / 2];
+function formatLeader({ leader: [start, anchor], hasRing }) {
   if (!hasRing) return formatPolyline([start, anchor]);
   const lengthPx = Math.max(RING_RADIUS_PX, Math.hypot(anchor[0] - start[0], anchor[1] - start[1]));
   const ringEdge = interpolatePoint(anchor, start, RING_RADIUS_PX / lengthPx);
   return formatPolyline([start, ringEdge]) + formatCircle(anchor, RING_RADIUS_PX);
 }
 
-function createSquareBox([xPx, yPx], sizePx) {
-  return { left: xPx - sizePx / 2, top: yPx - sizePx / 2, width: sizePx, height: sizePx };
+function createPointBox(point, radiusPx) {
+  return createBoundingBox(point, point, radiusPx);
 }
 
 function createPassNumbers(section, view) {
@@ -44,8 +43,21 @@ function createPassNumbers(section, view) {
     .filter(({ labelPoint }) => labelPoint)
     .map(({ passIndex, labelPoint }) => ({
       number: passIndex + 1,
-      box: createSquareBox(projectPoint(view, labelPoint), PASS_NUMBER_SIZE_PX),
+      box: createPointBox(projectPoint(view, labelPoint), PASS_NUMBER_SIZE_PX / 2),
     }));
+}
+
+/** An unfused root has no penetration to point at, so its callout takes that label's position. */
+function createSizeLabel({ label, defectType }, { defects, view }) {
+  const defect = defects.find(({ type }) => type === defectType);
+  if (!defect) return { ...label, tone: 'info' };
+  return {
+    ...label,
+    text: defect.label,
+    tone: defect.tone,
+    anchor: projectPoint(view, [0, 0]),
+    hasRing: true,
+  };
 }
 
 function createOffBeadLabel({ rootXPx, rootYPx, widthPx }) {
@@ -62,22 +74,20 @@ function createOffBeadLabel({ rootXPx, rootYPx, widthPx }) {
  *   and `view`, `units` and `fontScale`.
  */
 export function createCutDrawing(cut) {
-  const { geometry, distanceMm, defects, bounds, view, units, fontScale } = cut;
+  const { geometry, distanceMm, view, units, fontScale } = cut;
   const section = createCutSection(geometry, distanceMm);
   const dimensions = createDimensions(cut);
-  const callouts = createCallouts(section, defects, {
-    bounds,
-    view,
-    isFillet: JOINTS[geometry.joint].isFillet,
-  });
+  const callouts = createCallouts(section, cut);
   const scaleBar = createScaleBar(view, units);
   const passNumbers = geometry.layers.length > 1 ? createPassNumbers(section, view) : [];
   const reservedBoxes = [
     ...[scaleBar, ...passNumbers].map(({ box }) => box),
-    ...callouts.map(({ anchor }) => createSquareBox(anchor, 2 * RING_RADIUS_PX)),
+    ...callouts.map(({ anchor }) => createPointBox(anchor, RING_RADIUS_PX)),
+    ...dimensions.map(({ line }) => createBoundingBox(line[0], line[1], 1)),
   ];
-  const dimensionLabels = dimensions.map(({ label }) => ({ ...label, tone: 'info' }));
-  const sizeLabels = cut.measurements.hasWeld ? dimensionLabels : [createOffBeadLabel(view)];
+  const sizeLabels = cut.measurements.hasWeld
+    ? dimensions.map((dimension) => createSizeLabel(dimension, cut))
+    : [createOffBeadLabel(view)];
   const labels = layOutLabels([...sizeLabels, ...callouts], { size: view, reservedBoxes, fontScale });
   return {
     paths: createSectionPaths(section, view),
@@ -85,7 +95,7 @@ export function createCutDrawing(cut) {
       section.jointLine && formatPolyline(section.jointLine.map((point) => projectPoint(view, point))),
     dimensionLines: dimensions.map(({ line }) => formatDimensionLine(line)).join(''),
     extensionLines: dimensions.flatMap(({ extensions }) => extensions.map(formatPolyline)).join(''),
-    labels: labels.map((label) => ({ ...label, leader: label.anchor ? formatLeader(label) : null })),
+    labels: labels.map((label) => ({ ...label, leaderPath: label.leader && formatLeader(label) })),
     passNumbers,
     scaleBar,
   };

@@ -1,23 +1,31 @@
 // The dimension lines of a cut, in px. They lie outside the weld's bounds, so they hold still during a drag.
 
-import { interpolatePoint } from '../../common/grading/cut/polygon.js';
 import { projectPoint } from '../../common/grading/cut/sectionView.js';
+import { getColumnRange } from '../../common/grading/sectionMeasurements.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';
+import {
+  getColumnAcrossMm,
+  getSectionIndex,
+  getSectionSurfaceMm,
+} from '../../common/welding/beadGeometry.js';
 import { convertFaceToPlateFrame } from '../../common/welding/jointPlates.js';
 import { getBaseHeightMm } from '../../common/welding/jointProfile.js';
 import { JOINTS } from '../../common/welding/options.js';
+import { getFaceHeight } from './sectionSizes.js';
 
 /**
  * @typedef {object} Dimension
  * @property {number[][]} line Its two ends.
  * @property {number[][][]} extensions Lines from the measured points to the ends of `line`.
+ * @property {string} [defectType] The defect that means that this size is missing.
  * @property {Omit<import('./labelLayout.js').Label, 'tone'>} label
  */
 
 /** Room around the weld for the dimension lines and callouts. */
-const FILLET_PADDING_PX = { top: 64, right: 40, bottom: 34, left: 44 };
-const BUTT_PADDING_PX = { top: 76, right: 44, bottom: 34, left: 44 };
+const FILLET_PADDING_PX = { top: 48, right: 56, bottom: 34, left: 44 };
+const BUTT_PADDING_PX = { top: 76, right: 44, bottom: 24, left: 44 };
 const LINE_OFFSET_PX = 17;
+const MAX_LEADER_DROP_PX = 110;
 
 export function getPicturePaddingPx(joint) {
   return JOINTS[joint].isFillet ? FILLET_PADDING_PX : BUTT_PADDING_PX;
@@ -52,44 +60,62 @@ function createFilletDimensions({ geometry, measurements, view }, frame) {
       label: {
         text: 'Throat',
         anchor: throatEnd,
-        center: interpolatePoint([frame.right, root[1]], [frame.right - 30, frame.top], 0.7),
+        center: [frame.right + 12, (root[1] + frame.top) / 2],
       },
     },
     {
+      defectType: 'incomplete_pen',
       line: [root, penetrationEnd],
       extensions: [],
-      label: { text: 'Penetration', anchor: penetrationEnd, center: [root[0] - 62, frame.bottom] },
+      label: {
+        text: 'Penetration',
+        anchor: penetrationEnd,
+        center: [root[0] - 62, Math.min(frame.bottom, root[1] + MAX_LEADER_DROP_PX)],
+      },
     },
   ];
 }
 
-function createButtDimensions({ geometry, measurements, view }, frame) {
-  const { toeMinMm, toeMaxMm, heightMm, penetrationMm, penetrationAcrossMm } = measurements;
+/** Returns the point between the toes at which the face comes nearest to `heightMm`. */
+function findFacePoint({ geometry, distanceMm, measurements }, heightMm) {
+  const surfaceMm = getSectionSurfaceMm(geometry, getSectionIndex(distanceMm));
+  const [firstIndex, lastIndex] = getColumnRange(geometry, measurements.toeMinMm, measurements.toeMaxMm);
+  let nearestIndex = firstIndex;
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    if (Math.abs(surfaceMm[index] - heightMm) < Math.abs(surfaceMm[nearestIndex] - heightMm))
+      nearestIndex = index;
+  }
+  return [getColumnAcrossMm(geometry, nearestIndex), heightMm];
+}
+
+function createButtDimensions(cut, frame) {
+  const { geometry, measurements, view } = cut;
+  const { heightMm } = getFaceHeight(measurements);
+  const isCapped = heightMm >= 0;
+  const { toeMinMm, toeMaxMm, penetrationMm, penetrationAcrossMm } = measurements;
   const plateTopMm = geometry.joint === 'v_groove' ? geometry.thicknessIn * MM_PER_INCH : 0;
   const toes = [toeMinMm, toeMaxMm].map((xMm) => projectPoint(view, [xMm, getBaseHeightMm(geometry, xMm)]));
-  const crown = projectPoint(view, [(toeMinMm + toeMaxMm) / 2, plateTopMm + heightMm]);
+  const face = projectPoint(view, findFacePoint(cut, plateTopMm + heightMm));
   const plateTop = projectPoint(view, [toeMaxMm, plateTopMm]);
   const root = projectPoint(view, [penetrationAcrossMm, 0]);
   const deepest = projectPoint(view, [penetrationAcrossMm, -penetrationMm]);
   return [
     createOffsetDimension(toes, ([xPx]) => [xPx, frame.top], {
       text: 'Width',
-      center: [crown[0], frame.top - 12],
+      center: [(toes[0][0] + toes[1][0]) / 2, frame.top - 12],
     }),
-    createOffsetDimension([crown, plateTop], ([, yPx]) => [frame.right, yPx], {
-      text: getHeightLabel(heightMm),
-      center: [frame.right + 18, Math.min(crown[1], plateTop[1], frame.top) - 14],
+    createOffsetDimension([face, plateTop], ([, yPx]) => [frame.right, yPx], {
+      text: isCapped ? 'Cap' : 'To fill',
+      center: [frame.right + 6, face[1] + (isCapped ? -13 : 16)],
     }),
-    createOffsetDimension([root, deepest], ([, yPx]) => [frame.left, yPx], {
-      text: 'Penetration',
-      center: [frame.left, deepest[1] + 16],
-    }),
+    {
+      defectType: 'incomplete_pen',
+      ...createOffsetDimension([root, deepest], ([, yPx]) => [frame.left, yPx], {
+        text: 'Penetration',
+        center: [frame.left, deepest[1] + 16],
+      }),
+    },
   ];
-}
-
-/** A groove that is not yet full has a negative height. */
-export function getHeightLabel(heightMm) {
-  return heightMm < 0 ? 'Left to fill' : 'Cap height';
 }
 
 /** @returns {Dimension[]} None off the bead. */

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { getVerdictTone } from '../../common/grading/cut/cutPositions.js';
 import { colors, sizes, spacing } from '../../common/theme/theme.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
 import { BeadAxis, BeadTrack } from '../../components/BeadTrack.js';
@@ -11,7 +12,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { DefectPins } from './DefectPins.js';
 
-const SCENE_ASPECT_RATIO = 2.3;
+const SCENE_ASPECT_RATIO = 2.5;
 
 function CardAction({ icon, label, onPress }) {
   return (
@@ -19,6 +20,21 @@ function CardAction({ icon, label, onPress }) {
       <Icon name={icon} size={20} tone="accent" />
       <Text variant="bodyStrong">{label}</Text>
     </Touchable>
+  );
+}
+
+function PinLegend({ rows }) {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {rows.map(({ type, label, verdict }, index) => (
+        <Text key={type} variant="small">
+          <Text variant="small" tone={getVerdictTone(verdict)}>
+            {index + 1}
+          </Text>
+          {` ${label}`}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -38,9 +54,10 @@ export function BeadCard({ geometry, rows, onSelectRow, onCut, onRunLog }) {
       <View style={styles.ruler}>
         <BeadTrack defects={stretches} />
         <BeadAxis />
+        {rows.length > 1 && <PinLegend rows={rows} />}
       </View>
       <View style={styles.actions}>
-        <CardAction icon="saw-blade" label="Cut" onPress={onCut} />
+        <CardAction icon="hand-saw" label="Cut" onPress={onCut} />
         <View style={styles.divider} />
         <CardAction icon="chart-line" label="Run log" onPress={onRunLog} />
       </View>
@@ -49,14 +66,15 @@ export function BeadCard({ geometry, rows, onSelectRow, onCut, onRunLog }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
+  card: { padding: 0, paddingTop: spacing.md },
   scene: { width: '100%', aspectRatio: SCENE_ASPECT_RATIO },
   ruler: {
     gap: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     marginLeft: `${100 * getBeadXFraction(0)}%`,
     marginRight: `${100 * (1 - getBeadXFraction(COUPON_LENGTH_IN))}%`,
   },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2, paddingVertical: 2 },
   actions: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.surfaceRaised },
   divider: { width: 1, backgroundColor: colors.surfaceRaised },
   action: {

@@ -52,6 +52,9 @@ export function DefectCard({ row, number, isMultipass, onPress }) {
         </View>
         <Icon name="chevron-right" size={20} />
       </Row>
+      <Text variant="caption" tone="textMuted">
+        {DEFECT_TYPES[row.type].meaning}
+      </Text>
       <Row gap="md" align="flex-start" style={styles.sizes}>
         <Field label={row.estimated ? 'Size' : 'Measured'} variant="captionStrong" style={styles.fill}>
           {row.measuredText}
@@ -71,7 +74,7 @@ export function DefectCard({ row, number, isMultipass, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { gap: spacing.sm },
   fill: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   sizes: {

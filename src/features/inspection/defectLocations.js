@@ -1,6 +1,6 @@
 import { formatDistance } from '../../common/units/format.js';
 
-const MAX_LISTED_LOCATION_COUNT = 4;
+const MAX_LISTED_LOCATION_COUNT = 3;
 
 /** "1.7, 3.5–4.3 in". Locations that round to the same text are listed once, and a long list is cut short. */
 export function formatLocations(locations, units) {

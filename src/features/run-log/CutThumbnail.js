@@ -31,5 +31,5 @@ export function CutThumbnail({ geometry, distanceIn }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, backgroundColor: ETCH_COLORS.void, overflow: 'hidden' },
+  frame: { borderRadius: radii.control, backgroundColor: ETCH_COLORS.void, overflow: 'hidden' },
 });

@@ -21,10 +21,10 @@ export function DefectLanes({ defects, distanceIn, onChange }) {
         onChange={onChange}
         style={styles.lanes}
       >
-        {selectOnePerType(defects).map(({ type, label, estimated, tone }) => (
+        {selectOnePerType(defects).map(({ type, qualifiedLabel, tone }) => (
           <View key={type} style={styles.lane}>
             <Text variant="small" tone={tone}>
-              {estimated ? `${label} (estimated)` : label}
+              {qualifiedLabel}
             </Text>
             <BeadTrack defects={defects.filter((defect) => defect.type === type)} />
           </View>

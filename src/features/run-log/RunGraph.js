@@ -12,33 +12,28 @@ import { computeValueRange, getReadingState, getValueYPx } from './runTrace.js';
 import { formatReading } from './valueAxis.js';
 
 const READING_STYLES = {
-  inBand: { tone: 'text', prefix: '', description: 'in band' },
-  outOfBand: { tone: 'warning', prefix: '', description: 'out of band' },
-  estimated: { tone: 'info', prefix: '~', description: 'estimated' },
+  inBand: { tone: 'text', suffix: '', description: 'in band' },
+  outOfBand: { tone: 'warning', suffix: '', description: 'out of band' },
+  estimated: { tone: 'info', suffix: ' (est.)', description: 'estimated' },
 };
 const NO_READING = { tone: 'textMuted', value: '–', unit: '', description: 'no reading' };
 
-function describeReading(sample, { variable, bands, units }) {
+function describeReading(sample, { variable, bands, units, setup }) {
   if (!sample) return NO_READING;
-  const { tone, prefix, description } = READING_STYLES[getReadingState(sample, variable, bands)];
-  const { value, unit, text } = formatReading(variable, sample[RUN_VARIABLES[variable].field], units);
-  return { tone, value: prefix + value, unit, description: `${text}, ${description}` };
+  const { tone, suffix, description } = READING_STYLES[getReadingState(sample, variable, bands)];
+  const { value, unit } = formatReading(variable, sample[RUN_VARIABLES[variable].field], { units, setup });
+  return { tone, value, unit: unit + suffix, description: `${`${value} ${unit}`.trim()}, ${description}` };
 }
 
-/** One variable against distance. `inBandFraction` is null when every reading was estimated. */
-export function RunGraph({ variable, samples, bands, inBandFraction, cursorSample, distanceIn, onChange }) {
+/** One variable against distance. Its time in band is null when every reading was estimated. */
+export function RunGraph({ variable, passLog, cursorSample, distanceIn, onChange }) {
+  const { setup, samples, bands, timeInBand } = passLog;
+  const inBandFraction = timeInBand[variable];
   const units = useUnits();
   const { label, field } = RUN_VARIABLES[variable];
   const band = bands[variable];
-  const range = useMemo(
-    () =>
-      computeValueRange(
-        samples.map((sample) => sample[field]),
-        band,
-      ),
-    [samples, field, band],
-  );
-  const reading = describeReading(cursorSample, { variable, bands, units });
+  const range = useMemo(() => computeValueRange(samples, variable, band), [samples, variable, band]);
+  const reading = describeReading(cursorSample, { variable, bands, units, setup });
   return (
     <View style={styles.graph}>
       <Row>

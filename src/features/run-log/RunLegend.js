@@ -27,7 +27,6 @@ function LegendItem({ label, children }) {
   );
 }
 
-/** Explains only the marks that this pass's graphs have. */
 export const RunLegend = memo(function RunLegend({ samples }) {
   const units = useUnits();
   const gyroStretches = findGyroStretches(samples);
@@ -35,6 +34,9 @@ export const RunLegend = memo(function RunLegend({ samples }) {
     <View style={styles.legend}>
       <LegendItem label="Target band">
         <View style={[styles.swatch, styles.band]} />
+      </LegendItem>
+      <LegendItem label="Out of band">
+        <Icon name="minus-thick" size={16} tone="warning" />
       </LegendItem>
       {gyroStretches.length > 0 && (
         <LegendItem label={describeGyroStretches(gyroStretches, units)}>

@@ -33,6 +33,7 @@ import { findSampleAt } from './runTrace.js';
 function createPassLog(weld, passIndex, judge) {
   const pass = weld.passes[passIndex];
   return {
+    setup: weld.coupon,
     samples: pass.samples,
     bands: getTargetBands(pass.targets),
     timeInBand: computeTimeInBand([pass]),
@@ -42,7 +43,8 @@ function createPassLog(weld, passIndex, judge) {
   };
 }
 
-function PassGraphs({ passLog: { samples, bands, timeInBand, defects }, cursorSample, ...cursor }) {
+function PassGraphs({ passLog, cursorSample, ...cursor }) {
+  const { samples, defects } = passLog;
   if (samples.length === 0) {
     return (
       <StateMessage
@@ -61,9 +63,7 @@ function PassGraphs({ passLog: { samples, bands, timeInBand, defects }, cursorSa
           <RunGraph
             key={variable}
             variable={variable}
-            samples={samples}
-            bands={bands}
-            inBandFraction={timeInBand[variable]}
+            passLog={passLog}
             cursorSample={cursorSample}
             {...cursor}
           />

@@ -6,7 +6,7 @@ import { formatPoint } from '../../common/math/svgPath.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
 import { getBandSide, isReadingEstimated, RUN_VARIABLES } from '../../common/welding/run/bands.js';
 
-/** Readings beyond this quantile lie along the graph's edge, so that one spike cannot flatten the rest. */
+/** Readings far beyond this quantile lie along the graph's edge, so that one spike cannot flatten the rest. */
 const OUTLIER_FRACTION = 0.02;
 /** The axis reaches at least this many band widths past each edge of the band. */
 const MIN_MARGIN_BAND_WIDTHS = 0.6;
@@ -16,17 +16,24 @@ const MIN_STEP_PX = 1;
 const RESTART_INTERVAL_RATIO = 2.5;
 const MAX_READING_OFFSET_IN = 0.25;
 
-/** Returns `{ min, max }` of the value axis. It always holds the band. */
-export function computeValueRange(values, band) {
+/** Returns the values at the `top` and `bottom` of a variable's graph. They always hold the band. */
+export function computeValueRange(samples, variable, band) {
+  const values = samples.map((sample) => sample[RUN_VARIABLES[variable].field]);
   const margin = MIN_MARGIN_BAND_WIDTHS * (band.max - band.min);
-  return {
-    min: Math.min(band.min - margin, computeQuantile(values, OUTLIER_FRACTION)),
-    max: Math.max(band.max + margin, computeQuantile(values, 1 - OUTLIER_FRACTION)),
-  };
+  const low = computeQuantile(values, OUTLIER_FRACTION) - margin;
+  const high = computeQuantile(values, 1 - OUTLIER_FRACTION) + margin;
+  const min = Math.min(band.min - margin, Math.max(low, computeQuantile(values, 0)));
+  const max = Math.max(band.max + margin, Math.min(high, computeQuantile(values, 1)));
+  // Positive aim is low on a flat joint, so it is low on the graph too.
+  return variable === 'aim' ? { top: min, bottom: max } : { top: max, bottom: min };
 }
 
 export function getValueYPx(value, range, heightPx) {
-  return interpolateLinear(PLOT_INSET_PX, heightPx - PLOT_INSET_PX, computeRamp(value, range.max, range.min));
+  return interpolateLinear(
+    PLOT_INSET_PX,
+    heightPx - PLOT_INSET_PX,
+    computeRamp(value, range.top, range.bottom),
+  );
 }
 
 /** @returns {'estimated' | 'outOfBand' | 'inBand'} */

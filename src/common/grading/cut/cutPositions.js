@@ -16,12 +16,13 @@ export function getVerdictTone(verdict) {
   return verdict === 'out_of_limit' ? 'error' : 'warning';
 }
 
-/** Returns the weld's Defects with their `label`, and their `verdict` and `tone` under `judge`, worst first. */
+/** Returns the weld's Defects with their labels, and their `verdict` and `tone` under `judge`, worst first. */
 export function listJudgedDefects(weld, judge) {
   return judgeWeld(weld, judge).findings.flatMap(({ type, defects, verdict }) =>
     defects.map((defect) => ({
       ...defect,
       label: DEFECT_TYPES[type].label,
+      qualifiedLabel: `${DEFECT_TYPES[type].label}${defect.estimated ? ' (estimated)' : ''}`,
       verdict,
       tone: getVerdictTone(verdict),
     })),
@@ -35,11 +36,12 @@ export function selectOnePerType(defects) {
 
 /** Returns one defect for each type that the cut at `distanceIn` passes through. */
 export function findDefectsAt(defects, distanceIn) {
-  const marginIn = SECTION_SPACING_IN / 2;
   return selectOnePerType(
-    defects.filter(
-      ({ startIn, endIn }) => distanceIn >= startIn - marginIn && distanceIn <= endIn + marginIn,
-    ),
+    defects.filter(({ type, startIn, endIn }) => {
+      // Porosity is located by its pores' centres, and a pore also shows in the next section.
+      const marginIn = SECTION_SPACING_IN * (type === 'porosity' ? 1 : 0.25);
+      return distanceIn >= startIn - marginIn && distanceIn <= endIn + marginIn;
+    }),
   );
 }
 

@@ -3,8 +3,8 @@
 
 import { getSectionIndex } from '../../welding/beadGeometry.js';
 import { convertFaceToPlateFrame, getPlateOutlines, PLATE_EXTENT_MM } from '../../welding/jointPlates.js';
-import { clipToConvexOutline, clipToHalfPlane, hasArea } from './polygon.js';
-import { MIN_METAL_MM, readSectionColumns } from './sectionColumns.js';
+import { clipToConvexOutline, clipToHalfPlane, hasArea, subdivideCurve } from './polygon.js';
+import { getSurfacePoint, MIN_METAL_MM, readSectionColumns } from './sectionColumns.js';
 import { findFlaws, findHole, findPores } from './sectionFlaws.js';
 
 /**
@@ -86,7 +86,8 @@ function createWeldedPlates(cut) {
     [FAR_MM, FAR_MM],
     [cut.acrossMm[gougedSpan.lastIndex], FAR_MM],
   ].map(([acrossMm, heightMm]) => convertFaceToPlateFrame(cut.joint, acrossMm, heightMm));
-  return clipToPlates(cut, farCorners.concat(traceColumns(cut, cut.surfaceMm, gougedSpan).reverse()));
+  const surface = subdivideCurve(traceColumns(cut, cut.surfaceMm, gougedSpan));
+  return clipToPlates(cut, farCorners.concat(surface.reverse()));
 }
 
 /** The zone holds every point within `widthMm` of a fusion line. */
@@ -127,14 +128,27 @@ function findLabelPoint({ joint, acrossMm }, { floorMm, ceilingMm, remeltFloorMm
   return convertFaceToPlateFrame(joint, acrossMm[index], (floorMm[index] + topMm) / 2);
 }
 
-function createCutPass(cut, pass) {
+/** Traces a span, and moves each end onto the toe if that lies between the end column and the next. */
+function traceBetweenToes(geometry, cut, pass, heightsMm, span) {
+  const points = traceColumns(cut, heightsMm, span);
+  const getToePoint = (toeMm) => getSurfacePoint(geometry, pass.toeSurfaceMm, toeMm);
+  const isInCell = (toeMm, index) => toeMm > cut.acrossMm[index] && toeMm < cut.acrossMm[index + 1];
+  if (isInCell(pass.toeMinMm, span.firstIndex)) points[0] = getToePoint(pass.toeMinMm);
+  if (isInCell(pass.toeMaxMm, span.lastIndex - 1)) points[points.length - 1] = getToePoint(pass.toeMaxMm);
+  return points;
+}
+
+function createCutPass(geometry, cut, pass) {
   const { passIndex, floorMm, ceilingMm, spans } = pass;
-  const outlines = spans.map((span) => traceRegion(cut, floorMm, ceilingMm, span));
+  const fusionLines = spans.map((span) => traceBetweenToes(geometry, cut, pass, floorMm, span));
+  const outlines = spans.map((span, index) =>
+    fusionLines[index].concat(traceColumns(cut, ceilingMm, span).slice(1, -1).reverse()),
+  );
   const crownIndex = Math.round((spans[0].firstIndex + spans.at(-1).lastIndex) / 2);
   return {
     passIndex,
     outlines: removeHole(cut, outlines),
-    fusionLines: spans.map((span) => traceColumns(cut, floorMm, span)),
+    fusionLines,
     labelPoint: findLabelPoint(cut, pass),
     crownPoint: convertFaceToPlateFrame(cut.joint, cut.acrossMm[crownIndex], ceilingMm[crownIndex]),
   };
@@ -165,7 +179,7 @@ export function createCutSection(geometry, distanceMm) {
     plates: createWeldedPlates(cut),
     heatAffectedWidthMm,
     heatAffectedZones: createHeatAffectedZones(geometry, cut, heatAffectedWidthMm),
-    passes: columns.passes.map((pass) => createCutPass(cut, pass)),
+    passes: columns.passes.map((pass) => createCutPass(geometry, cut, pass)),
     jointLine: traceJointLine(cut),
     pores: findPores(geometry, sectionIndex, columns),
     flaws: findFlaws(geometry, sectionIndex, columns, hole),

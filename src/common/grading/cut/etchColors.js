@@ -1,7 +1,7 @@
 /** Mild steel after grinding and a nital etch. The Cut View and the 3D coupon's cut face share these. */
 export const ETCH_COLORS = {
-  baseMetal: '#A9B1BA',
+  baseMetal: '#AEB6BF',
   heatAffectedZone: '#656C75',
   weldMetal: '#E6E3DC',
-  void: '#171B20',
+  void: '#000000',
 };

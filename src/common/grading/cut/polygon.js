@@ -42,3 +42,13 @@ export function interpolatePoint(start, end, fraction) {
 export function hasArea(outline) {
   return outline.length >= 3;
 }
+
+/** Adds a point between each two, on the smooth curve through all of them (four-point subdivision). */
+export function subdivideCurve(points) {
+  return points.flatMap((point, index) => {
+    const next = points[index + 1];
+    if (!next) return [point];
+    const outerMidpoint = interpolatePoint(points[index - 1] ?? point, points[index + 2] ?? next, 0.5);
+    return [point, interpolatePoint(outerMidpoint, interpolatePoint(point, next, 0.5), 9 / 8)];
+  });
+}

@@ -8,6 +8,7 @@ import {
   getSectionSurfaceMm,
   ROOT_COLUMN_INDEX,
 } from '../../welding/beadGeometry.js';
+import { convertFaceToPlateFrame } from '../../welding/jointPlates.js';
 
 /** Thinner weld metal is rounding error from the coupon file. */
 export const MIN_METAL_MM = 0.02;
@@ -15,6 +16,8 @@ export const MIN_METAL_MM = 0.02;
 /**
  * @typedef {object} PassColumns
  * @property {number} passIndex
+ * @property {number} toeMinMm `acrossMm` of one toe; `toeMaxMm` is the other.
+ * @property {Float32Array} toeSurfaceMm What the toes lie on: the start surface, less any undercut.
  * @property {Float32Array} startSurfaceMm The surface that the pass was laid on.
  * @property {Float32Array} floorMm The pass's fusion line.
  * @property {Float32Array} ceilingMm The pass's face, lowered where a later pass gouged it.
@@ -68,7 +71,17 @@ export function readSectionColumns(geometry, sectionIndex) {
     const floorMm = getFloorHeightsMm(startSurfaceMm, fusionDepthMm, ceilingMm);
     const spans = findMetalSpans(floorMm, ceilingMm);
     if (spans.length === 0) continue;
-    passes.unshift({ passIndex, startSurfaceMm, floorMm, ceilingMm, remeltFloorMm, spans });
+    passes.unshift({
+      passIndex,
+      toeMinMm: layer.sections.toeMinMm[sectionIndex],
+      toeMaxMm: layer.sections.toeMaxMm[sectionIndex],
+      toeSurfaceMm: getLowerHeightsMm(startSurfaceMm, ceilingMm),
+      startSurfaceMm,
+      floorMm,
+      ceilingMm,
+      remeltFloorMm,
+      spans,
+    });
     remeltFloorMm = getLowerHeightsMm(remeltFloorMm, floorMm);
   }
   return { acrossMm, baseMm, surfaceMm, passes };
@@ -84,4 +97,10 @@ export function interpolateHeightMm(geometry, heightsMm, acrossMm) {
   const position = clampValue(acrossMm / geometry.columnSpacingMm + ROOT_COLUMN_INDEX, 0, COLUMN_COUNT - 1);
   const index = Math.min(Math.floor(position), COLUMN_COUNT - 2);
   return interpolateLinear(heightsMm[index], heightsMm[index + 1], position - index);
+}
+
+/** Returns the plate-frame point of `heightsMm` at `acrossMm`. */
+export function getSurfacePoint(geometry, heightsMm, acrossMm) {
+  const heightMm = interpolateHeightMm(geometry, heightsMm, acrossMm);
+  return convertFaceToPlateFrame(geometry.joint, acrossMm, heightMm);
 }

@@ -3,7 +3,12 @@
 import { ROOT_COLUMN_INDEX, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
 import { convertFaceToPlateFrame } from '../../welding/jointPlates.js';
 import { getBaseHeightMm } from '../../welding/jointProfile.js';
-import { getNearestColumnIndex, interpolateHeightMm, MIN_METAL_MM } from './sectionColumns.js';
+import {
+  getNearestColumnIndex,
+  getSurfacePoint,
+  interpolateHeightMm,
+  MIN_METAL_MM,
+} from './sectionColumns.js';
 
 /**
  * @typedef {object} Flaw
@@ -11,6 +16,7 @@ import { getNearestColumnIndex, interpolateHeightMm, MIN_METAL_MM } from './sect
  * @property {number} sizeMm
  * @property {import('./polygon.js').Point} point Where a callout points.
  * @property {import('./polygon.js').Point[] | null} line The unfused boundary, if the flaw is one.
+ * @property {{ axis: import('./polygon.js').Point[], radiusMm: number }} [lip] An overlap's overhang.
  */
 
 const TOES = [
@@ -24,15 +30,13 @@ const TOES = [
   },
 ];
 const UNDERCUT_SEARCH_MM = 2;
+const LIP_RADIUS_PER_WIDTH = 0.6;
+/** The ends of a lip's axis: in from the toe and above the plate, in lip radii. */
+const LIP_AXIS_RADII = [
+  [1, 1],
+  [4, 1.8],
+];
 const UNFUSED_LINE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
-
-function getSurfacePoint(geometry, heightsMm, acrossMm) {
-  return convertFaceToPlateFrame(
-    geometry.joint,
-    acrossMm,
-    interpolateHeightMm(geometry, heightsMm, acrossMm),
-  );
-}
 
 /** Returns the deepest point of the groove beside a toe, or null if a later pass filled the groove. */
 function findUndercut(geometry, columns, pass, toeMm) {
@@ -48,6 +52,17 @@ function findUndercut(geometry, columns, pass, toeMm) {
   return { type: 'undercut', sizeMm, point, line: null };
 }
 
+/** A height field cannot overhang, so the rolled edge is a capsule that lies on the unfused `line`. */
+function createLip([toe, next], offsetMm) {
+  const radiusMm = LIP_RADIUS_PER_WIDTH * Math.abs(offsetMm);
+  const angle = Math.atan2(next[1] - toe[1], next[0] - toe[0]);
+  const axis = LIP_AXIS_RADII.map(([along, above]) => [
+    toe[0] + radiusMm * (along * Math.cos(angle) - Math.sign(offsetMm) * above * Math.sin(angle)),
+    toe[1] + radiusMm * (along * Math.sin(angle) + Math.sign(offsetMm) * above * Math.cos(angle)),
+  ]);
+  return { axis, radiusMm };
+}
+
 /** Returns the unfused strip from a toe to `toeMm + offsetMm`, or null if a later pass melted it out. */
 function findUnfusedToe(geometry, pass, type, toeMm, offsetMm) {
   const line = UNFUSED_LINE_FRACTIONS.map((fraction) => toeMm + fraction * offsetMm)
@@ -56,7 +71,9 @@ function findUnfusedToe(geometry, pass, type, toeMm, offsetMm) {
       return pass.remeltFloorMm[index] > pass.startSurfaceMm[index] - MIN_METAL_MM;
     })
     .map((acrossMm) => getSurfacePoint(geometry, pass.startSurfaceMm, acrossMm));
-  return line.length < 2 ? null : { type, sizeMm: Math.abs(offsetMm), point: line[0], line };
+  if (line.length < 2) return null;
+  const flaw = { type, sizeMm: Math.abs(offsetMm), point: line[0], line };
+  return type === 'overlap' ? { ...flaw, lip: createLip(line, offsetMm) } : flaw;
 }
 
 function findToeFlaws(geometry, sectionIndex, columns, pass) {

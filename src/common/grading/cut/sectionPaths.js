@@ -86,6 +86,12 @@ export function createSectionPaths(section, view) {
     pores: section.pores
       .map(({ center, radiusMm }) => formatCircle(projectPoint(view, center), radiusMm * view.pxPerMm))
       .join(''),
+    lips: section.flaws
+      .filter(({ lip }) => lip)
+      .map(({ lip }) => ({
+        axis: formatPolyline(projectLine(lip.axis)),
+        widthPx: 2 * lip.radiusMm * view.pxPerMm,
+      })),
     unfusedLines: section.flaws.map(({ line }) => (line ? formatPolyline(projectLine(line)) : '')).join(''),
   };
 }

@@ -13,23 +13,27 @@ import { MIN_METAL_MM } from './sectionColumns.js';
  */
 
 const MIN_HALF_WIDTH_MM = 2;
+const BACKING_DEPTH_MM = 3.5;
 
 /** A thick plate may run out of the picture, so that a small bead on it stays large. */
 const MAX_PLATE_DEPTH_PER_WELD_SIZE = 0.9;
 
-/** Returns the highest point that the surface reaches in each column that was ever welded. */
+/** Returns the unwelded surface and its highest point, in each column that was ever filled or gouged. */
 function findEnvelopePoints(geometry) {
   const { surfaceMm } = geometry.layers.at(-1);
   const points = [];
   for (let columnIndex = 0; columnIndex < COLUMN_COUNT; columnIndex++) {
-    let maxHeightMm = -Infinity;
+    const acrossMm = getColumnAcrossMm(geometry, columnIndex);
+    const baseMm = getBaseHeightMm(geometry, acrossMm);
+    let minHeightMm = baseMm;
+    let maxHeightMm = baseMm;
     for (let index = columnIndex; index < SECTION_COUNT * COLUMN_COUNT; index += COLUMN_COUNT) {
+      if (surfaceMm[index] < minHeightMm) minHeightMm = surfaceMm[index];
       if (surfaceMm[index] > maxHeightMm) maxHeightMm = surfaceMm[index];
     }
-    const acrossMm = getColumnAcrossMm(geometry, columnIndex);
-    if (maxHeightMm > getBaseHeightMm(geometry, acrossMm) + MIN_METAL_MM) {
-      points.push(convertFaceToPlateFrame(geometry.joint, acrossMm, maxHeightMm));
-    }
+    if (maxHeightMm - minHeightMm < MIN_METAL_MM) continue;
+    points.push(convertFaceToPlateFrame(geometry.joint, acrossMm, baseMm));
+    points.push(convertFaceToPlateFrame(geometry.joint, acrossMm, maxHeightMm));
   }
   return points;
 }
@@ -46,7 +50,7 @@ export function measureWeldBounds(geometry) {
   if (JOINTS[geometry.joint].isFillet) {
     return { minXMm: Math.min(-depthMm, ...xsMm), maxXMm, minYMm: -depthMm, maxYMm };
   }
-  const minYMm = geometry.joint === 'v_groove' ? -MM_PER_INCH / 4 : -depthMm;
+  const minYMm = geometry.joint === 'v_groove' ? -BACKING_DEPTH_MM : -depthMm;
   return { minXMm: -maxXMm, maxXMm, minYMm, maxYMm };
 }
 
