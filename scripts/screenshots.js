@@ -37,7 +37,7 @@ function scaleText(fontScale) {
 }
 
 async function captureScenario(phone, scenarioName) {
-  await phone.startApp(scenarioName);
+  await phone.startApp({ scenario: scenarioName });
   for (const sizeName of options.sizes.split(',')) {
     await phone.setPhoneSize(PHONE_SIZES[sizeName]);
     if (options['large-text']) await phone.page.evaluate(scaleText, MAX_FONT_SCALE);
@@ -46,22 +46,26 @@ async function captureScenario(phone, scenarioName) {
   }
 }
 
-async function listScenarioNames(browser) {
+async function listScenarios(browser) {
   const phone = await browser.openPhone();
   await phone.startApp();
-  const scenarioNames = await phone.page.evaluate(() => window.hoodtime.scenarioNames);
+  const scenarios = await phone.page.evaluate(() => window.hoodtime.scenarios);
   await phone.close();
-  return scenarioNames.filter((name) => namePattern.test(name));
+  return Object.entries(scenarios).filter(([name]) => namePattern.test(name));
+}
+
+function isExpectedOutput(text, { expectedConsolePattern }) {
+  return isLibraryWarning(text) || Boolean(expectedConsolePattern && text.match(expectedConsolePattern));
 }
 
 const browser = await launchPreviewBrowser();
 try {
-  const scenarioNames = await listScenarioNames(browser);
-  if (scenarioNames.length === 0) throw new Error(`No scenario name matches ${namePattern}`);
-  for (const scenarioName of scenarioNames) {
+  const scenarios = await listScenarios(browser);
+  if (scenarios.length === 0) throw new Error(`No scenario name matches ${namePattern}`);
+  for (const [scenarioName, scenario] of scenarios) {
     const phone = await browser.openPhone({ pixelRatio: 2 });
     await captureScenario(phone, scenarioName).catch((error) => phone.consoleProblems.push(error.message));
-    const problems = new Set(phone.consoleProblems.filter((text) => !isLibraryWarning(text)));
+    const problems = new Set(phone.consoleProblems.filter((text) => !isExpectedOutput(text, scenario)));
     console.log([scenarioName, ...problems].join('\n  '));
     if (problems.size > 0) process.exitCode = 1;
     await phone.close();

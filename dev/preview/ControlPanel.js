@@ -20,7 +20,7 @@ export function ControlPanel({ preview, scenarioName }) {
           Scenario
           <select value={scenarioName ?? ''} onChange={(event) => openScenario(event.target.value)}>
             <option value="">None: my own data</option>
-            {preview.scenarioNames.map((name) => (
+            {Object.keys(preview.scenarios).map((name) => (
               <option key={name}>{name}</option>
             ))}
           </select>

@@ -25,7 +25,7 @@ async function runScenario() {
   await scenario.run(preview);
 }
 
-window.hoodtime = Object.assign(preview, { scenarioNames: Object.keys(SCENARIOS), ready: runScenario() });
+window.hoodtime = Object.assign(preview, { scenarios: SCENARIOS, ready: runScenario() });
 
 export function Root() {
   const [isConnected, setIsConnected] = useState(false);

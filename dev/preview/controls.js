@@ -27,12 +27,15 @@ export function CheckboxControl({ label, switches, name }) {
 }
 
 /** @param {{ options: Record<string, string> }} props Maps each value to its label. */
-export function SelectControl({ label, switches, name, options }) {
+export function SelectControl({ label, switches, name, options, parseValue = String }) {
   const values = useSwitches(switches);
   return (
     <label>
       {label}
-      <select value={values[name]} onChange={(event) => switches.setValues({ [name]: event.target.value })}>
+      <select
+        value={values[name]}
+        onChange={(event) => switches.setValues({ [name]: parseValue(event.target.value) })}
+      >
         {Object.entries(options).map(([value, optionLabel]) => (
           <option key={value} value={value}>
             {optionLabel}

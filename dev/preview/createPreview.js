@@ -19,8 +19,7 @@ export function createPreview({ isPersistent }) {
     ...createStandInServices(),
     ...phone.services,
     ...createBrowserStorage({ isPersistent }),
-    ...createBrowserSharing(),
-    ...(isPersistent && { settingsStorage: AsyncStorage }),
+    ...(isPersistent && { ...createBrowserSharing(), settingsStorage: AsyncStorage }),
     audio: createAudio(),
   };
 

@@ -1,3 +1,4 @@
+import { APP_SCENARIOS } from './appScenarios.js';
 import { COUPONS_SCENARIOS } from './couponsScenarios.js';
 import { COUPON_DETAIL_SCENARIOS } from './couponDetailScenarios.js';
 import { CUT_VIEW_SCENARIOS } from './cutViewScenarios.js';
@@ -16,6 +17,7 @@ import { WELD_SCENARIOS } from './weldScenarios.js';
 /**
  * @typedef {object} Scenario Takes the app from a new install to one state of one screen.
  * @property {boolean} [isFirstLaunch] Without it, the scenario starts on Home.
+ * @property {string} [expectedConsolePattern] Matches console errors that belong to the state.
  * @property {(preview: object) => void | Promise<void>} run Resolves once the state is on screen.
  *   `preview` is described in preview/createPreview.js.
  *
@@ -36,4 +38,5 @@ export const SCENARIOS = {
   ...RECORDS_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...SENSOR_CHECK_SCENARIOS,
+  ...APP_SCENARIOS,
 };

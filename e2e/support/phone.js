@@ -4,17 +4,17 @@ import { launchPreviewBrowser } from '../../scripts/lib/previewBrowser.js';
 const browser = await launchPreviewBrowser();
 after(() => browser.close());
 
-/** Installs and starts the app on a new phone, which closes when the test ends. */
-export async function installApp(testContext) {
+/** Installs and starts the app on a new phone, which closes when the test ends. `query` is the page query. */
+export async function installApp(testContext, query) {
   const phone = await browser.openPhone();
   testContext.after(() => phone.close());
-  await phone.startApp();
+  await phone.startApp(query);
   return phone;
 }
 
 /** Like `installApp`, with first launch already completed. */
-export async function openHome(testContext) {
-  const phone = await installApp(testContext);
+export async function openHome(testContext, query) {
+  const phone = await installApp(testContext, query);
   await phone.page.evaluate(() => window.hoodtime.skipFirstLaunch());
   return phone;
 }

@@ -4,6 +4,8 @@ const LIBRARY_WARNING_PATTERNS = [
   /props\.pointerEvents is deprecated/,
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
+  // @react-three/fiber
+  /THREE\.Clock: This module has been deprecated/,
   // Software WebGL
   /GPU stall due to ReadPixels/,
 ];

@@ -58,9 +58,9 @@ async function createPhonePage(browser, serverUrl, pixelRatio) {
     await page.setViewportSize({ width, height });
   }
 
-  /** Starts or restarts the app. With `scenarioName`, resolves once that scenario has run. */
-  async function startApp(scenarioName = '') {
-    await page.goto(`${serverUrl}/?${new URLSearchParams({ frame: 'off', scenario: scenarioName })}`);
+  /** Starts or restarts the app. With `query.scenario`, resolves once that scenario has run. */
+  async function startApp(query = {}) {
+    await page.goto(`${serverUrl}/?${new URLSearchParams({ frame: 'off', ...query })}`);
     await waitForApp(page, consoleProblems);
   }
 

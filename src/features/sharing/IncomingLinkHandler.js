@@ -1,3 +1,39 @@
-export function IncomingLinkHandler() {
+import { StackActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { isCouponUrl } from '../../common/sharing/shareLink.js';
+import { useServices } from '../../hooks/useServices.js';
+
+/** First launch, a weld, and that weld's new grade are never covered by an incoming coupon. */
+function isUninterruptible(route) {
+  return route.name === 'FirstLaunch' || route.name === 'Weld' || route.params?.isNewWeld;
+}
+
+/** Opens Import for each coupon link that starts or reaches the app. `navigation` is the container's ref. */
+export function IncomingLinkHandler({ navigation }) {
+  const { linking } = useServices();
+
+  useEffect(() => {
+    const pendingUrls = [];
+
+    function openPendingUrls() {
+      if (!navigation.isReady() || navigation.getRootState().routes.some(isUninterruptible)) return;
+      for (const url of new Set(pendingUrls.splice(0)))
+        navigation.dispatch(StackActions.push('Import', { url }));
+    }
+
+    function handleUrl(url) {
+      if (url && isCouponUrl(url)) pendingUrls.push(url);
+      openPendingUrls();
+    }
+
+    linking.getInitialUrl().then(handleUrl);
+    const subscriptions = [
+      linking.subscribe(handleUrl),
+      navigation.addListener('ready', openPendingUrls),
+      navigation.addListener('state', openPendingUrls),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [linking, navigation]);
+
   return null;
 }

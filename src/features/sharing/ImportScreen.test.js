@@ -1,0 +1,81 @@
+import { act, screen } from '@testing-library/react-native';
+import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
+import { pressControl, renderApp, renderScreen } from '../../../dev/testing/renderApp.js';
+import { createSampleWeld } from '../../../dev/testing/sampleWeld.js';
+import { encodeCouponFile, MAX_COUPON_FILE_BYTES } from '../../common/coupon-file/couponFile.js';
+import { updateSettings } from '../../common/store/settingsSlice.js';
+import { setupSchema } from '../../common/welding/setupSchema.js';
+
+const WELD = createSampleWeld();
+const COUPON_FILE = encodeCouponFile(WELD);
+const SAVED_TEXT = 'Saved to your coupons';
+
+let services;
+let url;
+
+beforeEach(async () => {
+  services = createStandInServices();
+  ({ url } = await services.shareClient.uploadCoupon(COUPON_FILE));
+});
+
+const openLink = () => act(async () => services.linking.switches.setValues({ url }));
+
+async function chooseFile(bytes) {
+  services.documentPicker.switches.setValues({ bytes });
+  await renderScreen('Import', { services });
+  await pressControl('Choose a file');
+}
+
+test('a link opened while the app runs is imported', async () => {
+  await renderScreen('Home', { services });
+  await openLink();
+  expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
+});
+
+test('opening a link twice keeps one coupon', async () => {
+  await renderScreen('Home', { services });
+  await openLink();
+  await screen.findByText(SAVED_TEXT);
+  await openLink();
+  expect(await screen.findByText('Already received')).toBeOnTheScreen();
+});
+
+test('a link that starts a new install is imported once first launch ends', async () => {
+  services.linking.switches.setValues({ url });
+  const { store } = await renderApp(services);
+  await pressControl('I understand');
+  await act(async () => store.dispatch(updateSettings({ calibratedAt: WELD.coupon.createdAt })));
+  expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
+});
+
+test('a link does not interrupt a weld', async () => {
+  const { navigation } = await renderScreen('Weld', {
+    services,
+    params: { setup: setupSchema.parse(WELD.coupon) },
+  });
+  await openLink();
+  expect(navigation.getCurrentRoute().name).toBe('Weld');
+});
+
+test('a pasted message is imported', async () => {
+  await services.clipboard.setText(`Look at this ${url}/?utm_source=chat  `);
+  await renderScreen('Import', { services });
+  await pressControl('Paste');
+  await pressControl('Open link');
+  expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
+});
+
+test('a file is imported in airplane mode', async () => {
+  services.networkStatus.switches.setValues({ isAirplaneMode: true });
+  await chooseFile(COUPON_FILE);
+  expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
+});
+
+test.each([
+  [/damaged or incomplete/, COUPON_FILE.subarray(0, -20)],
+  [/isn't a Hoodtime coupon/, new Uint8Array(100)],
+  [/over 5 MB/, new Uint8Array(MAX_COUPON_FILE_BYTES + 1)],
+])('a bad file is explained by %p', async (expectedCause, bytes) => {
+  await chooseFile(bytes);
+  expect(await screen.findByText(expectedCause)).toBeOnTheScreen();
+});

@@ -1,0 +1,77 @@
+import { act, screen } from '@testing-library/react-native';
+import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
+import { pressControl, renderScreen } from '../../../dev/testing/renderApp.js';
+import { createSampleWeld } from '../../../dev/testing/sampleWeld.js';
+import { decodeCouponFile } from '../../common/coupon-file/couponFile.js';
+import { SHORT_DISCLAIMER } from '../../common/disclaimer.js';
+import { TRANSFER_TIMEOUT_MS } from '../../common/sharing/couponTransfer.js';
+
+const WELD = createSampleWeld();
+const couponId = WELD.coupon.id;
+
+let services;
+
+beforeEach(async () => {
+  services = createStandInServices();
+  await services.repository.saveWeld(WELD);
+});
+
+afterEach(() => jest.useRealTimers());
+
+const renderShare = () => renderScreen('Share', { services, params: { couponId } });
+const getStoredShareUrl = async () => (await services.repository.getWeld(couponId)).coupon.shareUrl;
+
+describe('after an upload', () => {
+  beforeEach(async () => {
+    await renderShare();
+    await screen.findByText('Your link is ready');
+  });
+
+  test('the link on screen is stored on the coupon', async () => {
+    expect(screen.getByText(await getStoredShareUrl())).toBeOnTheScreen();
+  });
+
+  test('the share sheet gets the link, followed by the disclaimer', async () => {
+    const expected = `${await getStoredShareUrl()}\n${SHORT_DISCLAIMER}`;
+    expect(services.shareSheet.switches.getValues().message).toContain(expected);
+  });
+});
+
+describe.each([
+  ['networkStatus', { isAirplaneMode: true }, /no connection/],
+  ['shareClient', { isOffline: true }, /can't be reached/],
+  ['shareClient', { isRefusing: true }, /having trouble/],
+])('with %s set to %j', (serviceName, values, expectedCause) => {
+  beforeEach(async () => {
+    services[serviceName].switches.setValues(values);
+    await renderShare();
+    await screen.findByText("Can't send offline");
+  });
+
+  test('the cause is named', () => {
+    expect(screen.getByText(expectedCause)).toBeOnTheScreen();
+  });
+
+  test('the coupon is kept without a link', async () => {
+    expect(await getStoredShareUrl()).toBeNull();
+  });
+});
+
+test('a slow upload times out after 20 s', async () => {
+  services.shareClient.switches.setValues({ isOffline: true });
+  await renderShare();
+  await screen.findByText("Can't send offline");
+  services.shareClient.switches.setValues({ isOffline: false, delayMs: 2 * TRANSFER_TIMEOUT_MS });
+  jest.useFakeTimers();
+  await pressControl('Try again');
+  await act(() => jest.advanceTimersByTimeAsync(20_100));
+  expect(screen.getByText(/timed out/)).toBeOnTheScreen();
+});
+
+test('"Send as file" works in airplane mode', async () => {
+  services.networkStatus.switches.setValues({ isAirplaneMode: true });
+  await renderShare();
+  await pressControl('Send as file');
+  const { bytes } = services.shareSheet.switches.getValues().file;
+  expect(decodeCouponFile(bytes).coupon.joint).toBe(WELD.coupon.joint);
+});
