@@ -1,17 +1,32 @@
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
 import { memo, useEffect } from 'react';
+import { PixelRatio } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 
-// Canvas spreads its style, so this must be a plain object.
-const CANVAS_STYLE = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
+/** expo-gl always renders at the screen's density, so a lower one takes a smaller view, scaled up. */
+function createCanvasStyle(scale) {
+  const size = `${100 / scale}%`;
+  return {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: size,
+    height: size,
+    transformOrigin: 'top left',
+    transform: [{ scale }],
+  };
+}
 
-function StageRenderer({ stage }) {
+function StageRenderer({ stage, scale }) {
   const { appState } = useServices();
   const size = useThree((state) => state.size);
   const invalidate = useThree((state) => state.invalidate);
 
   useEffect(() => stage.connect(invalidate), [stage, invalidate]);
-  useEffect(() => stage.setSize(size), [stage, size]);
+  useEffect(
+    () => stage.setSize({ width: size.width * scale, height: size.height * scale }),
+    [stage, size, scale],
+  );
   useEffect(() => appState.subscribe((isActive) => isActive && stage.requestDraw()), [appState, stage]);
 
   // A positive priority turns off fiber's own rendering, so the stage decides which frames are drawn.
@@ -23,12 +38,15 @@ function StageRenderer({ stage }) {
  * Fills its parent with a stage (stages/stage.js). Fiber mounts the canvas's children again for each
  * new GL context, which redraws the stage after a lost context or a re-created surface.
  *
- * @param {{ isPolling?: boolean }} props With `isPolling`, the stage is updated on every display frame.
+ * @param {object} props
+ * @param {boolean} [props.isPolling] Calls the stage's `onFrame` on every display frame.
+ * @param {number} [props.maxPixelRatio] Limits the pixels drawn per point.
  */
-export const SceneCanvas = memo(function SceneCanvas({ stage, isPolling = false }) {
+export const SceneCanvas = memo(function SceneCanvas({ stage, isPolling = false, maxPixelRatio = Infinity }) {
+  const scale = Math.max(1, PixelRatio.get() / maxPixelRatio);
   return (
-    <Canvas frameloop={isPolling ? 'always' : 'demand'} pointerEvents="none" style={CANVAS_STYLE}>
-      <StageRenderer stage={stage} />
+    <Canvas frameloop={isPolling ? 'always' : 'demand'} pointerEvents="none" style={createCanvasStyle(scale)}>
+      <StageRenderer stage={stage} scale={scale} />
     </Canvas>
   );
 });

@@ -33,7 +33,7 @@ function createCouponUniforms(geometry, sectionTable) {
       value: surfaceMm ? createFloatTexture(surfaceMm, COLUMN_COUNT, SECTION_COUNT, RedFormat) : baseMap,
     },
     sectionMap: {
-      value: createFloatTexture(sectionTable.texels, SECTION_COUNT, sectionTable.rowCount, RGBAFormat),
+      value: createFloatTexture(sectionTable.texels, SECTION_COUNT, sectionTable.rows.length, RGBAFormat),
     },
     noiseMap: { value: createNoiseTexture() },
     layerCount: { value: geometry.layers.length },

@@ -4,13 +4,8 @@ import {
   SECTION_COUNT,
   SECTION_SPACING_MM,
 } from '../../../common/welding/beadGeometry.js';
-import {
-  HEAT_SPREAD_MM,
-  LAYER_ROW_COUNT,
-  LAYER_ROWS,
-  WELD_ROW_COUNT,
-  WELD_ROWS,
-} from '../model/sectionTable.js';
+import { LAYER_ROW_COUNT, LAYER_ROWS } from '../model/layerRows.js';
+import { HEAT_SPREAD_MM, WELD_ROW_COUNT, WELD_ROWS } from '../model/weldRows.js';
 
 /**
  * Reads the height field and the section table. A point is `(distanceMm, acrossMm)`.
@@ -87,7 +82,8 @@ export const BEAD_DATA_GLSL = /* glsl */ `
 
   const int OUTLINE_ROW = ${LAYER_ROWS.outline};
   const int TOES_ROW = ${LAYER_ROWS.toes};
-  const int MOTION_ROW = ${LAYER_ROWS.motion};
+  const int RIPPLES_ROW = ${LAYER_ROWS.ripples};
+  const int CRATER_ROW = ${LAYER_ROWS.crater};
 
   vec4 sampleLayerRow(int layerIndex, int rowOffset, float distanceMm) {
     return sampleRow(${WELD_ROW_COUNT} + layerIndex * ${LAYER_ROW_COUNT} + rowOffset, distanceMm);
@@ -99,12 +95,14 @@ export const BEAD_DATA_GLSL = /* glsl */ `
     float lateral; // -1 at the min toe, 1 at the max toe
     float insideMm; // Distance from the nearer toe, negative outside
     float halfWidthMm;
-    float craterDepthMm;
+    float weaveAmplitudeMm;
   };
+
+  const Bead NO_BEAD = Bead(-1, FAR_MM, -FAR_MM, 1.0, 0.0);
 
   Bead locateOnLayer(int layerIndex, vec2 point) {
     vec4 outline = sampleLayerRow(layerIndex, OUTLINE_ROW, point.x);
-    if (outline.x < 0.3) return Bead(-1, 0.0, -FAR_MM, 0.0, 0.0);
+    if (outline.x < 0.3) return NO_BEAD;
     float offsetMm = point.y - outline.y / outline.x;
     float halfWidthMm = max(sqrt(outline.z * smoothstep(0.3, 1.0, outline.x)), 0.001);
     return Bead(layerIndex, offsetMm / halfWidthMm, halfWidthMm - abs(offsetMm), halfWidthMm, outline.w);
@@ -112,14 +110,13 @@ export const BEAD_DATA_GLSL = /* glsl */ `
 
   // Returns the last pass that covers point. neighbor is the nearest of the passes laid after it.
   Bead findBead(vec2 point, out Bead neighbor) {
-    Bead missing = Bead(-1, 0.0, -FAR_MM, 0.0, 0.0);
-    neighbor = missing;
+    neighbor = NO_BEAD;
     for (int layerIndex = layerCount - 1; layerIndex >= 0; layerIndex--) {
       Bead bead = locateOnLayer(layerIndex, point);
       if (bead.insideMm > 0.0) return bead;
       if (bead.insideMm > neighbor.insideMm) neighbor = bead;
     }
-    return missing;
+    return NO_BEAD;
   }
 
   // All passes together, as the source of heat tint and soot.
@@ -127,7 +124,7 @@ export const BEAD_DATA_GLSL = /* glsl */ `
     float beyondEndMm;
     float centerMm;
     float halfWidthMm;
-    float heatInputJPerMm;
+    float tintReachMm;
     float shieldingLoss;
     float meltThrough;
   };
@@ -138,7 +135,9 @@ export const BEAD_DATA_GLSL = /* glsl */ `
     float weight = max(heat.x, 1e-12);
     // The weight decays exponentially beyond the bead's ends, so its logarithm is a distance.
     float beyondEndMm = -float(${HEAT_SPREAD_MM}) * log(weight);
-    return HeatSource(beyondEndMm, heat.y / weight, heat.z / weight, heat.w / weight, stain.x / weight, stain.y);
+    // An isotherm's distance from a line source grows with the root of heat input, and more in thin plate.
+    float tintReachMm = clamp(0.25 * sqrt(heat.w / weight * (1.0 + 2.0 / thicknessMm)), 2.0, 13.0);
+    return HeatSource(beyondEndMm, heat.y / weight, heat.z / weight, tintReachMm, stain.x / weight, stain.y);
   }
 
   // Returns the distance outside the rim of a burn-through hole: negative in it, FAR_MM away from any.

@@ -48,7 +48,7 @@ const FRAGMENT_GLSL = /* glsl */ `
     float fromWeldMm = length(vec3(1.4 * source.beyondEndMm, offsetMm, 0.9 * depthMm)) - 0.8 * source.halfWidthMm;
     bool isBehindWeld = depthMm > 0.01 && modelNormal.z < 0.0;
     if (isBehindWeld) {
-      applyHeatTint(surface, point, source, fromWeldMm);
+      applyHeatTint(surface, point, fromWeldMm / source.tintReachMm);
       applyMeltThrough(surface, point, source, offsetMm);
     }
     applyHoleRim(surface, holeDistanceMm);

@@ -23,6 +23,10 @@ export const COMMON_GLSL = /* glsl */ `
     return 1.0 - smoothstep(start, end, value);
   }
 
+  vec3 getSlopeNormal(vec2 slope) {
+    return normalize(vec3(-slope, 1.0));
+  }
+
   float computeGaussian(float value) {
     return exp(-value * value);
   }
@@ -41,10 +45,6 @@ export const SURFACE_GLSL = /* glsl */ `
     float occlusion;
   };
 
-  vec3 getSlopeNormal(vec2 slope) {
-    return normalize(vec3(-slope, 1.0));
-  }
-
   // Tilts a normal by the slope of a bump, given along the joint and across it.
   vec3 tiltNormal(vec3 normal, vec2 slope) {
     return normalize(normal - vec3(slope.x, slope.y * normal.z, -slope.y * normal.y));
@@ -60,9 +60,9 @@ export const SURFACE_GLSL = /* glsl */ `
     return smoothstep(0.7, 2.2, featureSizeMm / pixelMm);
   }
 
-  // Narkowicz's fit of the ACES filmic curve, then display gamma.
+  // A film-like curve: a toe that deepens shadows, and a shoulder that rolls highlights off toward white.
   vec3 convertToDisplayColor(vec3 radiance) {
-    vec3 mapped = radiance * (2.51 * radiance + 0.03) / (radiance * (2.43 * radiance + 0.59) + 0.14);
-    return pow(clamp(mapped, 0.0, 1.0), vec3(1.0 / 2.2));
+    vec3 color = pow(1.0 - exp(-1.6 * max(radiance, 0.0)), vec3(1.0 / 2.2));
+    return mix(color, smoothstep(0.0, 1.0, color), 0.5);
   }
 `;

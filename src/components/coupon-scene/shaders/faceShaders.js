@@ -3,8 +3,29 @@ import { COMMON_GLSL, SURFACE_GLSL } from './commonGlsl.js';
 import { PLATE_GLSL } from './plateGlsl.js';
 import { WELD_METAL_GLSL } from './weldMetalGlsl.js';
 
-const VERTEX_GLSL = /* glsl */ `
+// What changes slowly is computed for each vertex, since the face can fill the screen.
+const VARYINGS_GLSL = /* glsl */ `
   varying vec3 modelPosition;
+  varying vec3 weldStain; // Distance from the weld and the tint's reach, in millimetres, and shielding loss
+  varying float plateOcclusion;
+  varying float beadProximity; // 0 where no pass can affect the surface
+`;
+
+const VERTEX_GLSL = /* glsl */ `
+  vec3 measureWeldStain(vec2 point) {
+    HeatSource source = sampleHeatSource(point.x);
+    float radiusMm = source.halfWidthMm * plateMmPerAcrossMm;
+    float alongMm = source.beyondEndMm + 0.6 * radiusMm * (1.0 - exp(-source.beyondEndMm));
+    float fromWeldMm = length(vec2(alongMm, (point.y - source.centerMm) * plateMmPerAcrossMm)) - radiusMm;
+    return vec3(fromWeldMm, source.tintReachMm, source.shieldingLoss);
+  }
+
+  // Less light reaches the bottom of a corner or a groove.
+  float computePlateOcclusion(int columnIndex) {
+    int reach = min(12, min(columnIndex, LAST_COLUMN_INDEX - columnIndex));
+    float sidesMm = fetchBaseHeightMm(columnIndex - reach) + fetchBaseHeightMm(columnIndex + reach);
+    return 1.0 / (1.0 + 0.035 * max(sidesMm - 2.0 * fetchBaseHeightMm(columnIndex), 0.0) / columnSpacingMm);
+  }
 
   void main() {
     ivec2 cell = ivec2(position.xy);
@@ -12,6 +33,11 @@ const VERTEX_GLSL = /* glsl */ `
     vec2 point = vec2(float(sectionIndex) * SECTION_SPACING_MM, (position.y - ROOT_COLUMN_INDEX) * columnSpacingMm);
     float heightMm = cell.x == sectionIndex ? fetchHeightMm(cell) + getLiftMm(point) : fetchBaseHeightMm(cell.y);
     modelPosition = vec3(point, heightMm);
+    weldStain = measureWeldStain(point);
+    plateOcclusion = computePlateOcclusion(cell.y);
+    Bead neighbor;
+    Bead bead = findBead(point, neighbor);
+    beadProximity = step(-3.0, max(bead.insideMm, neighbor.insideMm));
     gl_Position = projectionMatrix * modelViewMatrix * vec4(modelPosition, 1.0);
   }
 `;
@@ -19,7 +45,6 @@ const VERTEX_GLSL = /* glsl */ `
 const FRAGMENT_GLSL = /* glsl */ `
   // A groove's bevels are steeper than this, and no other plate side on the face is.
   const float MIN_BEVEL_SLOPE = 1.2;
-  varying vec3 modelPosition;
 
   Surface createFacePlate(float pixelMm) {
     float slope = getBaseSlope(modelPosition.y);
@@ -29,28 +54,24 @@ const FRAGMENT_GLSL = /* glsl */ `
     if (abs(slope) > MIN_BEVEL_SLOPE) surface = createSawnSteel(point, normal, pixelMm);
     else surface = createMillScale(point, normal, pixelMm);
 
-    HeatSource source = sampleHeatSource(modelPosition.x);
-    float radiusMm = source.halfWidthMm * plateMmPerAcrossMm;
-    float alongMm = source.beyondEndMm + 0.6 * radiusMm * (1.0 - exp(-source.beyondEndMm));
-    float fromWeldMm = length(vec2(alongMm, (modelPosition.y - source.centerMm) * plateMmPerAcrossMm)) - radiusMm;
-    applyHeatTint(surface, point, source, fromWeldMm);
-    applySoot(surface, point, source, fromWeldMm);
-
-    // Less light reaches the bottom of a corner or a groove.
-    int columnIndex = int(modelPosition.y / columnSpacingMm + ROOT_COLUMN_INDEX + 0.5);
-    float hollowMm = fetchBaseHeightMm(columnIndex - 8) + fetchBaseHeightMm(columnIndex + 8) - 2.0 * fetchBaseHeightMm(columnIndex);
-    if (abs(modelPosition.y) < 30.0 * columnSpacingMm) surface.occlusion /= 1.0 + 0.05 * max(hollowMm, 0.0) / columnSpacingMm;
+    applyHeatTint(surface, point, weldStain.x / weldStain.y);
+    applySoot(surface, point, weldStain.x / weldStain.y, weldStain.z);
+    surface.occlusion = plateOcclusion;
     return surface;
   }
 
   void main() {
     float pixelMm = getPixelSizeMm(modelPosition);
-    float holeDistanceMm = getHoleDistanceMm(modelPosition);
-    if (modelPosition.x > cutDistanceMm || holeDistanceMm < 0.0) discard;
-
     vec2 point = modelPosition.xy;
-    Bead neighbor;
-    Bead bead = findBead(point, neighbor);
+    float holeDistanceMm = FAR_MM;
+    Bead bead = NO_BEAD;
+    Bead neighbor = NO_BEAD;
+    if (beadProximity > 0.0) {
+      holeDistanceMm = getHoleDistanceMm(modelPosition);
+      bead = findBead(point, neighbor);
+    }
+    if (point.x > cutDistanceMm || holeDistanceMm < 0.0) discard;
+
     Surface surface;
     if (bead.layerIndex < 0) surface = createFacePlate(pixelMm);
     else surface = createWeldMetal(bead, point, getSlopeNormal(sampleHeightField(point).xy), pixelMm);
@@ -63,7 +84,7 @@ const FRAGMENT_GLSL = /* glsl */ `
 /** Shaders for the welded face (model/faceGeometry.js). */
 export function createFaceShaders(lighting) {
   return {
-    vertexShader: [COMMON_GLSL, BEAD_DATA_GLSL, lighting.faceVertexGlsl, VERTEX_GLSL].join(''),
+    vertexShader: [COMMON_GLSL, BEAD_DATA_GLSL, lighting.faceVertexGlsl, VARYINGS_GLSL, VERTEX_GLSL].join(''),
     fragmentShader: [
       COMMON_GLSL,
       SURFACE_GLSL,
@@ -72,6 +93,7 @@ export function createFaceShaders(lighting) {
       WELD_METAL_GLSL,
       lighting.surfaceGlsl,
       lighting.faceFragmentGlsl,
+      VARYINGS_GLSL,
       FRAGMENT_GLSL,
     ].join(''),
   };

@@ -8,29 +8,26 @@
 
 /** Three soft lights and a graded backdrop, fixed to the camera. */
 export const STUDIO_GLSL = /* glsl */ `
-  const vec3 KEY_DIRECTION = vec3(-0.48, 0.62, 0.62);
-  const vec3 FILL_DIRECTION = vec3(0.75, 0.45, -0.48);
-  const vec3 BOUNCE_DIRECTION = vec3(0.55, -0.62, 0.56);
-  const vec3 KEY_COLOR = vec3(1.0, 0.97, 0.93);
-  const vec3 FILL_COLOR = vec3(0.5, 0.62, 0.8);
-  const vec3 BOUNCE_COLOR = vec3(0.3, 0.23, 0.17);
+  const vec3 KEY_DIRECTION = vec3(-0.5, 0.72, 0.48);
+  const vec3 FILL_DIRECTION = vec3(0.6, 0.55, -0.58);
+  const vec3 BOUNCE_DIRECTION = vec3(0.1, -0.88, 0.46);
+  const mat3 LIGHT_DIRECTIONS = mat3(KEY_DIRECTION, FILL_DIRECTION, BOUNCE_DIRECTION);
+  const mat3 LIGHT_COLORS = mat3(vec3(1.0, 0.97, 0.92), vec3(0.45, 0.52, 0.62), vec3(0.3, 0.29, 0.28));
 
   // A rougher surface spreads each light's reflection wider and dims it.
   vec3 sampleStudio(vec3 direction, float roughness) {
-    float sharpness = 1.0 / (0.035 + 0.9 * roughness * roughness);
-    vec3 alignment = vec3(dot(direction, KEY_DIRECTION), dot(direction, FILL_DIRECTION), dot(direction, BOUNCE_DIRECTION));
-    vec3 lobes = 0.5 * sharpness * exp(sharpness * (alignment - 1.0));
-    vec3 backdrop = mix(vec3(0.05, 0.05, 0.055), vec3(0.3, 0.33, 0.38), smoothstep(-0.6, 0.9, direction.y));
-    return backdrop + mat3(KEY_COLOR, FILL_COLOR, BOUNCE_COLOR) * lobes;
+    float sharpness = 1.0 / (0.05 + 0.9 * roughness * roughness);
+    vec3 lobes = 0.42 * sharpness * exp(sharpness * (direction * LIGHT_DIRECTIONS - 1.0));
+    vec3 backdrop = mix(vec3(0.12, 0.12, 0.13), vec3(0.26, 0.28, 0.32), smoothstep(-0.3, 0.9, direction.y));
+    return backdrop + 0.2 * direction.x * direction.x + LIGHT_COLORS * lobes;
   }
 
   // normal and toCamera are unit vectors in view space.
   vec3 computeStudioRadiance(Surface surface, vec3 normal, vec3 toCamera) {
-    vec3 incidence = vec3(dot(normal, KEY_DIRECTION), dot(normal, FILL_DIRECTION), dot(normal, BOUNCE_DIRECTION));
-    vec3 diffuse = 0.25 + mat3(KEY_COLOR, FILL_COLOR, BOUNCE_COLOR) * max(incidence, 0.0);
+    vec3 diffuse = 0.3 + LIGHT_COLORS * max(normal * LIGHT_DIRECTIONS, 0.0);
     float fresnel = 0.35 * (1.0 - surface.roughness) * pow(clamp(1.0 - dot(normal, toCamera), 0.0, 1.0), 5.0);
     vec3 reflection = sampleStudio(reflect(-toCamera, normal), surface.roughness);
-    return surface.occlusion * (surface.albedo * mix(diffuse, reflection, surface.metalness) + fresnel * reflection) * 0.72;
+    return 0.75 * surface.occlusion * (surface.albedo * mix(diffuse, reflection, surface.metalness) + fresnel * reflection);
   }
 `;
 

@@ -6,6 +6,9 @@ import { SceneCanvas } from '../../../components/coupon-scene/SceneCanvas.js';
 import { TipMarker } from './TipMarker.js';
 import { createWeldStage } from './weldStage.js';
 
+/** The scene fills the screen 30 times a second. On a 3x screen this leaves 44% of the pixels to shade. */
+const MAX_PIXEL_RATIO = 2;
+
 /**
  * The view through the hood. It polls `frameRef` and draws only when the frame has changed.
  *
@@ -48,7 +51,7 @@ export function WeldScene({
 
   return (
     <View aria-hidden style={[styles.scene, style]}>
-      <SceneCanvas stage={stage} isPolling={isActive} />
+      <SceneCanvas stage={stage} isPolling={isActive} maxPixelRatio={MAX_PIXEL_RATIO} />
       <TipMarker placement={tipPlacement} mode={tipMode} />
     </View>
   );

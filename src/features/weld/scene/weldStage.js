@@ -59,7 +59,7 @@ export function createWeldStage(setup, passRun) {
     addFrame(frame);
     const changedSections = simulation.takeChangedSections();
     if (changedSections) coupon.updateSections(changedSections);
-    updatePuddleUniforms(uniforms, simulation, drawnTimeS);
+    updatePuddleUniforms(uniforms, passRun, drawnTimeS);
     stage.requestDraw();
   }
 

@@ -9,6 +9,12 @@ import { createFloatTexture } from '../../../components/coupon-scene/model/meshe
 /** Any bead has stopped glowing by this age. It stands in for the infinite age of unwelded sections. */
 const COLD_AGE_S = 30;
 
+/** The metal that the arc melts directly, as a fraction of a stringer's half width. */
+const ARC_SPOT_FRACTION = 0.85;
+
+/** The shaders divide by the puddle's dimensions. */
+const MIN_PUDDLE_SIZE_MM = 0.5;
+
 const ARC_LENGTH_RANGE_MM = { min: 0.6, max: 6 };
 
 function createDisplayColor(hexColor) {
@@ -32,7 +38,7 @@ export function createWeldUniforms(targets) {
     arcBase: { value: new Vector3() },
     arcTop: { value: new Vector3() },
     puddleCenter: { value: new Vector2() },
-    puddleSize: { value: new Vector3(1, 1, 1) },
+    puddleSize: { value: new Vector4(1, 1, 1, 1) },
     puddleState: { value: new Vector3() },
     ageMap: { value: createFloatTexture(agesS, SECTION_COUNT, 1, RedFormat) },
     aimLine: { value: new Vector4(startDistanceMm, endDistanceMm, aimAcrossMm, weaveHalfWidthMm) },
@@ -45,11 +51,15 @@ export function createWeldUniforms(targets) {
 }
 
 /** Copies the simulation's puddle, and each section's time since it froze, as of sample time `timeS`. */
-export function updatePuddleUniforms(uniforms, { puddle, lastMoltenTimeS }, timeS) {
+export function updatePuddleUniforms(uniforms, { simulation, targets }, timeS) {
+  const { puddle, lastMoltenTimeS } = simulation;
   uniforms.puddleCenter.value.set(puddle.distanceMm, puddle.acrossMm);
+  const halfWidthMm = puddle.widthMm / 2;
+  const spotRadiusMm =
+    ARC_SPOT_FRACTION * Math.max(halfWidthMm - targets.weaveHalfWidthMm, 0.6 * halfWidthMm);
   uniforms.puddleSize.value
-    .set(puddle.frontLengthMm, puddle.tailLengthMm, puddle.widthMm / 2)
-    .clampScalar(0.5, Infinity);
+    .set(puddle.frontLengthMm, puddle.tailLengthMm, halfWidthMm, spotRadiusMm)
+    .clampScalar(MIN_PUDDLE_SIZE_MM, Infinity);
   uniforms.puddleState.value.set(puddle.sag, puddle.shieldingLoss, puddle.spatterRate);
 
   const ageMap = uniforms.ageMap.value;

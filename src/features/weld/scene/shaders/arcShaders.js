@@ -24,19 +24,19 @@ export const ARC_SHADERS = {
 
     void main() {
       vec2 axisMm = (arcTop - arcBase).xy;
-      float sizeMm = 0.5 * distance(arcTop, arcBase) + 0.12 * puddleSize.z;
+      float sizeMm = 0.45 * distance(arcTop, arcBase) + 0.1 * puddleSize.z;
       float along = clamp(dot(offsetMm, axisMm) / max(dot(axisMm, axisMm), 1e-4), 0.0, 1.0);
       float bellRadiusMm = mix(sizeMm, 0.35, pow(along, 1.5));
       float bell = computeGaussian(pow(distance(offsetMm, along * axisMm) / bellRadiusMm, 1.4));
       float droplet = fadeOut(0.4, 0.7, distance(offsetMm, axisMm));
 
       float radius = distance(offsetMm, 0.4 * axisMm) / (1.0 + sizeMm);
-      float halo = 0.26 / (1.0 + 0.45 * radius * radius);
+      float halo = 0.2 / (1.0 + 0.45 * radius * radius);
       float plume = computeGaussian(offsetMm.x / (4.0 + 0.5 * abs(offsetMm.y))) * smoothstep(0.0, 8.0, offsetMm.y);
       float fume = plume * smoothstep(0.35, 0.8, sampleFractalNoise(offsetMm * vec2(0.14, 0.08) - vec2(0.0, 1.6 * timeS)).x);
 
       vec3 haze = mix(LENS_GREEN, vec3(1.0), 0.35) * (halo + (0.1 + 0.25 * puddleState.y) * fume) * fadeOut(0.3, 1.0, length(quadPoint));
-      vec3 core = vec3(0.75, 0.95, 1.0) * (bell * (0.6 + 0.5 * along) + droplet);
+      vec3 core = vec3(0.45, 0.8, 1.0) * (bell * (0.55 + 0.5 * along) + droplet);
       gl_FragColor = vec4(arcLevel * (core * min(lensExposure + 0.4, 1.5) + haze * lensExposure), 1.0);
     }
   `,

@@ -22,14 +22,18 @@ export const GUIDES_GLSL = /* glsl */ `
   }
 
   // Two arrowheads that point at the joint from outside the puddle. Returns the distance inside them.
-  float getPaceMarkerDepthMm(vec2 point) {
-    float fromApexMm = abs(point.y - aimLine.z) - min(aimLine.w + puddleSize.z + 1.2, 36.0 * columnSpacingMm);
+  float getPaceMarkerDepthMm(vec3 position) {
+    // Sliding each point along the line of sight to the arc's height keeps sloping plates from skewing them.
+    vec3 toEye = transpose(normalMatrix)[2];
+    float aboveArcMm = dot((modelViewMatrix * vec4(position, 1.0)).xyz - arcBase, normalMatrix[2]);
+    vec2 point = position.xy - aboveArcMm * toEye.xy / toEye.z;
+    float fromApexMm = abs(point.y - aimLine.z) - min(puddleSize.z + 2.0, 30.0 * columnSpacingMm);
     return min(0.55 * fromApexMm - 0.83 * abs(point.x - paceMarker.x), 14.0 * pointMm - fromApexMm);
   }
 
-  vec3 drawGuides(vec3 color, vec2 point, bool isWelded, float pixelMm) {
-    if (!isWelded) color = mix(color, aimColor, getAimCoverage(point, pixelMm) * mix(0.85, 0.4, lensLevel));
-    float depthMm = getPaceMarkerDepthMm(point);
+  vec3 drawGuides(vec3 color, vec3 position, bool isWelded, float pixelMm) {
+    if (!isWelded) color = mix(color, aimColor, getAimCoverage(position.xy, pixelMm) * mix(0.85, 0.4, lensLevel));
+    float depthMm = getPaceMarkerDepthMm(position);
     color *= 1.0 - 0.7 * paceMarker.y * smoothstep(-2.5 * pointMm, -pointMm, depthMm);
     return mix(color, paceColor, paceMarker.y * smoothstep(-0.5 * pixelMm, 0.5 * pixelMm, depthMm));
   }

@@ -30,14 +30,16 @@ export const GUN_SHADERS = {
       vec4 wear = sampleFractalNoise(vec2(0.6 * modelPosition.x + 0.45 * modelPosition.z, 0.3 * modelPosition.y));
       float turningMarks = sampleNoise(vec2(0.0, 5.0 * modelPosition.y)).x;
       float soot = partFinish.z * smoothstep(1.0, 2.0, modelPosition.y) * fadeOut(1.0, 5.0 + 14.0 * wear.x, modelPosition.y);
-      vec3 albedo = mix(partColor * (0.62 + 0.25 * wear.y + 0.1 * turningMarks), vec3(0.045, 0.035, 0.03), 0.9 * soot);
+      vec3 albedo = mix(partColor * (0.62 + 0.25 * wear.y + 0.1 * turningMarks), vec3(0.03, 0.022, 0.02), 0.92 * soot);
+      // The wire stands against the arc's glare, so it reads as a silhouette.
+      albedo *= 1.0 - 0.9 * lensLevel * (1.0 - partFinish.z);
       Surface surface = Surface(albedo, modelNormal, partFinish.x + 0.3 * soot, partFinish.y, 1.0);
 
       vec3 viewPosition = (modelViewMatrix * vec4(modelPosition, 1.0)).xyz;
       vec3 normal = normalize(normalMatrix * modelNormal);
       // Light that the plates throw back keeps the gun's outline readable through the lens.
-      vec3 bounce = computeStudioRadiance(surface, normal, -normalize(viewPosition)) * vec3(0.6, 1.0, 0.75);
-      float bounceLevel = 0.3 * arcLevel * lensExposure * exp(-distance(viewPosition, arcBase) / 26.0);
+      vec3 bounce = computeStudioRadiance(surface, normal, -normalize(viewPosition)) * vec3(0.75, 1.0, 0.8);
+      float bounceLevel = 0.55 * arcLevel * lensExposure * exp(-distance(viewPosition, arcBase) / 26.0);
 
       // Whatever the hand does, a part that comes between the eye and the puddle turns to glass.
       float fromArcMm = distance(viewPosition.xy * arcBase.z / viewPosition.z, arcBase.xy);

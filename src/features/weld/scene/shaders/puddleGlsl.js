@@ -1,35 +1,51 @@
 /** The puddle's outline and the relief of its surface, for vertex and fragment shaders. */
 export const PUDDLE_GLSL = /* glsl */ `
-  // 0 under the arc and 1 on the outline: round in front, and tapering to the tail.
-  float getPuddleRadius(vec2 point) {
-    vec2 offsetMm = point - puddleCenter;
-    float along = offsetMm.x / (offsetMm.x > 0.0 ? puddleSize.x : puddleSize.y);
+  // 0 under the arc and 1 on the outline. The front and sides are the simulated toes, at a lateral of
+  // -1 and 1, so the liquid wets exactly as far as the bead will reach. The tail closes between them.
+  float getPoolRadius(float aheadMm, float lateral) {
+    float side = min(abs(lateral), 4.0) + 1e-4;
+    if (aheadMm > 0.0) {
+      float ahead = aheadMm / (puddleSize.x + SECTION_SPACING_MM);
+      return max(sqrt(mix(side * side, 1.0, min(ahead * ahead, 1.0))), max(side, ahead));
+    }
     // A long tail is pointed. A sagging one is blunt, because the metal collects there.
-    float taper = 0.45 * smoothstep(1.0, 3.5, puddleSize.y / puddleSize.z) - 0.35 * puddleState.x;
-    return length(vec2(along, offsetMm.y / (puddleSize.z * (1.0 + taper * clamp(along, -1.0, 0.0)))));
+    float behind = 1e-4 - aheadMm / puddleSize.y;
+    float pointedness = smoothstep(1.5, 5.0, puddleSize.y / puddleSize.z) * (1.0 - puddleState.x);
+    return sqrt(pow(behind, 3.5) + pow(side, 2.0 - 0.85 * pointedness * min(behind, 1.0)));
+  }
+
+  // Blends the pool with the round spot that the arc melts wherever it stands.
+  float getPuddleRadius(vec2 point, float lateral) {
+    vec2 offsetMm = point - puddleCenter;
+    vec2 spotOffset = offsetMm * vec2(offsetMm.x > 0.0 ? 0.9 : 0.55, 1.0) / puddleSize.w;
+    vec2 radii = vec2(getPoolRadius(offsetMm.x, lateral), length(spotOffset));
+    float overlap = max(0.25 - abs(radii.x - radii.y), 0.0);
+    return max(min(radii.x, radii.y) - overlap * overlap, 1e-4);
   }
 
   // The dent under the arc, the swell behind it, and the bulge that gravity pulls toward the tail.
   float getPuddleSwellMm(vec2 point) {
     vec2 offset = (point - puddleCenter) / puddleSize.z;
     float dent = computeGaussian(1.9 * length(offset));
-    float bulge = computeGaussian(1.4 * length(offset + vec2(0.6 * puddleSize.y / puddleSize.z, 0.0)));
-    return arcLevel * puddleSize.z * ((0.06 + 0.4 * puddleState.x) * bulge - 0.12 * dent);
+    float bulge = computeGaussian(2.6 * (offset.x * puddleSize.z / puddleSize.y + 0.6));
+    return arcLevel * puddleSize.z * ((0.05 + 0.45 * puddleState.x) * bulge - 0.1 * dent);
   }
 
   // Waves that spread from the arc, and bubbles where shielding is lost.
   float getPuddleWavesMm(vec2 point) {
-    float radius = getPuddleRadius(point);
-    vec2 scaledPoint = (point - puddleCenter) / puddleSize.z;
-    float wobble = sampleNoise(1.3 * scaledPoint + vec2(2.3, 1.1) * timeS).x;
-    float waves = 0.016 * sin(19.0 * radius - 15.0 * timeS + 3.5 * wobble) * smoothstep(0.1, 0.3, radius) * fadeOut(0.5, 1.1, radius);
-    float bubbles = smoothstep(0.4, 0.9, sampleFractalNoise(2.6 * scaledPoint + vec2(3.1, -2.2) * timeS).y);
+    vec2 offset = (point - puddleCenter) / puddleSize.z;
+    float fromArc = length(offset) + 0.3 * offset.x;
+    float wobble = sampleNoise(1.1 * offset + vec2(2.3, 1.1) * timeS).x;
+    float waves = 0.026 * sin(14.0 * fromArc - 15.0 * timeS + 3.0 * wobble) * smoothstep(0.15, 0.5, fromArc) * exp(-0.45 * fromArc);
+    float bubbles = smoothstep(0.4, 0.9, sampleFractalNoise(2.2 * offset + vec2(3.1, -2.2) * timeS).y);
     return arcLevel * puddleSize.z * (waves * (1.0 + puddleState.z) + 0.3 * puddleState.y * bubbles);
   }
 `;
 
 export const PUDDLE_LIFT_GLSL = /* glsl */ `
   float getLiftMm(vec2 point) {
-    return getPuddleSwellMm(point) * fadeOut(0.6, 1.0, getPuddleRadius(point));
+    if (arcLevel == 0.0 || abs(point.x - puddleCenter.x) > puddleSize.y) return 0.0;
+    float radius = getPuddleRadius(point, locateOnLayer(layerCount - 1, point).lateral);
+    return getPuddleSwellMm(point) * max(1.0 - radius * radius, 0.0);
   }
 `;

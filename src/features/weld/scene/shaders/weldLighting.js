@@ -11,7 +11,7 @@ export const WELD_UNIFORMS_GLSL = /* glsl */ `
   uniform vec3 arcBase; // Where the arc meets the metal, in view space
   uniform vec3 arcTop; // The wire's end, in view space
   uniform vec2 puddleCenter;
-  uniform vec3 puddleSize; // Front length, tail length and half width, in millimetres
+  uniform vec4 puddleSize; // Front length, tail length, half width and the arc spot's radius, in millimetres
   uniform vec3 puddleState; // Sag, shielding loss and spatter rate, from 0 to 1
 
   const vec3 LENS_GREEN = vec3(0.26, 1.0, 0.46);
@@ -25,8 +25,8 @@ export const WELD_SURFACE_GLSL = /* glsl */ `
   vec3 computeArcRadiance(Surface surface, vec3 normal, vec3 viewPosition) {
     // The light sits above the wire's end, where the lit fume is, so that it does not only graze the plate.
     vec3 toLight = arcTop + vec3(0.0, 0.0, 4.0) - viewPosition;
-    float reachMm = 5.0 + 0.9 * puddleSize.z;
-    float irradiance = arcLevel * 3.4 / (1.0 + dot(toLight, toLight) / (reachMm * reachMm));
+    float reachMm = 7.0 + 1.2 * puddleSize.z;
+    float irradiance = arcLevel * 3.6 * pow(1.0 + dot(toLight, toLight) / (reachMm * reachMm), -1.5);
     toLight = normalize(toLight);
     float diffuse = max(0.85 * dot(normal, toLight) + 0.15, 0.0);
     float shininess = 1.5 / (surface.roughness * surface.roughness);
@@ -38,7 +38,7 @@ export const WELD_SURFACE_GLSL = /* glsl */ `
     vec3 viewPosition = (modelViewMatrix * vec4(position, 1.0)).xyz;
     vec3 normal = normalize(normalMatrix * surface.normal);
     vec3 room = computeStudioRadiance(surface, normal, -normalize(viewPosition));
-    vec3 filtered = (computeArcRadiance(surface, normal, viewPosition) + 0.06 * room) * LENS_GREEN * lensExposure;
+    vec3 filtered = (computeArcRadiance(surface, normal, viewPosition) + 0.025 * room) * LENS_GREEN * lensExposure;
     return mix(filtered, room, (1.0 - lensLevel) * (1.0 - lensLevel));
   }
 
@@ -52,9 +52,9 @@ const SHADE_FACE_GLSL = /* glsl */ `
     Bead bead = locateOnLayer(layerCount - 1, position.xy);
     vec3 radiance = addCoolingGlow(computeWeldRadiance(surface, position), surface, bead, position.xy);
     float liquid = getLiquidCoverage(bead, position.xy, pixelMm);
-    if (liquid > 0.0) radiance = mix(radiance, computePuddleRadiance(position), liquid);
+    if (liquid > 0.0) radiance = mix(radiance, computePuddleRadiance(bead, position), liquid);
     bool isWelded = liquid > 0.0 || bead.insideMm > 0.0;
-    return drawGuides(convertToDisplayColor(radiance), position.xy, isWelded, pixelMm);
+    return drawGuides(convertToDisplayColor(radiance), position, isWelded, pixelMm);
   }
 `;
 
