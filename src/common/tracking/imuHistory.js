@@ -2,7 +2,9 @@ import { Quaternion, Vector3 } from 'three';
 import { MAX_SAMPLE_INTERVAL_S } from './attitudeFilter.js';
 import { applyDeviceRotation } from './rotation.js';
 
-const MM_PER_M = 1000;
+export const MM_PER_M = 1000;
+/** No platform reports this. A rear camera is near a top corner, and the IMU is on the board below it. */
+const NOMINAL_IMU_TO_CAMERA_MM = new Vector3(10, 30, 0);
 /** 1 s at 500 Hz, which is more than any frame is late by. */
 const CAPACITY = 512;
 /** How long a sample's angular rate and force stay valid when no sample follows. */
@@ -27,6 +29,8 @@ const createEntry = () => ({
  */
 export function createImuHistory() {
   const entries = Array.from({ length: CAPACITY }, createEntry);
+  const leverArm = new Vector3();
+  const orientation = new Quaternion();
   let sampleCount = 0;
 
   /** Returns the last entry at or before `timeS`, or the oldest. */
@@ -54,7 +58,7 @@ export function createImuHistory() {
       .addScaledVector(entry.gravity, elapsedS - validS);
   }
 
-  function getPosition(timeS, target) {
+  function getImuPosition(timeS, target) {
     const entry = findEntry(timeS);
     const elapsedS = timeS - entry.timeS;
     const invalidS = Math.max(0, elapsedS - entry.validityS);
@@ -63,6 +67,11 @@ export function createImuHistory() {
       .addScaledVector(entry.velocity, elapsedS)
       .addScaledVector(entry.force, (elapsedS * elapsedS - invalidS * invalidS) / 2)
       .addScaledVector(entry.gravity, (invalidS * invalidS) / 2);
+  }
+
+  function getPosition(timeS, target) {
+    leverArm.copy(NOMINAL_IMU_TO_CAMERA_MM).applyQuaternion(getOrientation(timeS, orientation));
+    return getImuPosition(timeS, target).add(leverArm);
   }
 
   /** Records the attitude filter's state after its sample at `timeS`. */
@@ -76,7 +85,7 @@ export function createImuHistory() {
       previous.angularRate.copy(attitude.angularRate);
       previous.force.lerp(entry.force, 0.5);
       getVelocity(timeS, entry.velocity);
-      getPosition(timeS, entry.position);
+      getImuPosition(timeS, entry.position);
     }
     entry.timeS = timeS;
     entry.validityS = SAMPLE_VALIDITY_S;

@@ -1,130 +1,137 @@
-// Decides what to do with each frame: follow the keyframe, replace it, or look for it after a loss.
+// Decides what to do with each frame: follow the keyframe, replace it, or search for it after a loss.
 
 import { Vector3 } from 'three';
 import { FAST_MOVE_MM_PER_S } from './travelHistory.js';
-import { MIN_INLIER_COUNT } from './vision/frameMatcher.js';
 import { createKeyframe } from './vision/keyframe.js';
 import { createKeyframeLocator } from './vision/keyframeLocator.js';
+import { isKeyframeLeavingView, isKeyframeSearchable, isKeyframeWeak } from './vision/keyframePolicy.js';
 
-/** How long acceleration is integrated without a frame, when welding and in a fast move. */
+// How long acceleration is integrated without a camera fix. In a fast move it beats coasting for longer.
 const INERTIAL_TIMEOUT_S = 0.4;
 const FAST_MOVE_INERTIAL_TIMEOUT_S = 1.5;
-/** Recovery costs several ordinary frames, so it does not run on each one. */
+/** After a longer pause in all input, the app was suspended and the old velocity means nothing. */
+const MAX_COASTING_STEP_S = 2;
+
+// Detection and search each cost more than following a frame, so they are rate-limited.
 const RECOVERY_INTERVAL_S = 0.11;
-const SEARCH_COUNT_BEFORE_REPLACEMENT = 3;
-const MIN_KEYFRAME_FEATURE_COUNT = MIN_INLIER_COUNT + 2;
+const WEAK_KEYFRAME_RETRY_INTERVAL_S = 0.5;
+/** A well-textured keyframe that stops matching is probably hidden, so it is kept for about 1.5 s. */
+const HIDDEN_KEYFRAME_SEARCH_COUNT = 11;
 
-const MIN_VISIBLE_FRACTION = 0.65;
-const MIN_INLIER_FRACTION = 0.5;
-const MAX_HEIGHT_RATIO = 1.4;
-const KEYFRAME_RETRY_INTERVAL_S = 0.5;
-
-/**
- * @param {(cause: 'measured' | 'inertial' | 'assumed') => void} options.onKeyframeLost
- */
-export function createOdometry({ poseFilter, scaleEstimator, travelHistory }) {
+export function createOdometry({ poseFilter, scaleEstimator, travelHistory, handlingDetector }) {
   const { pose } = poseFilter;
-  const { match, matchAtPrediction, matchBySearch } = createKeyframeLocator();
+  const { match, followKeyframe, searchKeyframe } = createKeyframeLocator();
   const previousDisplacement = new Vector3();
   let keyframe = null;
-  let lastFixTimeS = -Infinity;
-  let lastAttemptTimeS = -Infinity;
+  let hasFix = false;
+  /** The last time that a frame was matched or became the keyframe. */
+  let anchorTimeS = -Infinity;
+  let detectionTimeS = -Infinity;
   let failedSearchCount = 0;
-  /** 'tracking', 'lost', or 'unconfirmed' until the frame after a fresh keyframe matches it. */
-  let status = 'lost';
 
   function detectKeyframe(frame) {
-    lastAttemptTimeS = pose.timeS;
-    const candidate = createKeyframe(frame.pixels, pose);
-    return candidate.features.length >= MIN_KEYFRAME_FEATURE_COUNT ? candidate : null;
+    detectionTimeS = pose.timeS;
+    return createKeyframe(frame.pixels, pose);
   }
 
-  function adoptKeyframe(candidate) {
-    keyframe = candidate;
-    poseFilter.startKeyframe();
+  function anchorToFrame(frame, newKeyframe) {
+    if (newKeyframe) {
+      keyframe = newKeyframe;
+      poseFilter.startKeyframe(frame.focalLengthPx);
+    }
+    anchorTimeS = pose.timeS;
+    previousDisplacement.copy(pose.displacement);
+    failedSearchCount = 0;
+  }
+
+  function discardKeyframe() {
+    keyframe = null;
+    hasFix = false;
+    detectionTimeS = -Infinity;
   }
 
   function shouldReplaceKeyframe() {
-    const featureCount = keyframe.features.length;
-    const heightRatio = pose.heightMm / pose.keyframeHeightMm;
-    const hasMovedAway =
-      match.visibleCount < MIN_VISIBLE_FRACTION * featureCount ||
-      Math.max(heightRatio, 1 / heightRatio) > MAX_HEIGHT_RATIO;
-    const isWeak =
-      match.inlierCount < Math.max(MIN_INLIER_FRACTION * featureCount, MIN_KEYFRAME_FEATURE_COUNT);
-    return hasMovedAway || (isWeak && pose.timeS - lastAttemptTimeS > KEYFRAME_RETRY_INTERVAL_S);
+    if (isKeyframeLeavingView(keyframe, match, pose)) return true;
+    return (
+      pose.timeS - detectionTimeS > WEAK_KEYFRAME_RETRY_INTERVAL_S && isKeyframeWeak(keyframe, match, pose)
+    );
   }
 
   function acceptMatch(frame) {
-    const visualHeightMm = pose.heightMm + match.translation.dot(pose.surfaceNormal);
+    const visualHeightMm =
+      pose.keyframeHeightMm + match.translation.clone().add(pose.displacement).dot(pose.surfaceNormal);
     poseFilter.applyConstraints(match.constraints);
-    if (status === 'tracking') {
+    if (hasFix) {
       const stepMm = pose.displacement.clone().sub(previousDisplacement);
-      travelHistory.addStep(pose.timeS, pose.timeS - lastFixTimeS, stepMm);
+      travelHistory.addStep(pose.timeS, pose.timeS - anchorTimeS, stepMm);
     }
-    status = 'tracking';
-    lastFixTimeS = pose.timeS;
-    failedSearchCount = 0;
+    hasFix = true;
     scaleEstimator.addHeight(frame.timeS, visualHeightMm);
-    const candidate = shouldReplaceKeyframe() && detectKeyframe(frame);
-    if (candidate) adoptKeyframe(candidate);
+    anchorToFrame(frame, shouldReplaceKeyframe() ? detectKeyframe(frame) : null);
   }
 
-  function followKeyframe(frame, intervalS) {
-    if (matchAtPrediction(frame.pixels, keyframe, pose)) {
-      if (pose.isCoasting) poseFilter.resetMotion();
-      acceptMatch(frame);
-    } else if (matchBySearch(frame.pixels, keyframe, pose)) {
-      pose.velocity.subVectors(pose.displacement, previousDisplacement).divideScalar(intervalS);
-      poseFilter.resetMotion();
-      acceptMatch(frame);
-    } else {
-      status = 'lost';
+  function relocateCamera(frame) {
+    if (!keyframe || !searchKeyframe(frame.pixels, keyframe, pose)) return false;
+    if (!pose.isCoasting) {
+      pose.velocity
+        .subVectors(pose.displacement, previousDisplacement)
+        .divideScalar(pose.timeS - anchorTimeS);
     }
+    poseFilter.resetMotion();
+    return true;
+  }
+
+  function shouldKeepSearching() {
+    if (!keyframe?.isWellTextured || handlingDetector.wasHandledSince(anchorTimeS)) return false;
+    return failedSearchCount < HIDDEN_KEYFRAME_SEARCH_COUNT;
+  }
+
+  function restartFromFrame(frame, candidate) {
+    const isHeightUnknown = pose.isCoasting && handlingDetector.wasHandledSince(anchorTimeS);
+    if (isHeightUnknown) scaleEstimator.invalidateScale();
+    if (isHeightUnknown || !keyframe) poseFilter.resetEstimate(frame.focalLengthPx);
+    if (pose.isCoasting) poseFilter.resetMotion();
+    anchorToFrame(frame, candidate);
   }
 
   function recoverTracking(frame) {
-    if (!keyframe) poseFilter.resetEstimate(frame.focalLengthPx);
     const candidate = detectKeyframe(frame);
     if (!candidate) return;
-    if (
-      keyframe &&
-      (matchBySearch(frame.pixels, keyframe, pose) || matchAtPrediction(frame.pixels, keyframe, pose))
-    ) {
-      poseFilter.resetMotion();
+    if (relocateCamera(frame)) acceptMatch(frame);
+    else if (shouldKeepSearching()) failedSearchCount++;
+    else restartFromFrame(frame, candidate);
+  }
+
+  function advancePose(timeS) {
+    const isFastMove = pose.velocity.length() > FAST_MOVE_MM_PER_S;
+    const timeoutS = isFastMove ? FAST_MOVE_INERTIAL_TIMEOUT_S : INERTIAL_TIMEOUT_S;
+    if (timeS - pose.timeS > MAX_COASTING_STEP_S) poseFilter.startCoasting(new Vector3());
+    if (!pose.isCoasting && timeS - anchorTimeS > timeoutS)
+      poseFilter.startCoasting(travelHistory.getMeanVelocity());
+    poseFilter.advanceTo(timeS);
+    if (keyframe && (poseFilter.hasDiverged() || (pose.isCoasting && !isKeyframeSearchable(pose))))
+      discardKeyframe();
+    if (!keyframe) poseFilter.followAttitude();
+  }
+
+  /** Ignores a frame that was exposed before the pose's time. */
+  function addFrame(frame) {
+    const exposureTimeS = frame.timeS + pose.timeOffsetS;
+    if (!(exposureTimeS > pose.timeS)) return;
+    advancePose(exposureTimeS);
+    const isPredictable = keyframe && !pose.isCoasting;
+    if (isPredictable && followKeyframe(frame.pixels, keyframe, pose, poseFilter.getTolerancePx())) {
       acceptMatch(frame);
       return;
     }
-    // The old keyframe is the only record of the height once the accelerometer has stopped tracking it.
-    if (keyframe && pose.isCoasting && ++failedSearchCount < SEARCH_COUNT_BEFORE_REPLACEMENT) return;
-    if (keyframe) scaleEstimator.handleKeyframeLoss(frame);
-    adoptKeyframe(candidate);
-    status = 'unconfirmed';
-  }
-
-  function coastIfTimedOut() {
-    const isFastMove = pose.velocity.length() > FAST_MOVE_MM_PER_S;
-    const timeoutS = isFastMove ? FAST_MOVE_INERTIAL_TIMEOUT_S : INERTIAL_TIMEOUT_S;
-    if (pose.isCoasting || pose.timeS - lastFixTimeS < timeoutS) return;
-    poseFilter.startCoasting(travelHistory.getMeanVelocity().projectOnPlane(pose.surfaceNormal));
-  }
-
-  function addFrame(frame) {
-    const intervalS = frame.timeS + pose.timeOffsetS - pose.timeS;
-    if (!(intervalS > 0)) return;
-    previousDisplacement.copy(pose.displacement);
-    poseFilter.advanceTo(frame.timeS + pose.timeOffsetS);
-    if (status !== 'lost') followKeyframe(frame, intervalS);
-    else if (pose.timeS - lastAttemptTimeS >= RECOVERY_INTERVAL_S) recoverTracking(frame);
-    coastIfTimedOut();
+    hasFix = false;
+    if (pose.timeS - detectionTimeS >= RECOVERY_INTERVAL_S) recoverTracking(frame);
   }
 
   function advanceWithoutFrame(timeS) {
-    status = 'lost';
-    poseFilter.advanceTo(timeS);
-    if (!keyframe) poseFilter.followAttitude();
-    coastIfTimedOut();
+    hasFix = false;
+    advancePose(timeS);
   }
 
-  return { match, addFrame, advanceWithoutFrame, hasFix: () => status === 'tracking' };
+  return { match, addFrame, advanceWithoutFrame, discardKeyframe, hasFix: () => hasFix };
 }

@@ -6,7 +6,7 @@ import { RADIANS_PER_DEGREE } from '../math/scalar.js';
 const CORRECTION_RATE_MM_PER_S = 4;
 /** Making up a larger error would look like drift. The user's "Set start" deals with it. */
 const MAX_CORRECTION_MM = 10;
-const CORRECTION_RATE_RAD_PER_S = 3 * RADIANS_PER_DEGREE;
+const ORIENTATION_CORRECTION_TIME_S = 0.15;
 /** A very slow rotation passes the rest rule, so a frozen orientation follows at this distance. */
 const MAX_FROZEN_ANGLE_RAD = 1 * RADIANS_PER_DEGREE;
 const IDENTITY = new Quaternion();
@@ -16,6 +16,8 @@ export function createReportedPose() {
   const orientation = new Quaternion();
   const previousEstimate = new Vector3();
   const pendingCorrection = new Vector3();
+  /** What the estimate has moved while the pose was held. */
+  const heldMotion = new Vector3();
   const orientationOffset = new Quaternion();
   const step = new Vector3();
 
@@ -25,11 +27,13 @@ export function createReportedPose() {
     step.copy(pendingCorrection).clampLength(0, CORRECTION_RATE_MM_PER_S * intervalS);
     position.add(step);
     pendingCorrection.sub(step);
-    orientationOffset.rotateTowards(IDENTITY, CORRECTION_RATE_RAD_PER_S * intervalS);
+    heldMotion.set(0, 0, 0);
+    orientationOffset.slerp(IDENTITY, Math.min(1, intervalS / ORIENTATION_CORRECTION_TIME_S));
     orientation.multiplyQuaternions(orientationOffset, estimate.orientation);
   }
 
   function holdPose(estimate) {
+    heldMotion.add(estimate.position).sub(previousEstimate);
     previousEstimate.copy(estimate.position);
     pendingCorrection.set(0, 0, 0);
     const excessRad = orientation.angleTo(estimate.orientation) - MAX_FROZEN_ANGLE_RAD;
@@ -56,5 +60,5 @@ export function createReportedPose() {
     };
   }
 
-  return { position, orientation, convertEstimate, followEstimate, holdPose, absorbJump };
+  return { position, orientation, heldMotion, convertEstimate, followEstimate, holdPose, absorbJump };
 }

@@ -5,6 +5,8 @@ import { createRestDetector, REST_WINDOW_S } from './restDetector.js';
 const MAX_ENTRY_EXCURSION_MM = 0.25;
 /** Larger than the entry limit, so that image noise does not end a rest. */
 const MAX_RESTING_DISTANCE_MM = 0.5;
+/** Once the camera alone has ended a rest, the hand is creeping, and must be still for longer. */
+const CREEPING_ENTRY_WINDOW_S = 2.5;
 /** The bias is the gyro's mean over this many windows. */
 const BIAS_WINDOW_COUNT = 3;
 /** A larger change in gravity's direction (0.1°) during those windows is a slow rotation, not bias. */
@@ -13,9 +15,10 @@ const MAX_GRAVITY_CHANGE_M_PER_S2 = 0.017;
 /** Applies the rest rule, and calls `onBiasMeasured(Vector3)` with the gyro's bias during a rest. */
 export function createRestMonitor({ travelHistory, onBiasMeasured }) {
   const detector = createRestDetector();
-  const restPosition = new Vector3();
+
   const windows = [];
   let isResting = false;
+  let entryWindowS = REST_WINDOW_S;
 
   function measureBias(timeS) {
     if (windows.length > 0 && timeS - windows[windows.length - 1].timeS < REST_WINDOW_S) return;
@@ -29,16 +32,19 @@ export function createRestMonitor({ travelHistory, onBiasMeasured }) {
     windows.shift();
   }
 
-  function isCameraStill(cameraPosition) {
-    if (isResting) return cameraPosition.distanceTo(restPosition) < MAX_RESTING_DISTANCE_MM;
-    return travelHistory.getExcursionMm(REST_WINDOW_S) < MAX_ENTRY_EXCURSION_MM;
+  function isCameraStill(heldDistanceMm) {
+    if (isResting) return heldDistanceMm < MAX_RESTING_DISTANCE_MM;
+    return travelHistory.getExcursionMm(entryWindowS) < MAX_ENTRY_EXCURSION_MM;
   }
 
-  /** `cameraPosition` is consulted only if `hasFix`. */
-  function addSample(sample, hasFix, cameraPosition) {
+  /** `heldDistanceMm` is how far the camera has moved during this rest. */
+  function addSample(sample, hasFix, heldDistanceMm) {
     detector.addSample(sample);
-    if (!isResting || !hasFix) restPosition.copy(cameraPosition);
-    isResting = detector.isQuiet() && (!hasFix || isCameraStill(cameraPosition));
+    const isQuiet = detector.isQuiet();
+    const isCameraMoving = isQuiet && hasFix && !isCameraStill(heldDistanceMm);
+    if (!isQuiet) entryWindowS = REST_WINDOW_S;
+    if (isResting && isCameraMoving) entryWindowS = CREEPING_ENTRY_WINDOW_S;
+    isResting = isQuiet && !isCameraMoving;
     if (isResting) measureBias(sample.timeS);
     else windows.length = 0;
   }

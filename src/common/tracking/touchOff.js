@@ -100,5 +100,17 @@ export function createTouchOff(imuHistory) {
     return fit;
   }
 
-  return { addHeight, getProgress: () => Math.min(1, agreeingSegmentCount / REQUIRED_SEGMENT_COUNT) };
+  /** Call when the heights have been multiplied by `factor` for another reason than a fit. */
+  function multiplyScale(factor) {
+    appliedScale *= factor;
+  }
+
+  /** Returns 0 to 1. The segment being collected counts in part, so that a progress bar moves smoothly. */
+  function getProgress() {
+    const partialCount =
+      agreeingSegmentCount > 0 && accelerations.length > 0 && isDipping() ? getPartialSegmentFraction() : 0;
+    return Math.min(1, (agreeingSegmentCount + partialCount) / REQUIRED_SEGMENT_COUNT);
+  }
+
+  return { addHeight, multiplyScale, getProgress };
 }

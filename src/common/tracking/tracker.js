@@ -2,7 +2,9 @@
 
 import { Quaternion, Vector3 } from 'three';
 import { createAttitudeFilter } from './attitudeFilter.js';
+import { FRAME_HEIGHT, FRAME_WIDTH } from './frameFormat.js';
 import { createPoseFilter } from './fusion/poseFilter.js';
+import { createHandlingDetector } from './handlingDetector.js';
 import { createImuHistory } from './imuHistory.js';
 import { createOdometry } from './odometry.js';
 import { createReportedPose } from './reportedPose.js';
@@ -14,6 +16,8 @@ import { createTravelHistory } from './travelHistory.js';
 const DEFAULT_HEIGHT_MM = 200;
 /** How far frames may lag the IMU before the camera counts as stopped. */
 const FRAME_TIMEOUT_S = 0.35;
+/** How long frames are used without IMU samples. */
+const IMU_TIMEOUT_S = 2;
 
 export function createTracker({ surface, gyroBias, assumedHeightMm }) {
   const attitude = createAttitudeFilter({ gyroBias });
@@ -22,7 +26,8 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
   const heightMm = assumedHeightMm ?? DEFAULT_HEIGHT_MM;
   const poseFilter = createPoseFilter({ surface, heightMm, attitude, imuHistory });
   const scaleEstimator = createScaleEstimator({ poseFilter, imuHistory, travelHistory });
-  const odometry = createOdometry({ poseFilter, scaleEstimator, travelHistory });
+  const handlingDetector = createHandlingDetector();
+  const odometry = createOdometry({ poseFilter, scaleEstimator, travelHistory, handlingDetector });
   const restMonitor = createRestMonitor({ travelHistory, onBiasMeasured: replaceGyroBias });
   const reportedPose = createReportedPose();
   const estimate = { position: new Vector3(), orientation: new Quaternion() };
@@ -66,30 +71,48 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     state.timeS = timeS;
   }
 
+  /** Keeps a change of the estimate that no frame-to-frame match vouches for out of the reported pose. */
+  function absorbJump() {
+    poseFilter.predictPose(state.timeS, estimate);
+    reportedPose.absorbJump(estimate, travelHistory.getMeanVelocity());
+  }
+
+  function startAt(timeS) {
+    state.timeS = timeS;
+    reportedPose.orientation.copy(attitude.orientation);
+    pose.timeS = timeS - FRAME_TIMEOUT_S;
+  }
+
+  /** Ignores a sample that is out of order or has a value that is not finite. */
   function addImuSample(sample) {
-    const { timeS } = sample;
-    if (!(timeS > lastSampleTimeS)) return;
+    const { timeS, gyro, acceleration } = sample;
+    if (![timeS, ...gyro, ...acceleration].every(Number.isFinite) || timeS <= lastSampleTimeS) return;
     attitude.addSample(sample);
     imuHistory.addSample(timeS, attitude);
-    if (lastSampleTimeS === -Infinity) {
-      pose.timeS = timeS - FRAME_TIMEOUT_S;
-      state.timeS = timeS;
-    }
+    handlingDetector.addSample(timeS, attitude);
+    if (lastSampleTimeS === -Infinity) startAt(timeS);
     lastSampleTimeS = timeS;
-    if (timeS - FRAME_TIMEOUT_S >= pose.timeS) odometry.advanceWithoutFrame(timeS - FRAME_TIMEOUT_S);
-    restMonitor.addSample(sample, odometry.hasFix(), estimate.position);
+    if (timeS - FRAME_TIMEOUT_S >= pose.timeS) {
+      odometry.advanceWithoutFrame(timeS - FRAME_TIMEOUT_S);
+      absorbJump();
+    }
+    restMonitor.addSample(sample, odometry.hasFix(), reportedPose.heldMotion.length());
+    if (restMonitor.isResting() && pose.isCoasting) pose.velocity.set(0, 0, 0);
     updatePose(Math.max(timeS, state.timeS));
     updateStatus();
   }
 
+  /** Ignores a frame that is out of order or too far from the IMU samples in time. */
   function addFrame(frame) {
-    if (lastSampleTimeS === -Infinity) return;
+    if (frame.pixels.length !== FRAME_WIDTH * FRAME_HEIGHT) {
+      throw new RangeError(
+        `frame.pixels.length is ${frame.pixels.length}. Expected ${FRAME_WIDTH} x ${FRAME_HEIGHT}`,
+      );
+    }
+    if (frame.timeS - lastSampleTimeS > IMU_TIMEOUT_S) return;
     const hadFix = odometry.hasFix();
     odometry.addFrame(frame);
-    if (!hadFix) {
-      poseFilter.predictPose(state.timeS, estimate);
-      reportedPose.absorbJump(estimate, travelHistory.getMeanVelocity());
-    }
+    if (!hadFix || !odometry.hasFix()) absorbJump();
     updatePose(Math.max(pose.timeS, state.timeS));
     updateStatus();
   }
@@ -102,6 +125,7 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
   }
 
   function restartTouchOff() {
+    odometry.discardKeyframe();
     scaleEstimator.restartTouchOff();
     updateStatus();
   }

@@ -58,5 +58,11 @@ export function createCovariance(size) {
     }
   }
 
-  return { rows, resetState, addVariance, addScaledState, applyMeasurement };
+  return {
+    getVariance: (index) => rows[index][index],
+    resetState,
+    addVariance,
+    addScaledState,
+    applyMeasurement,
+  };
 }

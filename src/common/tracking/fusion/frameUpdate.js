@@ -20,6 +20,9 @@ const COLUMN_COUNT = CONSTRAINT_STATE_COUNT + 1;
 /** A smaller pivot is rounding error in a direction that the frame does not measure. */
 const MIN_PIVOT = 1e-4;
 
+/** A template's own noise repeats in every frame, so a frame counts as part of an independent measurement. */
+const INDEPENDENT_FRACTION = 0.25;
+
 const normalRows = Array.from({ length: CONSTRAINT_STATE_COUNT }, () => new Float64Array(COLUMN_COUNT));
 const equation = new Float64Array(COLUMN_COUNT);
 const jacobian = new Float64Array(MEASURED_STATE_COUNT);
@@ -47,7 +50,7 @@ function accumulateNormalEquations(constraints) {
     equation[FOCAL_LENGTH] = constraint.byFocalLength;
     equation[DISTORTION] = constraint.byDistortion;
     equation[RESIDUAL_COLUMN] = constraint.residualPx;
-    addOuterProduct(equation, constraint.weight, 0);
+    addOuterProduct(equation, INDEPENDENT_FRACTION * constraint.weight, 0);
   }
 }
 

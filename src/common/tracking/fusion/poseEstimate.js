@@ -1,4 +1,5 @@
 import { Quaternion, Vector3 } from 'three';
+import { MM_PER_INCH } from '../../units/conversions.js';
 import { WORLD_UP } from '../attitudeFilter.js';
 import { applyWorldRotation, setFromRotationVector } from '../rotation.js';
 import { ASSUMED_FOCAL_LENGTH_PX } from '../vision/lens.js';
@@ -15,6 +16,12 @@ import {
   VELOCITY,
 } from './errorState.js';
 
+/**
+ * A better estimate of gravity turns the keyframe and the camera together. That is not hand motion, so it
+ * pivots about the torch tip, a middle neck length (4 in) ahead of the camera, and leaves the tip in place.
+ */
+const PIVOT_MM = new Vector3(0, 0, -4 * MM_PER_INCH);
+
 const vector = new Vector3();
 const rotation = new Quaternion();
 
@@ -27,6 +34,8 @@ export function createPoseEstimate(heightMm) {
     displacement: new Vector3(),
     velocity: new Vector3(),
     isCoasting: true,
+    /** Whether lengths have been fitted to the accelerometer, at least provisionally. */
+    isScaleFitted: false,
     gyroToWorld: new Quaternion(),
     keyframePosition: new Vector3(),
     keyframeOrientation: new Quaternion(),
@@ -85,6 +94,8 @@ export function applyCorrection(pose, correction) {
   pose.velocity.add(readVector(VELOCITY));
   applyWorldRotation(pose.gyroToWorld, readVector(ROTATION));
   applyWorldRotation(pose.keyframeOrientation, readVector(KEYFRAME_ROTATION));
+  const pivot = PIVOT_MM.clone().applyQuaternion(pose.orientation);
+  pose.keyframePosition.sub(readVector(KEYFRAME_ROTATION).cross(pivot));
   pose.surfaceNormal.applyQuaternion(setFromRotationVector(rotation, readVector(SURFACE_ROTATION)));
   pose.gyroBias.add(readVector(GYRO_BIAS));
   pose.accelerometerBias.add(readVector(ACCELEROMETER_BIAS));

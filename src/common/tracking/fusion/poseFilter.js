@@ -1,7 +1,9 @@
 // Error-state Kalman filter: the IMU predicts the pose at each frame, and the frame's constraints correct it.
 
 import { Vector3 } from 'three';
-import { correctInclination } from '../attitudeFilter.js';
+import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
+import { correctInclination, WORLD_UP } from '../attitudeFilter.js';
+import { MM_PER_M } from '../imuHistory.js';
 import { applyWorldRotation } from '../rotation.js';
 import { createCovariance } from './covariance.js';
 import { FOCAL_LENGTH, STATE_COUNT, TIME_OFFSET } from './errorState.js';
@@ -15,6 +17,7 @@ import {
   resetCalibration,
 } from './poseEstimate.js';
 import {
+  computeTolerancePx,
   GRAVITY_MM_PER_S2,
   moveUncertaintyToKeyframe,
   PRIOR,
@@ -28,7 +31,9 @@ import {
 const ASSUMED_SCALE_ERROR = 0.3;
 const MEASURED_SCALE_ERROR = 0.02;
 /** While coasting, tilt returns to the attitude filter's gravity at this rate. */
-const INCLINATION_TIME_CONSTANT_S = 10;
+const INCLINATION_TIME_CONSTANT_S = 3;
+/** No accelerometer bias explains a larger difference from the attitude filter. */
+const MAX_TILT_DIFFERENCE_RAD = 5 * RADIANS_PER_DEGREE;
 
 export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
   const pose = createPoseEstimate(heightMm);
@@ -36,13 +41,19 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
   const [start, startVelocity, offsetAcceleration, velocityChange, gyroBias] = [0, 1, 2, 3, 4].map(
     () => new Vector3(),
   );
-  let scaleError = ASSUMED_SCALE_ERROR;
+
+  const gravity = new Vector3();
   let isFocalLengthAssumed = false;
 
+  /** With a fitted scale, the accelerometer tells translation from rotation, which reveals the focal length. */
+  function releaseFocalLength() {
+    if (isFocalLengthAssumed) covariance.resetState(FOCAL_LENGTH, PRIOR.assumedFocalLengthRatio);
+  }
+
   function followAttitude() {
-    pose.gyroToWorld.copy(attitude.gyroToWorld);
-    getAssumedNormal(surface, attitude.orientation, pose.surfaceNormal);
+    correctInclination(pose.gyroToWorld, attitude.gravity, 1);
     refreshDerivedFields(pose, imuHistory);
+    getAssumedNormal(surface, pose.orientation, pose.surfaceNormal);
   }
 
   /** Forgets what the camera has taught the filter, and starts again from the attitude filter. */
@@ -51,8 +62,8 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
     resetCalibration(pose, focalLengthPx);
     followAttitude();
     resetUncertainty(covariance, surface);
-    scaleError = ASSUMED_SCALE_ERROR;
     isFocalLengthAssumed = !focalLengthPx;
+    if (pose.isScaleFitted) releaseFocalLength();
   }
 
   /** Gravity and accelerometer bias: the part of the specific force that is not motion. */
@@ -95,6 +106,7 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
       .applyQuaternion(pose.gyroToWorld)
       .addScaledVector(getOffsetAcceleration(), -step.intervalS);
     pose.velocity.add(velocityChange);
+    const scaleError = pose.isScaleFitted ? MEASURED_SCALE_ERROR : ASSUMED_SCALE_ERROR;
     propagateMotionUncertainty(
       covariance,
       pose,
@@ -110,11 +122,12 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
     const step = { intervalS, hasSamples };
     pose.displacement.copy(predictDisplacement(timeS, velocityChange));
     if (pose.isCoasting) {
-      correctInclination(
-        pose.gyroToWorld,
-        attitude.gravity,
-        Math.min(1, intervalS / INCLINATION_TIME_CONSTANT_S),
-      );
+      gravity
+        .copy(pose.accelerometerBias)
+        .applyQuaternion(attitude.deviceToGyro)
+        .divideScalar(-MM_PER_M)
+        .add(attitude.gravity);
+      correctInclination(pose.gyroToWorld, gravity, Math.min(1, intervalS / INCLINATION_TIME_CONSTANT_S));
     } else {
       integrateAcceleration(timeS, step);
     }
@@ -131,7 +144,8 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
   }
 
   /** Makes the current pose the keyframe's. */
-  function startKeyframe() {
+  function startKeyframe(focalLengthPx) {
+    if (focalLengthPx) pose.lens.focalLengthPx = focalLengthPx;
     moveKeyframeToCamera(pose);
     moveUncertaintyToKeyframe(covariance, pose);
   }
@@ -139,7 +153,7 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
   /** Stops integrating acceleration, which diverges within a second or two, and holds `velocity`. */
   function startCoasting(velocity) {
     pose.isCoasting = true;
-    pose.velocity.copy(velocity);
+    pose.velocity.copy(velocity).projectOnPlane(pose.surfaceNormal);
   }
 
   /** Declares position and velocity unknown, so that the next frames set them. */
@@ -156,14 +170,27 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
     refreshDerivedFields(pose, imuHistory);
   }
 
-  /** With a measured scale, the accelerometer tells translation from rotation, which reveals the lens. */
+  /** Call only when the keyframe is about to be replaced. */
+  function assumeHeight(heightMm) {
+    pose.heightMm = heightMm;
+    pose.isScaleFitted = false;
+    moveKeyframeToCamera(pose);
+  }
+
+  function hasDiverged() {
+    return (
+      gravity.copy(attitude.gravity).applyQuaternion(pose.gyroToWorld).angleTo(WORLD_UP) >
+      MAX_TILT_DIFFERENCE_RAD
+    );
+  }
+
   function applyTouchOff({ scaleFactor, timeOffsetS }) {
     multiplyScale(scaleFactor);
-    if (scaleError === MEASURED_SCALE_ERROR) return;
-    scaleError = MEASURED_SCALE_ERROR;
+    if (pose.isScaleFitted) return;
+    pose.isScaleFitted = true;
     pose.timeOffsetS = timeOffsetS;
     covariance.resetState(TIME_OFFSET, PRIOR.measuredTimeOffsetS);
-    if (isFocalLengthAssumed) covariance.resetState(FOCAL_LENGTH, PRIOR.assumedFocalLengthRatio);
+    releaseFocalLength();
   }
 
   return {
@@ -178,6 +205,9 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
     startCoasting,
     resetMotion,
     multiplyScale,
+    assumeHeight,
+    hasDiverged,
+    getTolerancePx: () => computeTolerancePx(covariance, pose),
     applyTouchOff,
   };
 }

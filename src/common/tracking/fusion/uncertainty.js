@@ -3,6 +3,7 @@
 
 import { Vector3 } from 'three';
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
+import { computeSum } from '../../math/statistics.js';
 import {
   ACCELEROMETER_BIAS,
   AXES,
@@ -32,7 +33,7 @@ export const PRIOR = {
   accelerometerBiasMmPerS2: 80,
   distortion: 0.02,
   timeOffsetS: 0.02,
-  measuredTimeOffsetS: 0.002,
+  measuredTimeOffsetS: 0.004,
   assumedFocalLengthRatio: 0.04,
 };
 
@@ -68,6 +69,14 @@ function addToVector(covariance, firstIndex, sourceIndex, factors) {
 }
 
 const setAxisVector = (axis, length) => column.set(0, 0, 0).setComponent(axis, length);
+
+/** Returns how far from its predicted pixel a point on the surface can plausibly be: three deviations. */
+export function computeTolerancePx(covariance, pose) {
+  const varianceMm2 = computeSum(AXES.map((axis) => covariance.getVariance(DISPLACEMENT + axis)));
+  const pixelsPerMm = pose.lens.focalLengthPx / pose.keyframeHeightMm;
+  const timingVariancePx2 = covariance.getVariance(TIME_OFFSET) * pose.imageSpeedPxPerS ** 2;
+  return 3 * Math.sqrt(varianceMm2 * pixelsPerMm ** 2 + timingVariancePx2);
+}
 
 export function resetMotionUncertainty(covariance) {
   resetVector(covariance, DISPLACEMENT, PRIOR.displacementMm);

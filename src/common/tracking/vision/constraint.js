@@ -7,7 +7,7 @@ const surfaceGradient = new Vector3();
 const pointGradient = new Vector3();
 
 export const createConstraint = () => ({
-  matchIndex: 0,
+  patchIndex: 0,
   residualPx: 0,
   variancePx2: 0,
   /** Inverse variance after outlier rejection; set by `fitTranslation`. */

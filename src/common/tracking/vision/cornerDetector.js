@@ -1,90 +1,128 @@
-import { computeQuantile } from '../../math/statistics.js';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../frameFormat.js';
 import { PATCH_SIZE_PX } from './patchTemplate.js';
-
-const CELL_COLUMN_COUNT = 6;
-const CELL_ROW_COUNT = 8;
-export const MAX_FEATURE_COUNT = CELL_COLUMN_COUNT * CELL_ROW_COUNT;
 
 // A candidate patch is 2 x 2 blocks, so neighbouring candidates share their gradient sums.
 const BLOCK_SIZE_PX = PATCH_SIZE_PX / 2;
 const MARGIN_PX = 4;
-const BLOCK_COLUMN_COUNT = (FRAME_WIDTH - 2 * MARGIN_PX) / BLOCK_SIZE_PX;
-const BLOCK_ROW_COUNT = (FRAME_HEIGHT - 2 * MARGIN_PX) / BLOCK_SIZE_PX;
+const COLUMN_COUNT = (FRAME_WIDTH - 2 * MARGIN_PX) / BLOCK_SIZE_PX;
+const ROW_COUNT = (FRAME_HEIGHT - 2 * MARGIN_PX) / BLOCK_SIZE_PX;
+const BLOCK_COUNT = COLUMN_COUNT * ROW_COUNT;
+const PATCH_BLOCK_OFFSETS = [0, 1, COLUMN_COUNT, COLUMN_COUNT + 1];
+
+const CELL_COLUMN_COUNT = 5;
+const CELL_ROW_COUNT = 8;
+export const MAX_FEATURE_COUNT = CELL_COLUMN_COUNT * CELL_ROW_COUNT;
+
 /** One pixel in each row and each column of a block: a quarter of the work, and no thin line is missed. */
-const BLOCK_SAMPLE_OFFSETS = [1, FRAME_WIDTH + 3, 2 * FRAME_WIDTH, 3 * FRAME_WIDTH + 2];
-/** Lets an edge win a cell that has no corner. */
-const EDGE_SCORE_WEIGHT = 0.02;
+export const SPARSE_SAMPLING = [1, FRAME_WIDTH + 3, 2 * FRAME_WIDTH, 3 * FRAME_WIDTH + 2];
+export const DENSE_SAMPLING = Array.from(
+  { length: BLOCK_SIZE_PX ** 2 },
+  (_, index) => Math.floor(index / BLOCK_SIZE_PX) * FRAME_WIDTH + (index % BLOCK_SIZE_PX),
+);
 
-const NOISE_SAMPLE_SPACING_PX = 9;
-/** Median absolute response of the 3 x 3 second-difference mask to Gaussian noise of deviation 1. */
-const UNIT_NOISE_RESPONSE = 6 * 0.6745;
-const MIN_PIXEL_NOISE = 1;
+/** Lets an edge win where there is no corner. */
+const EDGE_SCORE_WEIGHT = 0.05;
+const MIN_SCORE_TO_NOISE_RATIO = 1.3;
 
-const [sumsXX, sumsXY, sumsYY] = [0, 1, 2].map(() => new Int32Array(BLOCK_COLUMN_COUNT * BLOCK_ROW_COUNT));
+const [sumsX, sumsY, sumsXX, sumsXY, sumsYY] = Array.from({ length: 5 }, () => new Int32Array(BLOCK_COUNT));
+/** Indexed by the patch's top left block. */
+const scores = new Float32Array(BLOCK_COUNT);
+const isBlockUsed = new Uint8Array(BLOCK_COUNT);
 
-/** Returns the standard deviation of the sensor noise, in grey levels. */
-export function estimatePixelNoise(pixels) {
-  const getCurvature = (index) => pixels[index - 1] - 2 * pixels[index] + pixels[index + 1];
-  const responses = [];
-  for (let y = MARGIN_PX; y < FRAME_HEIGHT - 1; y += NOISE_SAMPLE_SPACING_PX) {
-    for (let x = MARGIN_PX; x < FRAME_WIDTH - 1; x += NOISE_SAMPLE_SPACING_PX) {
-      const index = y * FRAME_WIDTH + x;
-      const outerCurvature = getCurvature(index - FRAME_WIDTH) + getCurvature(index + FRAME_WIDTH);
-      responses.push(Math.abs(outerCurvature - 2 * getCurvature(index)));
+const getLeftPx = (blockIndex) => MARGIN_PX + (blockIndex % COLUMN_COUNT) * BLOCK_SIZE_PX;
+const getTopPx = (blockIndex) => MARGIN_PX + Math.floor(blockIndex / COLUMN_COUNT) * BLOCK_SIZE_PX;
+const BLOCK_PIXEL_OFFSETS = Int32Array.from(
+  scores,
+  (_, index) => getTopPx(index) * FRAME_WIDTH + getLeftPx(index),
+);
+
+/** Returns, for each grid cell, the top left blocks of its candidate patches. */
+function groupPatchesByCell() {
+  const cells = Array.from({ length: MAX_FEATURE_COUNT }, () => []);
+  for (let row = 0; row < ROW_COUNT - 1; row++) {
+    for (let column = 0; column < COLUMN_COUNT - 1; column++) {
+      const cellRow = Math.floor((row * CELL_ROW_COUNT) / (ROW_COUNT - 1));
+      const cellColumn = Math.floor((column * CELL_COLUMN_COUNT) / (COLUMN_COUNT - 1));
+      cells[cellRow * CELL_COLUMN_COUNT + cellColumn].push(row * COLUMN_COUNT + column);
     }
   }
-  return Math.max(MIN_PIXEL_NOISE, computeQuantile(responses, 0.5) / UNIT_NOISE_RESPONSE);
+  return cells;
 }
 
-const getBlockStartPx = (blockCoordinate) => MARGIN_PX + blockCoordinate * BLOCK_SIZE_PX;
+const PATCHES_BY_CELL = groupPatchesByCell();
+const ALL_PATCHES = PATCHES_BY_CELL.flat();
 
-function sumBlockGradients(pixels, column, row) {
-  const startIndex = getBlockStartPx(row) * FRAME_WIDTH + getBlockStartPx(column);
-  let sumXX = 0;
-  let sumXY = 0;
-  let sumYY = 0;
-  for (let sampleIndex = 0; sampleIndex < BLOCK_SAMPLE_OFFSETS.length; sampleIndex++) {
-    const index = startIndex + BLOCK_SAMPLE_OFFSETS[sampleIndex];
-    const gradientX = pixels[index + 1] - pixels[index - 1];
-    const gradientY = pixels[index + FRAME_WIDTH] - pixels[index - FRAME_WIDTH];
-    sumXX += gradientX * gradientX;
-    sumXY += gradientX * gradientY;
-    sumYY += gradientY * gradientY;
+function sumBlockGradients(pixels, sampling) {
+  const stride = FRAME_WIDTH;
+  for (let blockIndex = 0; blockIndex < BLOCK_COUNT; blockIndex++) {
+    const blockOffset = BLOCK_PIXEL_OFFSETS[blockIndex];
+    let sumX = 0;
+    let sumY = 0;
+    let sumXX = 0;
+    let sumXY = 0;
+    let sumYY = 0;
+    for (let sampleIndex = sampling.length - 1; sampleIndex >= 0; sampleIndex--) {
+      const offset = blockOffset + sampling[sampleIndex];
+      const x = pixels[offset + 1] - pixels[offset - 1];
+      const y = pixels[offset + stride] - pixels[offset - stride];
+      sumX += x;
+      sumY += y;
+      sumXX += x * x;
+      sumXY += x * y;
+      sumYY += y * y;
+    }
+    sumsX[blockIndex] = sumX;
+    sumsY[blockIndex] = sumY;
+    sumsXX[blockIndex] = sumXX;
+    sumsXY[blockIndex] = sumXY;
+    sumsYY[blockIndex] = sumYY;
   }
-  const blockIndex = row * BLOCK_COLUMN_COUNT + column;
-  sumsXX[blockIndex] = sumXX;
-  sumsXY[blockIndex] = sumXY;
-  sumsYY[blockIndex] = sumYY;
 }
 
-/** Shi-Tomasi score of the patch whose top left block is `top`: mostly the smaller gradient eigenvalue. */
-function scorePatch(top) {
-  const bottom = top + BLOCK_COLUMN_COUNT;
-  const xx = sumsXX[top] + sumsXX[top + 1] + sumsXX[bottom] + sumsXX[bottom + 1];
-  const xy = sumsXY[top] + sumsXY[top + 1] + sumsXY[bottom] + sumsXY[bottom + 1];
-  const yy = sumsYY[top] + sumsYY[top + 1] + sumsYY[bottom] + sumsYY[bottom + 1];
+const sumPatch = (sums, top, bottom) => sums[top] + sums[top + 1] + sums[bottom] + sums[bottom + 1];
+
+/** Shi-Tomasi score from the gradients' covariance, so that the even slope of a shadow scores nothing. */
+function scorePatch(top, sampleCount) {
+  const bottom = top + COLUMN_COUNT;
+  const meanX = sumPatch(sumsX, top, bottom) / sampleCount;
+  const meanY = sumPatch(sumsY, top, bottom) / sampleCount;
+  const xx = sumPatch(sumsXX, top, bottom) / sampleCount - meanX * meanX;
+  const xy = sumPatch(sumsXY, top, bottom) / sampleCount - meanX * meanY;
+  const yy = sumPatch(sumsYY, top, bottom) / sampleCount - meanY * meanY;
   const eigenvalueGap = Math.sqrt((xx - yy) * (xx - yy) + 4 * xy * xy);
   return (xx + yy - eigenvalueGap) / 2 + EDGE_SCORE_WEIGHT * eigenvalueGap;
 }
 
-/** Returns the top left pixel, `{ leftPx, topPx }`, of the best patch in each grid cell. */
-export function detectCorners(pixels) {
-  for (let row = 0; row < BLOCK_ROW_COUNT; row++) {
-    for (let column = 0; column < BLOCK_COLUMN_COUNT; column++) sumBlockGradients(pixels, column, row);
+/** Takes the best patch of each cell, then fills the places of blank cells with the best of the rest. */
+function selectPatches(minScore) {
+  const selected = [];
+  isBlockUsed.fill(0);
+
+  function selectIfFree(patch) {
+    if (selected.length === MAX_FEATURE_COUNT || scores[patch] < minScore) return;
+    if (PATCH_BLOCK_OFFSETS.some((offset) => isBlockUsed[patch + offset])) return;
+    for (const offset of PATCH_BLOCK_OFFSETS) isBlockUsed[patch + offset] = 1;
+    selected.push(patch);
   }
-  const corners = Array.from({ length: MAX_FEATURE_COUNT }, () => ({ score: -1, leftPx: 0, topPx: 0 }));
-  for (let row = 0; row < BLOCK_ROW_COUNT - 1; row++) {
-    const cellRow = ((row * CELL_ROW_COUNT) / (BLOCK_ROW_COUNT - 1)) | 0;
-    for (let column = 0; column < BLOCK_COLUMN_COUNT - 1; column++) {
-      const cellColumn = ((column * CELL_COLUMN_COUNT) / (BLOCK_COLUMN_COUNT - 1)) | 0;
-      const corner = corners[cellRow * CELL_COLUMN_COUNT + cellColumn];
-      const score = scorePatch(row * BLOCK_COLUMN_COUNT + column);
-      if (score <= corner.score) continue;
-      corner.score = score;
-      corner.leftPx = getBlockStartPx(column);
-      corner.topPx = getBlockStartPx(row);
-    }
+
+  for (const patches of PATCHES_BY_CELL) {
+    selectIfFree(patches.reduce((best, patch) => (scores[patch] > scores[best] ? patch : best)));
   }
-  return corners;
+  if (selected.length > 0.75 * MAX_FEATURE_COUNT) return selected;
+  ALL_PATCHES.filter((patch) => scores[patch] >= minScore)
+    .sort((first, second) => scores[second] - scores[first])
+    .forEach(selectIfFree);
+  return selected;
+}
+
+/** Returns the top left pixels, `{ leftPx, topPx }`, of up to MAX_FEATURE_COUNT separate patches. */
+export function detectCorners(pixels, pixelNoise, sampling) {
+  sumBlockGradients(pixels, sampling);
+  const sampleCount = PATCH_BLOCK_OFFSETS.length * sampling.length;
+  for (const patch of ALL_PATCHES) scores[patch] = scorePatch(patch, sampleCount);
+  const noiseScore = 2 * pixelNoise * pixelNoise;
+  return selectPatches(MIN_SCORE_TO_NOISE_RATIO * noiseScore).map((patch) => ({
+    leftPx: getLeftPx(patch),
+    topPx: getTopPx(patch),
+  }));
 }

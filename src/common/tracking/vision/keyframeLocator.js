@@ -1,34 +1,42 @@
 import { searchTranslation, selectProbes } from './coarseSearch.js';
 import { createFrameMatcher } from './frameMatcher.js';
 
-// Of the features in view. A search can land on a lookalike, so its result needs more support.
-const MIN_PREDICTED_INLIER_FRACTION = 0.3;
-const MIN_SEARCHED_INLIER_FRACTION = 0.5;
+/** Of the features in view, where the IMU vouches for the pose. */
+const MIN_INLIER_FRACTION = 0.25;
+// Without that, only corners count, because edges also match anywhere along themselves.
+const MIN_CORNER_INLIER_FRACTION = 0.55;
+const MIN_CORNER_INLIER_COUNT = 4;
+/** About as far as patch alignment converges from. */
+const MAX_TOLERANCE_PX = 3;
 
 /** Both functions return whether they found `keyframe` in `pixels`, and leave the evidence in `match`. */
 export function createKeyframeLocator() {
   const { match, matchFrame } = createFrameMatcher();
 
-  const hasSupport = (fraction) => match.isUsable && match.inlierCount >= fraction * match.visibleCount;
-
-  function matchAtPrediction(pixels, keyframe, pose) {
-    matchFrame(pixels, keyframe, pose);
-    return hasSupport(MIN_PREDICTED_INLIER_FRACTION);
+  /** `tolerancePx` is how far off the predicted `pose` can be. */
+  function followKeyframe(pixels, keyframe, pose, tolerancePx) {
+    matchFrame(pixels, keyframe, pose, Math.min(tolerancePx, MAX_TOLERANCE_PX));
+    return match.isUsable && match.inlierCount >= MIN_INLIER_FRACTION * match.visibleCount;
   }
 
-  /** On success, moves `pose.displacement` to where the keyframe was found. */
-  function matchBySearch(pixels, keyframe, pose) {
+  /** Searches around `pose`. On success, moves `pose.displacement` to where the keyframe was found. */
+  function searchKeyframe(pixels, keyframe, pose) {
     keyframe.probes ??= selectProbes(keyframe.pixels, pose);
     const translation = searchTranslation(pixels, keyframe.probes, pose);
     if (!translation) return false;
     const trialPose = { ...pose, displacement: translation.add(pose.displacement) };
-    if (!matchFrame(pixels, keyframe, trialPose).isUsable) return false;
+    if (!matchFrame(pixels, keyframe, trialPose, MAX_TOLERANCE_PX).isUsable) return false;
     trialPose.displacement.add(match.translation);
-    matchFrame(pixels, keyframe, trialPose);
-    if (!hasSupport(MIN_SEARCHED_INLIER_FRACTION)) return false;
+    matchFrame(pixels, keyframe, trialPose, MAX_TOLERANCE_PX);
+
+    const requiredCount = Math.max(
+      MIN_CORNER_INLIER_COUNT,
+      MIN_CORNER_INLIER_FRACTION * match.visibleCornerCount,
+    );
+    if (!match.isUsable || match.inlierCornerCount < requiredCount) return false;
     pose.displacement.copy(trialPose.displacement);
     return true;
   }
 
-  return { match, matchAtPrediction, matchBySearch };
+  return { match, followKeyframe, searchKeyframe };
 }

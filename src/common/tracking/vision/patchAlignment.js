@@ -9,7 +9,8 @@ const MAX_ITERATION_COUNT = 4;
 /** A smaller step is within the range where one linear step is accurate. */
 const CONVERGED_STEP_PX = 0.35;
 const MAX_SHIFT_PX = 4;
-const MIN_CORRELATION = 0.6;
+/** Of the correlation that the template's noise allows. */
+const MIN_CORRELATION_RATIO = 0.6;
 
 const comparison = { correlation: 0, errorX: 0, errorY: 0 };
 
@@ -85,7 +86,7 @@ export function alignPatch(pixels, template, warp, shift) {
       if (stepPx * stepPx > CONVERGED_STEP_PX ** 2 + axis.variancePx2) isConverged = false;
     }
     if (shift.lengthSq() > MAX_SHIFT_PX ** 2) return false;
-    if (isConverged) return comparison.correlation > MIN_CORRELATION;
+    if (isConverged) return comparison.correlation > MIN_CORRELATION_RATIO * template.expectedCorrelation;
   }
   return false;
 }

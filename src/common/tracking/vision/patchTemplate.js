@@ -6,7 +6,7 @@ export const PATCH_PIXEL_COUNT = PATCH_SIZE_PX * PATCH_SIZE_PX;
 export const PATCH_RADIUS_PX = (PATCH_SIZE_PX - 1) / 2;
 
 /** An axis is usable when its gradient energy is this many times that of noise alone. */
-const MIN_ENERGY_TO_NOISE_RATIO = 1.8;
+const MIN_ENERGY_TO_NOISE_RATIO = 1.6;
 
 const createPatch = (getValue) => Array.from({ length: PATCH_PIXEL_COUNT }, (_, index) => getValue(index));
 const RAMP_X = createPatch((index) => (index % PATCH_SIZE_PX) - PATCH_RADIUS_PX);
@@ -92,7 +92,9 @@ export function createPatchTemplate(pixels, { leftPx, topPx }, pixelNoise) {
     values,
     sum,
     variation,
+    expectedCorrelation: 1 - (PATCH_PIXEL_COUNT * pixelNoise * pixelNoise) / variation,
     axes,
+    isCorner: axes.length === 2,
     gradientX: gradientX.slice(),
     gradientY: gradientY.slice(),
     gradientProductX: computeDotProduct(gradientX, values),

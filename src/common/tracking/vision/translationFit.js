@@ -3,8 +3,8 @@
 
 import { Matrix3, Vector3 } from 'three';
 
-/** Added to each constraint's own tolerance. It shrinks as the fit approaches the consensus. */
-const EXTRA_TOLERANCES_PX = [3, 1, 0.3];
+/** The prediction's share of the tolerance shrinks with each iteration, as the fit nears the consensus. */
+const TOLERANCE_FACTORS = [1, 0.3, 0.1];
 /** Tukey's biweight constant, in standard deviations. */
 const OUTLIER_DEVIATIONS = 4.685;
 
@@ -37,10 +37,10 @@ function solveWeightedLeastSquares(constraints, translation) {
  * Sets `translation` (world mm) and each constraint's `weight`, by iteratively reweighted least squares.
  * Returns the translation's standard deviation in mm, which is Infinity when a direction is unconstrained.
  */
-export function fitTranslation(constraints, translation) {
+export function fitTranslation(constraints, tolerancePx, translation) {
   translation.set(0, 0, 0);
-  for (const extraTolerancePx of EXTRA_TOLERANCES_PX) {
-    assignWeights(constraints, translation, extraTolerancePx);
+  for (const factor of TOLERANCE_FACTORS) {
+    assignWeights(constraints, translation, factor * tolerancePx);
     solveWeightedLeastSquares(constraints, translation);
   }
   const varianceMm2 = covariance.elements[0] + covariance.elements[4] + covariance.elements[8];

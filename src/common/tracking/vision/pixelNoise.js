@@ -1,0 +1,22 @@
+import { computeQuantile } from '../../math/statistics.js';
+import { FRAME_HEIGHT, FRAME_WIDTH } from '../frameFormat.js';
+
+const SAMPLE_SPACING_PX = 7;
+/** Median absolute response of the 3 x 3 second-difference mask to Gaussian noise of deviation 1. */
+const UNIT_NOISE_RESPONSE = 6 * 0.6745;
+/** Keeps the rounding steps of a clean image from counting as texture. */
+const MIN_PIXEL_NOISE = 1;
+
+/** Returns the standard deviation of the sensor noise, in grey levels. */
+export function estimatePixelNoise(pixels) {
+  const getCurvature = (index) => pixels[index - 1] - 2 * pixels[index] + pixels[index + 1];
+  const responses = [];
+  for (let y = 1; y < FRAME_HEIGHT - 1; y += SAMPLE_SPACING_PX) {
+    for (let x = 1; x < FRAME_WIDTH - 1; x += SAMPLE_SPACING_PX) {
+      const index = y * FRAME_WIDTH + x;
+      const outerCurvature = getCurvature(index - FRAME_WIDTH) + getCurvature(index + FRAME_WIDTH);
+      responses.push(Math.abs(outerCurvature - 2 * getCurvature(index)));
+    }
+  }
+  return Math.max(MIN_PIXEL_NOISE, computeQuantile(responses, 0.5) / UNIT_NOISE_RESPONSE);
+}
