@@ -1,16 +1,10 @@
-import { getJointAxes } from '../../../common/tracking/torch/grip.js';
+import { getAimSideName } from '../../../common/aimLabels.js';
 import { formatShopLength, formatTravelAngle, formatTravelSpeed } from '../../../common/units/format.js';
 import { getBandSide, isReadingEstimated, RUN_VARIABLES } from '../../../common/welding/run/bands.js';
 
 const GAUGE_DENOMINATOR = 16;
 /** A smaller offset rounds to zero sixteenths. */
 const ON_LINE_TOLERANCE_IN = 1 / 32;
-
-function getAimSideName(aimOffsetIn, setup) {
-  const { across } = getJointAxes(setup);
-  if (across.x === 0) return across.y * aimOffsetIn > 0 ? 'high' : 'low';
-  return across.x * aimOffsetIn > 0 ? 'right' : 'left';
-}
 
 function formatAim(aimOffsetIn, units, setup) {
   if (Math.abs(aimOffsetIn) < ON_LINE_TOLERANCE_IN) return { value: 'On line', unit: '' };

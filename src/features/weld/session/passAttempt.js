@@ -1,4 +1,5 @@
 import { createTorchSampler } from '../../../common/tracking/torch/torchSampler.js';
+import { getCraterPauseS } from '../../../common/welding/craters.js';
 import { createPassRun } from '../../../common/welding/run/passRun.js';
 import { createCueSelector } from '../coaching/cueSelector.js';
 import { advancePaceMarker } from '../coaching/paceMarker.js';
@@ -44,7 +45,7 @@ export function createPassAttempt({ setup, machine, geometry, seed, settings }) 
 
   function startArc() {
     tipAnchor.releaseTip({ isFirstStrike: !frame.hasStruck });
-    cueSelector = createCueSelector({ targets, craterPauseS: setup.thicknessIn < 0.1 ? 0.2 : 0.5 });
+    cueSelector = createCueSelector({ targets, craterPauseS: getCraterPauseS(setup) });
     Object.assign(frame, { isArcOn: true, hasStruck: true });
   }
 
