@@ -1,5 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { formatJointTitle } from '../../common/couponLabels.js';
+import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/cutPositions.js';
+import { spacing } from '../../common/theme/theme.js';
+import { formatDistance } from '../../common/units/format.js';
+import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
+import { BeadPositionCard } from '../../components/BeadPositionCard.js';
+import { BeadSlider } from '../../components/BeadSlider.js';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { CouponViewer } from '../../components/coupon-scene/CouponViewer.js';
+import { CouponSubtitle } from '../../components/CouponCaption.js';
+import { CouponGate } from '../../components/CouponGate.js';
+import { CouponTags } from '../../components/CouponTags.js';
+import { DeleteCouponSheet } from '../../components/DeleteCouponSheet.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
+import { ShortDisclaimer } from '../../components/ShortDisclaimer.js';
+import { Spotlight } from '../../components/Spotlight.js';
+import { useCouponDeletion } from '../../hooks/useCouponDeletion.js';
+import { useUnits } from '../../hooks/useUnits.js';
+import { CouponLinks } from './CouponLinks.js';
 
-export function CouponDetailScreen() {
-  return <Screen title="Coupon" />;
+function ViewerCard({ weld: { coupon, geometry }, cut, onToggleCut }) {
+  return (
+    <Card style={styles.viewerCard}>
+      <Spotlight />
+      <Row align="flex-start" style={styles.viewerHeading}>
+        <View style={styles.viewerTexts}>
+          <CouponSubtitle coupon={coupon} />
+          <CouponTags coupon={coupon} style={styles.tags} />
+        </View>
+        <Button variant="text" label={cut.isOpen ? 'Close cut' : 'Cut open'} onPress={onToggleCut} />
+      </Row>
+      <CouponViewer geometry={geometry} cutAtIn={cut.isOpen ? cut.distanceIn : null} style={styles.fill} />
+    </Card>
+  );
 }
+
+function CutControl({ weld, cut, onMove }) {
+  const units = useUnits();
+  const defects = useMemo(() => listJudgedDefects(weld, weld.coupon.judge), [weld]);
+  return (
+    <BeadPositionCard
+      heading={cut.isOpen ? `Cut at ${formatDistance(cut.distanceIn, units).text}` : 'Drag to cut'}
+      defects={findDefectsAt(defects, cut.distanceIn)}
+    >
+      <BeadSlider label="Cut position" distanceIn={cut.distanceIn} defects={defects} onChange={onMove} />
+    </BeadPositionCard>
+  );
+}
+
+/** Cut View and Run Log start where the coupon is cut open. */
+function CouponActions({ couponId, cut }) {
+  const navigation = useNavigation();
+  const params = cut.isOpen ? { couponId, distanceIn: cut.distanceIn } : { couponId };
+  return (
+    <Row>
+      <Button label="Cut" onPress={() => navigation.navigate('CutView', params)} style={styles.fill} />
+      <Button label="Run log" onPress={() => navigation.navigate('RunLog', params)} style={styles.fill} />
+      <Button
+        variant="primary"
+        label="Share"
+        onPress={() => navigation.navigate('Share', { couponId })}
+        style={styles.fill}
+      />
+    </Row>
+  );
+}
+
+function CouponDetail({ weld }) {
+  const navigation = useNavigation();
+  const [cut, setCut] = useState({ isOpen: false, distanceIn: COUPON_LENGTH_IN / 2 });
+  const [deletionSheetProps, requestDeletion] = useCouponDeletion();
+  const { coupon } = weld;
+  return (
+    <Screen
+      title={formatJointTitle(coupon)}
+      titleAccessory={
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete"
+          tone="textMuted"
+          onPress={() => requestDeletion(coupon)}
+          style={styles.deleteButton}
+        />
+      }
+      isScrollable={false}
+      footer={<CouponActions couponId={coupon.id} cut={cut} />}
+    >
+      <ViewerCard weld={weld} cut={cut} onToggleCut={() => setCut({ ...cut, isOpen: !cut.isOpen })} />
+      {/* The viewer takes every drag, so only the part below it scrolls. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.details}
+        contentContainerStyle={styles.detailsContent}
+      >
+        <CutControl weld={weld} cut={cut} onMove={(distanceIn) => setCut({ isOpen: true, distanceIn })} />
+        <CouponLinks weld={weld} />
+        <ShortDisclaimer />
+      </ScrollView>
+      <DeleteCouponSheet {...deletionSheetProps} onDeleted={() => navigation.goBack()} />
+    </Screen>
+  );
+}
+
+export function CouponDetailScreen({ route }) {
+  return (
+    <CouponGate couponId={route.params.couponId} title="Coupon">
+      {(weld) => <CouponDetail key={weld.coupon.id} weld={weld} />}
+    </CouponGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  deleteButton: { marginRight: -spacing.md },
+  viewerCard: { flex: 1, minHeight: 260, padding: 0 },
+  viewerHeading: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  viewerTexts: { flex: 1, gap: spacing.xs, paddingTop: spacing.lg },
+  tags: { flexWrap: 'wrap' },
+  details: { flexGrow: 0 },
+  detailsContent: { gap: spacing.md },
+});

@@ -1,0 +1,89 @@
+import { memo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { colors, radii, spacing } from '../../common/theme/theme.js';
+import { CouponCaption, describeCoupon } from '../../components/CouponCaption.js';
+import { CouponTags } from '../../components/CouponTags.js';
+import { Icon } from '../../components/Icon.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { CouponThumbnail } from './CouponThumbnail.js';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+/** Hidden from screen readers, which get the row's own Delete action. */
+function SwipeDeleteButton({ onPress }) {
+  return (
+    <Touchable aria-hidden testID="swipe-delete" onPress={onPress} style={styles.swipeButton}>
+      <Icon name="trash-can-outline" tone="onAccent" />
+      <Text variant="captionStrong" tone="onAccent">
+        Delete
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A swipe to the left reveals Delete. With `isEditing`, a button does the same. */
+export const CouponRow = memo(function CouponRow({ coupon, isEditing, onOpen, onDelete }) {
+  const swipeableRef = useRef(null);
+  // The touch that ends a swipe must not also open the coupon.
+  const isSwipedRef = useRef(false);
+  const description = describeCoupon(coupon);
+
+  function requestDeletion() {
+    swipeableRef.current.close();
+    onDelete(coupon);
+  }
+
+  return (
+    <Row>
+      <Swipeable
+        ref={swipeableRef}
+        enabled={!isEditing}
+        overshootFriction={8}
+        renderRightActions={() => <SwipeDeleteButton onPress={requestDeletion} />}
+        onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+        onSwipeableClose={() => (isSwipedRef.current = false)}
+        containerStyle={styles.swipeable}
+      >
+        <Touchable
+          label={description}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={requestDeletion}
+          onPress={() => !isSwipedRef.current && onOpen(coupon)}
+          style={styles.card}
+        >
+          <CouponThumbnail coupon={coupon} />
+          <CouponTags coupon={coupon} style={styles.tags} />
+          <CouponCaption coupon={coupon} style={styles.caption} />
+        </Touchable>
+      </Swipeable>
+      {isEditing && (
+        <IconButton
+          isFilled
+          icon="trash-can-outline"
+          tone="error"
+          label={`Delete ${description}`}
+          onPress={requestDeletion}
+        />
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  swipeable: { flex: 1, overflow: 'visible' },
+  card: { backgroundColor: colors.surface, borderRadius: radii.card, overflow: 'hidden' },
+  tags: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  caption: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  swipeButton: {
+    width: 88,
+    marginLeft: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.error,
+  },
+});

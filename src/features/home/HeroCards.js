@@ -1,0 +1,95 @@
+// The cards that can stand at the top of Home.
+
+import { Image, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../common/theme/theme.js';
+import { formatCount } from '../../common/units/format.js';
+import { Card } from '../../components/Card.js';
+import { CouponScene } from '../../components/coupon-scene/CouponScene.js';
+import { CouponCaption, describeCoupon } from '../../components/CouponCaption.js';
+import { CardPicture, CouponCard } from '../../components/CouponCard.js';
+import { CouponTags } from '../../components/CouponTags.js';
+import { IconButton } from '../../components/IconButton.js';
+import { JointIcon } from '../../components/JointIcon.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { useCoupon } from '../../hooks/useCoupon.js';
+
+const HERO_IMAGE = require('../../../assets/hero-coupon.png');
+
+export function FirstWeldCard() {
+  return (
+    <Card style={styles.hero}>
+      <CardPicture>
+        <Image aria-hidden source={HERO_IMAGE} resizeMode="contain" style={styles.image} />
+      </CardPicture>
+      <Text role="heading" variant="display">
+        No welds yet — run your first bead.
+      </Text>
+      <Text tone="textMuted">Your phone is the gun, and your thumb strikes the arc.</Text>
+    </Card>
+  );
+}
+
+export function LastCouponCard({ coupon, onPress }) {
+  const { status, weld } = useCoupon(coupon.id);
+  return (
+    <CouponCard
+      caption="Last coupon"
+      weld={{ coupon, geometry: weld?.geometry }}
+      placeholder={status === 'unreadable' && <JointIcon joint={coupon.joint} width={132} />}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The last coupon without its picture, for when an unfinished weld takes the top of the screen. */
+export function CompactLastCouponCard({ coupon, onPress }) {
+  return (
+    <Card label={`Last coupon: ${describeCoupon(coupon)}`} onPress={onPress}>
+      <Text variant="label" tone="textMuted">
+        Last coupon
+      </Text>
+      <CouponCaption coupon={coupon} />
+      <CouponTags coupon={coupon} />
+    </Card>
+  );
+}
+
+export function DraftCard({ draft, onDiscard }) {
+  const { passCount, completedPassCount } = draft;
+  const { weld } = useCoupon(draft.id);
+  return (
+    <Card style={styles.hero}>
+      <Row justify="space-between" style={styles.heading}>
+        <Text variant="label" tone="accent">
+          Unfinished weld
+        </Text>
+        <Text variant="small" tone="textMuted">
+          {completedPassCount} of {formatCount(passCount, 'pass', 'passes')} done
+        </Text>
+      </Row>
+      <Row gap="xs">
+        {Array.from({ length: passCount }, (_, index) => (
+          <View
+            key={index}
+            style={[styles.passSegment, index < completedPassCount && styles.completedSegment]}
+          />
+        ))}
+      </Row>
+      <CardPicture>
+        {weld && <CouponScene geometry={weld.geometry} style={StyleSheet.absoluteFill} />}
+      </CardPicture>
+      <CouponCaption coupon={draft}>
+        <IconButton isFilled icon="trash-can-outline" label="Discard unfinished weld" onPress={onDiscard} />
+      </CouponCaption>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, gap: spacing.sm },
+  heading: { flexWrap: 'wrap' },
+  image: { position: 'absolute', width: '92%', height: '100%' },
+  passSegment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.outline },
+  completedSegment: { backgroundColor: colors.accent },
+});
