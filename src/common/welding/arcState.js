@@ -2,7 +2,7 @@
 
 import { clampValue, computeRamp, interpolateLinear } from '../math/scalar.js';
 import { COUPON_LENGTH_MM } from './beadGeometry.js';
-import { computeAmpsAtStickout, computeVoltageRatio } from './electrical.js';
+import { computeAmpsAtStickout, computeNetPowerW, computeVoltageRatio } from './electrical.js';
 import { PLATE_EXTENT_MM } from './jointPlates.js';
 
 // Tracking can report a tip inside the plate or a gun turned over; the equations hold within these bounds.
@@ -14,8 +14,14 @@ const LOW_GAS_RAMP_CFH = { start: 15, end: 8 };
 const TURBULENT_GAS_RAMP_CFH = { start: 45, end: 62 };
 const LONG_STICKOUT_RAMP_MM = { start: 19.05, end: 32 };
 const STEEP_TRAVEL_RAMP_DEG = { start: 25, end: 55 };
-const STUBBING_RAMP = { start: 0.8, end: 0.62 };
+/** Voltage over the least that keeps the arc lit. */
+const STUBBING_RAMP = { start: 1, end: 0.76 };
 const LONG_ARC_RAMP = { start: 1.15, end: 1.4 };
+/** Arc power over the procedure's. The door chart's own tolerance reaches 1.12. */
+const OVERHEATING_RAMP = { start: 1.13, end: 1.6 };
+
+/** The least voltage for a steady arc: a line just below the door chart's lowest settings. */
+const MIN_STEADY_VOLTS = { intercept: 8.9, perAmp: 0.06 };
 
 /** Spatter of a well-set short-circuit arc, on the 0 to 1 scale of `spatterRate`. */
 const BASE_SPATTER_RATE = 0.08;
@@ -26,13 +32,19 @@ export function computeSeverity(value, ramp) {
 }
 
 /** Returns 0 to 1: the voltage is too low for the wire speed, so the wire stubs into the plate. */
-export function computeStubbing(voltageRatio) {
-  return computeSeverity(voltageRatio, STUBBING_RAMP);
+export function computeStubbing(voltageRatio, amps = 150) {
+  const minVolts = MIN_STEADY_VOLTS.intercept + MIN_STEADY_VOLTS.perAmp * amps;
+  return computeSeverity(voltageRatio / computeVoltageRatio(minVolts, amps), STUBBING_RAMP);
 }
 
 /** Returns 0 to 1: the voltage is too high for the wire speed, so the arc is long and wanders. */
 export function computeLongArc(voltageRatio) {
   return computeSeverity(voltageRatio, LONG_ARC_RAMP);
+}
+
+/** Returns 0 to 1: the machine is set too hot for a vertical pool to hold against gravity. */
+export function computeOverheating({ isVertical, volts, amps, procedurePowerW }) {
+  return isVertical ? computeSeverity(computeNetPowerW(volts, amps) / procedurePowerW, OVERHEATING_RAMP) : 0;
 }
 
 function computeShieldingLoss(gasCfh, stickoutMm, travelDeg) {
@@ -44,8 +56,12 @@ function computeShieldingLoss(gasCfh, stickoutMm, travelDeg) {
   return 1 - gasCover;
 }
 
-function computeSpatterRate(voltageRatio, shieldingLoss) {
-  const instability = Math.max(computeStubbing(voltageRatio), computeLongArc(voltageRatio), shieldingLoss);
+function computeSpatterRate(voltageRatio, amps, shieldingLoss) {
+  const instability = Math.max(
+    computeStubbing(voltageRatio, amps),
+    computeLongArc(voltageRatio),
+    shieldingLoss,
+  );
   return interpolateLinear(BASE_SPATTER_RATE, 1, instability);
 }
 
@@ -65,7 +81,7 @@ export function computeArcState(conditions, startSample, endSample, fraction) {
     amps,
     voltageRatio,
     shieldingLoss,
-    spatterRate: computeSpatterRate(voltageRatio, shieldingLoss),
+    spatterRate: computeSpatterRate(voltageRatio, amps, shieldingLoss),
     isTravelMeasured: startSample.trackingSource !== 'gyro',
   };
 }

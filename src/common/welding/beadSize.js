@@ -29,6 +29,9 @@ const ROOM_TEMPERATURE_C = 20;
 const ROSENTHAL_ITERATION_COUNT = 5;
 const WIDTH_FIT = { factor: 1.576, diameterExponent: 0.678, areaExponent: 0.161, voltageExponent: 0.138 };
 const PENETRATION_FIT = { factor: 0.499, referenceAmps: 200, ampsExponent: 0.651, voltageExponent: -0.6 };
+/** Width of a uniform distribution over its standard deviation. */
+const WEAVE_WIDTH_PER_SPREAD = Math.sqrt(12);
+// Estimates: each 10° of push adds 4% of width and removes 6% of penetration.
 const WIDTH_GAIN_PER_PUSH_DEG = 0.004;
 const PENETRATION_LOSS_PER_PUSH_DEG = 0.006;
 
@@ -70,6 +73,11 @@ export function computePlateWidthMm(source, speedMmPerS) {
     computeVoltageRatio(source.volts, source.amps) ** WIDTH_FIT.voltageExponent *
     (1 + WIDTH_GAIN_PER_PUSH_DEG * source.travelDeg)
   );
+}
+
+/** `weaveSpreadMm` is the standard deviation of the arc's position across the joint. */
+export function computeWeaveWidthMm(stringerWidthMm, weaveSpreadMm) {
+  return Math.hypot(stringerWidthMm, WEAVE_WIDTH_PER_SPREAD * weaveSpreadMm);
 }
 
 /** Penetration into a plate that is thick compared with the puddle. */

@@ -25,7 +25,7 @@ const SQUARE_CORNER_VALLEY_RAD = Math.PI / 4;
 /** A corner's hot walls draw the liquid out, which removes this fraction of the face's curvature. */
 const CORNER_FLATTENING = 0.6;
 /** The pool freezes from its walls inward, which leaves a corner's face convex by this angle. */
-const CORNER_CROWN_RAD = 6 * RADIANS_PER_DEGREE;
+const CORNER_CROWN_RAD = 4 * RADIANS_PER_DEGREE;
 const MAX_HALF_PATH_MM = 64;
 const BISECTION_COUNT = 8;
 

@@ -2,6 +2,7 @@
 // out before it is filled, and melts away when a later arc of the same pass covers it.
 
 import { computeRamp } from '../math/scalar.js';
+import { isSheet } from './jointProfile.js';
 
 // Lengths are in pool half-lengths.
 const HOLLOW_HALF_LENGTH = 0.7;
@@ -9,7 +10,6 @@ const HOLLOW_LAG = 0.1;
 /** A pool covers a crater once their centres are this close. */
 const COVERING_DISTANCE = 1.2;
 
-const MAX_SHEET_THICKNESS_IN = 0.1;
 const CRATER_PAUSE_S = { sheet: 0.2, plate: 0.5 };
 /** The hollow fills as the hand slows over this range, in fractions of its travel speed. */
 const FILLING_SPEED_RATIOS = { start: 0.75, end: 0.35 };
@@ -17,8 +17,8 @@ const FILLING_SPEED_RATIOS = { start: 0.75, end: 0.35 };
 const TREMOR_PEAK_RATIO = 2.3;
 
 /** Returns how long a welder should hold still to fill the crater. */
-export function getCraterPauseS({ thicknessIn }) {
-  return thicknessIn < MAX_SHEET_THICKNESS_IN ? CRATER_PAUSE_S.sheet : CRATER_PAUSE_S.plate;
+export function getCraterPauseS(setup) {
+  return isSheet(setup) ? CRATER_PAUSE_S.sheet : CRATER_PAUSE_S.plate;
 }
 
 /** Returns 0 while the hand travels, and 1 once it has paused or stepped back. `travelSpeedMmPerS` must be positive. */

@@ -9,6 +9,12 @@ import { MM_PER_INCH } from '../units/conversions.js';
 /** Half of the groove's 45° included angle. */
 export const GROOVE_BEVEL_TANGENT = Math.tan(22.5 * RADIANS_PER_DEGREE);
 
+const MAX_SHEET_THICKNESS_IN = 0.1;
+
+export function isSheet({ thicknessIn }) {
+  return thicknessIn < MAX_SHEET_THICKNESS_IN;
+}
+
 /**
  * Returns the height of the unwelded surface at `acrossMm`.
  * On fillets, positive `acrossMm` is the bottom plate. On the groove, height 0 is the backing bar's top.

@@ -11,7 +11,7 @@ import {
   getColumnAcrossMm,
   getSectionSurfaceMm,
 } from './beadGeometry.js';
-import { computePlateWidthMm } from './beadSize.js';
+import { computePlateBeadSize, computeWeaveWidthMm } from './beadSize.js';
 import { computeContactAngleRad, findWettedChord } from './beadWetting.js';
 import { getDoorChartRow } from './doorChart.js';
 import {
@@ -22,8 +22,6 @@ import {
 } from './jointFill.js';
 import { GROOVE_BEVEL_TANGENT } from './jointProfile.js';
 import { JOINTS } from './options.js';
-import { createPassConditions } from './passConditions.js';
-import { computeWeaveWidthMm } from './sectionBead.js';
 import { createSubstrate, getPathMm, getSubstrateHeightMm } from './substrate.js';
 
 /** Leaves room for the rounded ends of the widest bead. */
@@ -37,6 +35,9 @@ const SQUARE_WORK_DEG = { first: 90, center: 90, last: 90 };
 const BEADS_PER_LAYER = [[1], [1, 1], [1, 2], [1, 1, 2], [1, 2, 2], [1, 2, 3], [1, 1, 2, 3], [1, 2, 2, 3]];
 /** A groove's cap ties in this far beyond each edge. */
 const CAP_OVERHANG_MM = MM_PER_INCH / 16;
+
+/** A layer's middle bead laps the first bead up to this fraction of the layer's half-width. */
+const MIDDLE_BEAD_REACH = { t_joint: 0.5, v_groove: 0.8 };
 
 const WEAVE_FREQUENCY_HZ = 0.6;
 const WEAVE_HALF_WIDTH_RANGE_MM = { min: 2, max: 7 };
@@ -85,7 +86,12 @@ function computeLayerHalfWidthMm({ joint, thicknessIn, rootOpeningMm }, filledAr
   if (joint !== 'v_groove') return Math.sqrt(filledAreaMm2);
   const edgeMm = rootOpeningMm / 2 + thicknessIn * MM_PER_INCH * GROOVE_BEVEL_TANGENT;
   const halfWidthMm = Math.sqrt((rootOpeningMm / 2) ** 2 + filledAreaMm2 * GROOVE_BEVEL_TANGENT);
-  return halfWidthMm < edgeMm ? halfWidthMm : halfWidthMm + CAP_OVERHANG_MM;
+  return halfWidthMm < edgeMm ? halfWidthMm : Math.max(halfWidthMm, edgeMm + CAP_OVERHANG_MM);
+}
+
+/** Besides the chart's weaves, one bead that must cover a whole fillet is woven. */
+function isWeavePass(setup, passIndex, { beadCount }) {
+  return getDoorChartRow(setup).isWeave || (setup.joint === 't_joint' && passIndex > 0 && beadCount === 1);
 }
 
 function computeWeaveHalfWidthMm(beadHalfWidthMm) {
@@ -94,20 +100,23 @@ function computeWeaveHalfWidthMm(beadHalfWidthMm) {
 }
 
 /**
- * A layer is laid from positive `acrossMm` to negative, which on a flat fillet is from the bottom up.
- * Its outer beads are aimed so that their outer toes land on the layer's edges.
+ * Returns where the bead's outer toe belongs, as a fraction of the layer's half-width. A layer is laid
+ * from positive `acrossMm` to negative, which on a flat fillet is from the bottom up.
  */
-function findAimAcrossMm(substrate, { beadIndex, beadCount }, layerHalfWidthMm, liquid) {
-  if (beadIndex > 0 && beadIndex < beadCount - 1) return 0;
-  const isFirst = beadIndex === 0;
-  function computeOuterToeMm(aimAcrossMm) {
+function getToeReach(joint, { beadIndex, beadCount }) {
+  if (beadIndex === 0) return 1;
+  return beadIndex === beadCount - 1 ? -1 : MIDDLE_BEAD_REACH[joint];
+}
+
+/** Returns the aim line from which `liquid` spreads out to `targetToeMm`. */
+function findAimAcrossMm(substrate, liquid, targetToeMm) {
+  function computeToeMm(aimAcrossMm) {
     const chord = findWettedChord(substrate, { ...liquid, centerPathMm: getPathMm(substrate, aimAcrossMm) });
-    return getColumnAcrossMm(substrate, isFirst ? chord.maxColumn : chord.minColumn);
+    return getColumnAcrossMm(substrate, targetToeMm < 0 ? chord.minColumn : chord.maxColumn);
   }
-  const edgeMm = isFirst ? layerHalfWidthMm : -layerHalfWidthMm;
-  return solveIncreasing(computeOuterToeMm, edgeMm, {
-    min: Math.min(0, edgeMm),
-    max: Math.max(0, edgeMm),
+  return solveIncreasing(computeToeMm, targetToeMm, {
+    min: Math.min(0, targetToeMm),
+    max: Math.max(0, targetToeMm),
     iterationCount: AIM_BISECTION_COUNT,
   });
 }
@@ -120,24 +129,29 @@ function getWorkDeg(joint, { beadIndex, beadCount, isCap }) {
   return beadIndex === beadCount - 1 ? angles.last : angles.center;
 }
 
+function predictLiquid({ volts, wireSpeedIpm }, { speedIpm, travelDeg, weaveHalfWidthMm }) {
+  const areaMm2 = computeBeadAreaMm2(wireSpeedIpm, speedIpm);
+  const stringer = computePlateBeadSize({ volts, wireSpeedIpm, speedIpm, travelDeg });
+  const widthMm = computeWeaveWidthMm(stringer.widthMm, WEAVE_SPREAD_RATIO * weaveHalfWidthMm);
+  return { areaMm2, contactAngleRad: computeContactAngleRad(areaMm2, widthMm) };
+}
+
 /** Returns the PassTargets (docs/architecture.md) of the next pass on `geometry`. */
 export function planPass({ setup, machine, geometry }) {
   const { wireSpeedIpm } = machine;
   const passIndex = geometry.layers.length;
   const depositedAreaMm2 = getDepositedAreaMm2(geometry);
   const speedIpm = computeTargetSpeedIpm({ setup, wireSpeedIpm, passIndex, depositedAreaMm2 });
-  const areaMm2 = computeBeadAreaMm2(wireSpeedIpm, speedIpm);
 
   const bead = locateBead(setup, passIndex);
-  const layerAreaMm2 = depositedAreaMm2 + areaMm2 * (bead.beadCount - bead.beadIndex);
-  const layerHalfWidthMm = computeLayerHalfWidthMm(geometry, layerAreaMm2);
-  const { isWeave } = getDoorChartRow(setup);
-  const targets = {
+  const remainingLayerAreaMm2 =
+    computeBeadAreaMm2(wireSpeedIpm, speedIpm) * (bead.beadCount - bead.beadIndex);
+  const layerHalfWidthMm = computeLayerHalfWidthMm(geometry, depositedAreaMm2 + remainingLayerAreaMm2);
+  const isWeave = isWeavePass(setup, passIndex, bead);
+  const motion = {
     speedIpm,
     travelDeg: TRAVEL_DEG[setup.position],
     workDeg: getWorkDeg(setup.joint, bead),
-    aimAcrossMm: 0,
-    aimHeightMm: 0,
     weaveHalfWidthMm: isWeave ? computeWeaveHalfWidthMm(layerHalfWidthMm / bead.beadCount) : 0,
     weaveFrequencyHz: isWeave ? WEAVE_FREQUENCY_HZ : 0,
     startDistanceMm: END_MARGIN_MM,
@@ -145,13 +159,8 @@ export function planPass({ setup, machine, geometry }) {
   };
 
   const substrate = createMeanSubstrate(geometry);
-  if (bead.beadCount > 1) {
-    const conditions = createPassConditions({ setup, machine, targets });
-    const stringerWidthMm = computePlateWidthMm(conditions, conditions.targetSpeedMmPerS);
-    const widthMm = computeWeaveWidthMm(stringerWidthMm, WEAVE_SPREAD_RATIO * targets.weaveHalfWidthMm);
-    const liquid = { areaMm2, contactAngleRad: computeContactAngleRad(areaMm2, widthMm) };
-    targets.aimAcrossMm = findAimAcrossMm(substrate, bead, layerHalfWidthMm, liquid);
-  }
-  targets.aimHeightMm = getSubstrateHeightMm(substrate, targets.aimAcrossMm);
-  return targets;
+  const targetToeMm = getToeReach(setup.joint, bead) * layerHalfWidthMm;
+  const aimAcrossMm =
+    bead.beadCount === 1 ? 0 : findAimAcrossMm(substrate, predictLiquid(machine, motion), targetToeMm);
+  return { ...motion, aimAcrossMm, aimHeightMm: getSubstrateHeightMm(substrate, aimAcrossMm) };
 }

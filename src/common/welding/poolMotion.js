@@ -2,6 +2,7 @@
 // behind the wire, so a start is full and rounded, and a sudden stop leaves a crater.
 
 import { clampValue } from '../math/scalar.js';
+import { computeOverheating } from './arcState.js';
 import { computePlateWidthMm } from './beadSize.js';
 import { computeCraterFill } from './craters.js';
 
@@ -16,10 +17,15 @@ const HALF_LENGTH_RANGE_MM = { min: 2.5, max: 25 };
 const STRIKE_LAG = 0.15;
 const TARGET_LAG = 0.35;
 const MAX_LAG = 0.75;
+/** An overheated vertical pool swells and slumps back by up to this distance, once in each interval. */
+const SLUMP_MM = 2.4;
+const SLUMP_INTERVAL_MM = 16;
 /** Time constants: of the pool's size, of its sideways motion, and of the estimate of the hand's tremor. */
 const SIZE_RESPONSE_S = 2;
 const LATERAL_RESPONSE_S = 0.07;
 const TREMOR_RESPONSE_S = 4;
+/** A joint holds the pool through a brief sway; it takes about this long to draw it out. */
+const AIM_RESPONSE_S = 1;
 
 /** Advancing slower than this fraction of the target speed counts as a pause. */
 const PAUSE_SPEED_RATIO = 0.6;
@@ -54,6 +60,7 @@ export function createPool(conditions, arc) {
     speedMmPerS: 0,
     meanSpeedMmPerS: conditions.targetSpeedMmPerS,
     aimOffsetMm: arc.aimOffsetMm,
+    sustainedAimOffsetMm: arc.aimOffsetMm,
     lateralSpeedMmPerS: 0,
     arcMm: arc.distanceMm,
     handSpeedMmPerS: conditions.targetSpeedMmPerS,
@@ -66,14 +73,17 @@ export function createPool(conditions, arc) {
   };
 }
 
-function followArc(pool, arc) {
+function followArc(pool, conditions, arc) {
+  const slumpMm =
+    SLUMP_MM * computeOverheating(conditions) * Math.sin((Math.PI * arc.distanceMm) / SLUMP_INTERVAL_MM) ** 2;
+  const lagMm = slumpMm + (arc.distanceMm - pool.centerMm - slumpMm) * Math.exp(-STEP_S / pool.lagTimeS);
   const maxLagMm = MAX_LAG * pool.halfLengthMm;
-  const lagMm = (arc.distanceMm - pool.centerMm) * Math.exp(-STEP_S / pool.lagTimeS);
   const centerMm = arc.distanceMm - clampValue(lagMm, -maxLagMm, maxLagMm);
   pool.speedMmPerS = (centerMm - pool.centerMm) / STEP_S;
   pool.centerMm = centerMm;
   pool.lateralSpeedMmPerS = (arc.aimOffsetMm - pool.aimOffsetMm) / LATERAL_RESPONSE_S;
   pool.aimOffsetMm += pool.lateralSpeedMmPerS * STEP_S;
+  pool.sustainedAimOffsetMm = applyLowPass(pool.sustainedAimOffsetMm, arc.aimOffsetMm, AIM_RESPONSE_S);
 }
 
 function resizePool(pool, conditions) {
@@ -118,7 +128,7 @@ function trackCraterFill(pool, conditions, arc) {
 /** Advances `pool` by STEP_S. */
 export function advancePool(pool, conditions, arc) {
   pool.ageS += STEP_S;
-  followArc(pool, arc);
+  followArc(pool, conditions, arc);
   resizePool(pool, conditions);
   trackGracePeriod(pool, conditions, arc);
   trackCraterFill(pool, conditions, arc);

@@ -3,27 +3,25 @@
 import { clampValue, interpolateLinear, RADIANS_PER_DEGREE } from '../math/scalar.js';
 import { computeSeverity } from './arcState.js';
 import { COLUMN_COUNT } from './beadGeometry.js';
-import { computePlatePenetrationMm, computePlateWidthMm } from './beadSize.js';
+import { computePlatePenetrationMm, computePlateWidthMm, computeWeaveWidthMm } from './beadSize.js';
 import { computeContactAngleRad, findWettedChord, getConfinement } from './beadWetting.js';
 import { MIN_SIZING_SPEED_RATIO } from './poolMotion.js';
-import { getWeaveSpreadMm } from './sectionExposure.js';
+import { getAimErrorMm, getWeaveSpreadMm } from './sectionExposure.js';
 import { estimateFaults } from './sectionFaults.js';
 import { getPathMm } from './substrate.js';
 
-/** Width of a uniform distribution over its standard deviation. */
-const WEAVE_WIDTH_PER_SPREAD = Math.sqrt(12);
 /** Contact angle that each fault adds at its worst. The width fit already covers stubbing on plate. */
-const FLOODING_CONTACT_DEG = { plate: 14, joint: 70 };
-const STUBBING_CONTACT_DEG = { plate: 0, joint: 35 };
-const OVERHEATING_CONTACT_DEG = { plate: 30, joint: 60 };
+const FLOODING_CONTACT_DEG = { plate: 14, fillet: 70 };
+const STUBBING_CONTACT_DEG = { plate: 0, fillet: 55 };
+const OVERHEATING_CONTACT_DEG = { plate: 30, fillet: 90 };
 
 /** A joint holds the pool on its aim line until the arc is this far off, and has lost it at the end. */
 const POOL_ESCAPE_RAMP_MM = { start: 2.6, end: 6.35 };
 /** The arc stops melting the aim line over this range of aim offsets. */
-const ROOT_MISS_RAMP_MM = { start: 3.15, end: 4.1 };
+const ROOT_MISS_RAMP_MM = { start: 3, end: 3.9 };
 // Sideways shifts of the pool, as fractions of the square root of its area.
-const HELD_SHIFT_PER_AIM_MM = 0.012;
-const SHIFT_PER_WORK_DEG = 0.003;
+const HELD_SHIFT_PER_AIM_MM = 0.008;
+const SHIFT_PER_WORK_DEG = 0.002;
 const WORK_ANGLE_SHIFT = { start: 6, end: 45, shift: 0.8 };
 const FILLET_SAG_SHIFT = 0.2;
 // Lean of the crown toward positive `acrossMm`; 1 would flatten the opposite toe completely.
@@ -51,13 +49,8 @@ function computeSizingSpeedMmPerS({ targetSpeedMmPerS }, exposure) {
   return clampValue(dwellSpeedMmPerS, MIN_SIZING_SPEED_RATIO * targetSpeedMmPerS, passingSpeedMmPerS);
 }
 
-/** Width on flat plate of a bead whose stringer width is `stringerWidthMm`. */
-export function computeWeaveWidthMm(stringerWidthMm, weaveSpreadMm) {
-  return Math.hypot(stringerWidthMm, WEAVE_WIDTH_PER_SPREAD * weaveSpreadMm);
-}
-
 function computeFaultContactRad(conditions, faults) {
-  const surface = conditions.isFillet ? 'joint' : 'plate';
+  const surface = conditions.isFillet ? 'fillet' : 'plate';
   const contactDeg =
     FLOODING_CONTACT_DEG[surface] * faults.flooding +
     STUBBING_CONTACT_DEG[surface] * faults.stubbing +
@@ -67,7 +60,9 @@ function computeFaultContactRad(conditions, faults) {
 
 function computeCenterPathMm({ conditions, exposure, substrate }, faults, sizeMm) {
   const { aimOffsetMm, workErrorDeg } = exposure;
-  const escape = conditions.isPlate ? 1 : computeSeverity(Math.abs(aimOffsetMm), POOL_ESCAPE_RAMP_MM);
+  const escape = conditions.isPlate
+    ? 1
+    : computeSeverity(Math.abs(getAimErrorMm(exposure)), POOL_ESCAPE_RAMP_MM);
   const aimedPathMm = interpolateLinear(
     getPathMm(substrate, conditions.aimAcrossMm) + HELD_SHIFT_PER_AIM_MM * aimOffsetMm * sizeMm,
     getPathMm(substrate, conditions.aimAcrossMm + aimOffsetMm),
@@ -130,7 +125,7 @@ export function solveSectionBead(section, hollowFraction) {
     speedMmPerS,
     lean: LEAN_PER_WORK_DEG * exposure.workErrorDeg + FILLET_SAG_LEAN * faults.filletSag,
     penetrationMm: computePenetrationMm(conditions, heatSource, speedMmPerS, chord) * heatConcentration,
-    rootMiss: conditions.isPlate ? 0 : computeSeverity(Math.abs(exposure.aimOffsetMm), ROOT_MISS_RAMP_MM),
+    rootMiss: conditions.isPlate ? 0 : computeSeverity(Math.abs(getAimErrorMm(exposure)), ROOT_MISS_RAMP_MM),
     hollowFraction,
     craterDepthMm:
       hollowFraction * Math.min(CRATER_DEPTH_PER_SIZE * sizeMm, MAX_CRATER_DEPTH_PER_THICKNESS * thicknessMm),

@@ -1,6 +1,7 @@
 // What each cross section has received from the arc. A time step is shared among the sections under the
 // pool with weights that sum to 1, which is what conserves metal.
 
+import { clampValue } from '../math/scalar.js';
 import { SECTION_COUNT, SECTION_SPACING_MM } from './beadGeometry.js';
 import { STEP_S } from './poolMotion.js';
 
@@ -23,6 +24,7 @@ export function createExposure() {
     shieldingLoss: 0,
     aimOffsetMm: 0,
     squaredAimOffsetMm2: 0,
+    sustainedAimOffsetMm: 0,
     lateralSpeedMmPerS: 0,
     squaredLateralSpeed: 0,
     /** The arc's aim offset when the pool's centre was nearest. */
@@ -33,6 +35,11 @@ export function createExposure() {
 /** Standard deviation of the arc's position across the joint: near 0 for a stringer. */
 export function getWeaveSpreadMm(exposure) {
   return Math.sqrt(Math.max(0, exposure.squaredAimOffsetMm2 - exposure.aimOffsetMm ** 2));
+}
+
+/** The part of the arc's offset from the aim line that has lasted longer than a sway of the hand. */
+export function getAimErrorMm({ aimOffsetMm, sustainedAimOffsetMm }) {
+  return clampValue(sustainedAimOffsetMm, Math.min(0, aimOffsetMm), Math.max(0, aimOffsetMm));
 }
 
 function addDwell(exposure, dwellSPerMm, pool, arc) {
@@ -49,6 +56,7 @@ function addDwell(exposure, dwellSPerMm, pool, arc) {
   exposure.shieldingLoss += weight * (arc.shieldingLoss - exposure.shieldingLoss);
   exposure.aimOffsetMm += weight * (aimOffsetMm - exposure.aimOffsetMm);
   exposure.squaredAimOffsetMm2 += weight * (aimOffsetMm * aimOffsetMm - exposure.squaredAimOffsetMm2);
+  exposure.sustainedAimOffsetMm += weight * (pool.sustainedAimOffsetMm - exposure.sustainedAimOffsetMm);
   exposure.lateralSpeedMmPerS += weight * (lateralSpeed - exposure.lateralSpeedMmPerS);
   exposure.squaredLateralSpeed += weight * (lateralSpeed * lateralSpeed - exposure.squaredLateralSpeed);
 }

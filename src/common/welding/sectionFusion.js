@@ -10,6 +10,8 @@ import { getColumnAtAcross, interpolateColumns } from './substrate.js';
 const BOWL_EXPONENT_RANGE = { min: 1.7, max: 5 };
 /** Share of the penetration that is a parabola whatever the bowl's shape, which rounds its bottom. */
 const ROUNDED_DEPTH_RATIO = 0.6;
+/** Mean of position² (1 - position²) between the toes. */
+const PARABOLA_LEAN_MOMENT = 2 / 15;
 /** Least melted depth under the middle of the liquid, as a fraction of the penetration. */
 const MIN_WETTING_DEPTH_RATIO = 0.35;
 /** Fraction of the thickness that can melt while the plate still carries the pool. */
@@ -22,6 +24,19 @@ function limitSmoothly(value, limit) {
   return limit > 0 ? value / (1 + (value / limit) ** 4) ** 0.25 : 0;
 }
 
+/** Returns the valley's greatest depth, and the lean that gives a parabola the valley's first moment. */
+function measureValley({ heightsMm }, { minColumn, maxColumn, minHeightMm, riseMm }) {
+  let maxDepthMm = 0;
+  let momentMm = 0;
+  for (let column = Math.floor(minColumn) + 1; column < maxColumn; column++) {
+    const fraction = (column - minColumn) / (maxColumn - minColumn);
+    const depthMm = minHeightMm + riseMm * fraction - heightsMm[column];
+    if (depthMm > 0) momentMm += depthMm * (2 * fraction - 1);
+    if (depthMm > maxDepthMm) maxDepthMm = depthMm;
+  }
+  return { maxDepthMm, leanMm: momentMm / (maxColumn - minColumn) / PARABOLA_LEAN_MOMENT };
+}
+
 function createBowl({ substrate, undersideMm }, { chord, penetrationMm }, meltThrough, meltFraction) {
   const centerColumn = (chord.minColumn + chord.maxColumn) / 2;
   const centerHeightMm = interpolateColumns(substrate.heightsMm, centerColumn);
@@ -29,8 +44,10 @@ function createBowl({ substrate, undersideMm }, { chord, penetrationMm }, meltTh
   const soundDepthMm = limitSmoothly(penetrationMm, meltFraction * metalMm);
   const centerDepthMm = interpolateLinear(soundDepthMm, metalMm, meltThrough);
   const roundedDepthMm = ROUNDED_DEPTH_RATIO * centerDepthMm;
-  const valleyDepthMm = Math.max(0, chord.minHeightMm + chord.riseMm / 2 - centerHeightMm);
-  const depthMm = valleyDepthMm + centerDepthMm - roundedDepthMm;
+  const valley = measureValley(substrate, chord);
+  // The bowl's lean covers the rest of a valley whose deepest point is off centre.
+  const centerValleyDepthMm = Math.max(0, chord.minHeightMm + chord.riseMm / 2 - centerHeightMm);
+  const depthMm = (centerValleyDepthMm + valley.maxDepthMm) / 2 + centerDepthMm - roundedDepthMm;
 
   // The bowl holds the valley and the melted metal. A corner's walls offer more surface than its chord.
   const meltedAreaMm2 =
@@ -41,6 +58,7 @@ function createBowl({ substrate, undersideMm }, { chord, penetrationMm }, meltTh
   return {
     depthMm,
     roundedDepthMm,
+    leanMm: valley.leanMm,
     wettingDepthMm: MIN_WETTING_DEPTH_RATIO * soundDepthMm,
     exponent: clampValue(exponent, BOWL_EXPONENT_RANGE.min, BOWL_EXPONENT_RANGE.max),
   };
@@ -61,7 +79,7 @@ function drawBowl(section, bead) {
       minHeightMm +
         riseMm * fraction -
         bowl.depthMm * profile -
-        bowl.roundedDepthMm * (1 - position * position),
+        (bowl.roundedDepthMm + bowl.leanMm * position) * (1 - position * position),
       Math.min(solidMm, surfaceMm[column]) - bowl.wettingDepthMm * profile,
     );
     fusionDepthMm[column] = Math.min(solidMm - fusionLineMm, meltFraction * (solidMm - undersideMm[column]));
