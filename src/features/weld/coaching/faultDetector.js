@@ -44,7 +44,7 @@ const FAULT_PREDICATES = {
   travel_angle_low: createBandFault('travel_angle', 'low'),
   travel_angle_high: createBandFault('travel_angle', 'high'),
   shielding_loss: ({ puddle }) => puddle.shieldingLoss > 0,
-  stubbing: ({ puddle }) => computeStubbing(puddle.voltageRatio) > MIN_VOLTAGE_FAULT,
+  stubbing: ({ puddle }) => computeStubbing(puddle.voltageRatio, puddle.amps) > MIN_VOLTAGE_FAULT,
   long_arc: ({ puddle }) => computeLongArc(puddle.voltageRatio) > MIN_VOLTAGE_FAULT,
 };
 

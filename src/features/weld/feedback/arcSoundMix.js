@@ -21,7 +21,7 @@ const MIX_STEP = 0.05;
  * The loops are uncorrelated, so their powers add: a loop's volume is the root of its share.
  */
 export function computeArcSoundMix({ volts, amps, voltageRatio }, stickoutMm) {
-  const stubbing = computeStubbing(voltageRatio);
+  const stubbing = computeStubbing(voltageRatio, amps);
   const hiss = computeLongArc(voltageRatio);
   const stableShare = 1 - stubbing - hiss;
   const popFraction = Math.max(

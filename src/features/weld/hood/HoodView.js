@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
-import { applyOpacity, colors, radii, spacing } from '../../../common/theme/theme.js';
+import { colors, radii, spacing } from '../../../common/theme/theme.js';
 import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { useSettings } from '../../../hooks/useSettings.js';
 import { isCameraOff } from '../cameraStatus.js';
@@ -21,7 +21,6 @@ import { Trigger } from './Trigger.js';
 
 export const HOOD_UP_PHASES = ['ready', 'too_short'];
 
-const PANEL_COLOR = applyOpacity(colors.background, 0.94);
 const DECISION_PANELS = { interrupted: InterruptedPanel, pass_complete: PassCompletePanel };
 
 function TriggerPanel({ session }) {
@@ -72,7 +71,7 @@ export function HoodView({ session, tracking, isActive, topHeightPx, onTopLayout
         frameRef={frameRef}
         isCoachingOn={coachingOn}
         isActive={isActive}
-        isReviewing={phase === 'pass_complete'}
+        isReviewing={!hasTrigger}
         insets={{ top: topHeightPx, bottom: bottomSize?.heightPx ?? 0 }}
         onTipVisibilityChange={setIsTipVisible}
         style={StyleSheet.absoluteFill}
@@ -98,7 +97,7 @@ const styles = StyleSheet.create({
   topPanel: {
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
-    backgroundColor: PANEL_COLOR,
+    backgroundColor: colors.background,
   },
   overlay: {
     flex: 1,
@@ -116,6 +115,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: PANEL_COLOR,
+    backgroundColor: colors.background,
   },
 });

@@ -13,7 +13,7 @@ export function InterruptedPanel({ session }) {
   return (
     <DecisionPanel icon="pause-circle-outline" tone="warning" title="Weld interrupted">
       <Text tone="textMuted">
-        {`The arc stopped after ${lengthText}. Pick up in the crater, or discard this pass and run it again.`}
+        {`The arc stopped after ${lengthText}. Pick up in the crater, or run the pass again.`}
       </Text>
       <ButtonRow>
         <Button label="Discard pass" onPress={() => session.beginPass(passIndex)} />
