@@ -1,6 +1,6 @@
 import { createStore, del, entries, set } from 'idb-keyval';
 import { createMemoryFileStore } from '../stand-ins/memoryFileStore.js';
-import { createLokiRepository } from '../stand-ins/storageStandIns.js';
+import { createStorageStandIns } from '../stand-ins/storageStandIns.js';
 
 /** A memory file store that writes through to IndexedDB. */
 function createPersistentFileStore() {
@@ -33,9 +33,5 @@ async function capturePng(element) {
 
 export function createBrowserStorage({ isPersistent }) {
   const fileStore = isPersistent ? createPersistentFileStore() : createMemoryFileStore();
-  return {
-    repository: createLokiRepository({ fileStore, isPersistent }),
-    fileStore,
-    viewCapture: { capturePng },
-  };
+  return { ...createStorageStandIns({ fileStore, isPersistent }), viewCapture: { capturePng } };
 }

@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { createSwitches, hangForever } from '../switches.js';
+import { createSwitches } from '../switches.js';
 
 /**
  * A FileStore whose `files` is a Map from path to bytes.
@@ -7,7 +7,7 @@ import { createSwitches, hangForever } from '../switches.js';
  */
 export function createMemoryFileStore() {
   const files = new Map();
-  const switches = createSwitches({ isWriteFailing: false, isReadHanging: false });
+  const switches = createSwitches({ isWriteFailing: false });
   return {
     files,
     switches,
@@ -19,7 +19,6 @@ export function createMemoryFileStore() {
     },
 
     async readFile(path) {
-      if (switches.getValues().isReadHanging) return hangForever();
       if (!files.has(path)) throw new Error(`ENOENT: cannot read ${path}`);
       return files.get(path);
     },

@@ -1,6 +1,6 @@
 // The app's only way to stored coupons (docs/storage.md).
 
-import { getCouponCount, getCouponSummaries } from './couponQueries.js';
+import { getCoupon, getCouponCount, getCouponSummaries } from './couponQueries.js';
 import { writeReceivedWeld } from './receivedWelds.js';
 import { createStorageConnection } from './storageConnection.js';
 import { createWeldCache } from './weldCache.js';
@@ -19,8 +19,8 @@ const FINISHED = { isDraft: false };
 const ATTEMPTS = { isDraft: false, received: false };
 const DRAFTS = { isDraft: true };
 
-/** Each of these is one query, so it needs no place in the task queue. Lists are newest first. */
-function createListReaders({ getDatabase }) {
+/** Each of these is one query, so it bypasses the task queue. Lists are newest first. */
+function createCouponReaders({ getDatabase }) {
   return {
     /** Finished coupons, received ones included. */
     getCoupons: async (limit) => getCouponSummaries(await getDatabase(), FINISHED, limit),
@@ -29,6 +29,7 @@ function createListReaders({ getDatabase }) {
     getAttempts: async (limit) => getCouponSummaries(await getDatabase(), ATTEMPTS, limit),
     getDrafts: async () => getCouponSummaries(await getDatabase(), DRAFTS),
     getJointRecords: async () => getJointRecords(await getDatabase()),
+    getCoupon: async (couponId) => getCoupon(await getDatabase(), couponId),
     hasCoupon: async (couponId) => (await getCouponCount(await getDatabase(), { couponId })) > 0,
   };
 }
@@ -113,7 +114,7 @@ export function createRepository(dependencies) {
   const cache = createWeldCache();
   const listeners = new Set();
   return {
-    ...createListReaders(connection),
+    ...createCouponReaders(connection),
     ...createWeldReaders(connection, cache),
     ...createWriters(connection, cache, () => listeners.forEach((listener) => listener())),
     /** Calls `listener` after every write, failed or not. Returns a function that unsubscribes. */

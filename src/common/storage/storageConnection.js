@@ -1,10 +1,11 @@
+import { createTaskQueue } from '../taskQueue.js';
 import { openDatabase } from './database.js';
 import { deleteOrphanFiles } from './weldStore.js';
 
 /** Opens the database at once, and again on the next use if that failed. */
 export function createStorageConnection({ createAdapter, fileStore, createId }) {
+  const enqueueSerially = createTaskQueue();
   let databasePromise = null;
-  let queueTail = Promise.resolve();
 
   function getDatabase() {
     databasePromise ??= openDatabase(createAdapter, fileStore).catch((error) => {
@@ -16,9 +17,7 @@ export function createStorageConnection({ createAdapter, fileStore, createId }) 
 
   /** Calls `task(storage)` once every earlier task has settled. */
   function enqueueTask(task) {
-    const result = queueTail.then(getDatabase).then((database) => task({ database, fileStore, createId }));
-    queueTail = Promise.allSettled([result]);
-    return result;
+    return enqueueSerially(async () => task({ database: await getDatabase(), fileStore, createId }));
   }
 
   // Nothing waits for this. If it fails, the files stay until the next start.

@@ -6,7 +6,7 @@ import { computeJointRecord, getJointRecordKey } from './jointRecord.js';
 import { getRows, replaceRows } from './rows.js';
 import { RUN_SAMPLE_FIELDS } from './schema.js';
 
-const WELD_TABLE_NAMES = ['coupons', 'passes', 'run_samples', 'defects'];
+export const WELD_TABLE_NAMES = ['coupons', 'passes', 'run_samples', 'defects'];
 
 function createSamplesRow({ index, samples }) {
   const columns = RUN_SAMPLE_FIELDS.map((field) => [field, samples.map((sample) => sample[field])]);
