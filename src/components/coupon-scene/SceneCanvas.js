@@ -1,5 +1,5 @@
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { PixelRatio } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 
@@ -22,7 +22,10 @@ function StageRenderer({ stage, scale }) {
   const size = useThree((state) => state.size);
   const invalidate = useThree((state) => state.invalidate);
 
-  useEffect(() => stage.connect(invalidate), [stage, invalidate]);
+  const drawnStageRef = useRef(null);
+
+  useEffect(() => () => drawnStageRef.current?.freeResources(), []);
+  useEffect(() => stage.connectCanvas(invalidate), [stage, invalidate]);
   useEffect(
     () => stage.setSize({ width: size.width * scale, height: size.height * scale }),
     [stage, size, scale],
@@ -30,7 +33,12 @@ function StageRenderer({ stage, scale }) {
   useEffect(() => appState.subscribe((isActive) => isActive && stage.requestDraw()), [appState, stage]);
 
   // A positive priority turns off fiber's own rendering, so the stage decides which frames are drawn.
-  useFrame(({ gl }, elapsedS) => stage.renderFrame(gl, elapsedS), 1);
+  useFrame(({ gl }, elapsedS) => {
+    if (!stage.renderFrame(gl, elapsedS) || drawnStageRef.current === stage) return;
+    // Freeing the previous stage only now lets this one take over its compiled shaders.
+    drawnStageRef.current?.freeResources();
+    drawnStageRef.current = stage;
+  }, 1);
   return null;
 }
 

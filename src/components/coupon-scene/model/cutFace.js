@@ -48,6 +48,12 @@ function listRegions(geometry, section) {
   return [
     fillOutlines(plateOutlines, ETCH_COLORS.baseMetal),
     fillOutlines(section.heatAffectedZones, ETCH_COLORS.heatAffectedZone),
+    // Where two plates touch, their outlines show as the unfused seam that runs to the root.
+    strokeLines(
+      plateOutlines.map((outline) => [...outline, outline[0]]),
+      FUSION_LINE_WIDTH,
+      ETCH_COLORS.void,
+    ),
     ...section.passes.flatMap(({ outlines, fusionLines, crownPoint }) => [
       { ...fillOutlines(outlines, ETCH_COLORS.weldMetal), crownPoint },
       strokeLines(fusionLines, FUSION_LINE_WIDTH, ETCH_COLORS.heatAffectedZone),

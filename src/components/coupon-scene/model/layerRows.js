@@ -7,7 +7,7 @@ import { SECTION_COUNT, SECTION_SPACING_MM } from '../../../common/welding/beadG
  * outline: weight, centre, squared half width, weave amplitude.
  * toes: undercut depth at the min and max toe, then the unfused width at each.
  * ripples: count since the coupon's start, pointedness from 0 to 1, weave offset, shielding loss.
- * crater: weight, then the distance, depth and bead half width at the deepest point of this section's crater.
+ * crater: weight, then the deepest point's distance and depth, and the half width, of this section's crater.
  */
 export const LAYER_ROWS = { outline: 0, toes: 1, ripples: 2, crater: 3 };
 export const LAYER_ROW_COUNT = Object.keys(LAYER_ROWS).length;
@@ -16,11 +16,25 @@ export const LAYER_ROW_COUNT = Object.keys(LAYER_ROWS).length;
 const RIPPLE_PERIOD_S_PER_HALF_WIDTH_MM = 0.085;
 const RIPPLE_SPACING_RANGE_MM = { min: 1.1, max: 2.6 };
 
-/** The tail's length grows with arc power, so power over width says how pointed it is. */
-const POINTED_TAIL_RAMP_W_PER_MM = { start: 950, end: 1400 };
+/** A faster puddle has a longer tail. Travel alone gives at most `share` of a fully pointed ripple. */
+const SPEED_POINTEDNESS = { startMmPerS: 2.5, endMmPerS: 14, share: 0.3 };
+
+/** The rest appears when the puddle outruns its toes, which shows as undercut on both at this speed or more. */
+const OUTRUN_SPEED_MM_PER_S = 4;
+const OUTRUN_UNDERCUT_PER_HALF_WIDTH = 0.1;
 
 function getHalfWidthMm(sections, index) {
   return (sections.toeMaxMm[index] - sections.toeMinMm[index]) / 2;
+}
+
+function estimatePointedness(sections, index, halfWidthMm) {
+  const { startMmPerS, endMmPerS, share } = SPEED_POINTEDNESS;
+  const speedMmPerS = sections.travelSpeedMmPerS[index];
+  const undercutMm = Math.min(sections.undercutMinMm[index], sections.undercutMaxMm[index]);
+  const outrun =
+    computeRamp(undercutMm / halfWidthMm, 0, OUTRUN_UNDERCUT_PER_HALF_WIDTH) *
+    computeRamp(speedMmPerS, startMmPerS, OUTRUN_SPEED_MM_PER_S);
+  return share * computeRamp(speedMmPerS, startMmPerS, endMmPerS) + (1 - share) * outrun;
 }
 
 function writeSection(rows, sections, index) {
@@ -28,9 +42,7 @@ function writeSection(rows, sections, index) {
   if (halfWidthMm <= 0) return;
   const { weaveOffsetMm } = sections;
   const weaveAmplitudeMm = Math.hypot(weaveOffsetMm[index], weaveOffsetMm[index - 1] ?? 0);
-  const powerW = sections.heatInputJPerMm[index] * sections.travelSpeedMmPerS[index];
-  const { start, end } = POINTED_TAIL_RAMP_W_PER_MM;
-  const pointedness = computeRamp(powerW / halfWidthMm, start, end);
+  const pointedness = estimatePointedness(sections, index, halfWidthMm);
   const unfusedMinMm = Math.max(sections.overlapMinMm[index], sections.coldLapMinMm[index]);
   const unfusedMaxMm = Math.max(sections.overlapMaxMm[index], sections.coldLapMaxMm[index]);
 
@@ -62,15 +74,12 @@ function locateCraters(row, sections) {
   for (let index = 0; index < SECTION_COUNT; index++) {
     if (depthsMm[index] === 0) continue;
     let deepestIndex = index;
+    let halfWidthMm = 0;
     for (let nextIndex = index; depthsMm[nextIndex] > 0; nextIndex++) {
       if (depthsMm[nextIndex] > depthsMm[deepestIndex]) deepestIndex = nextIndex;
+      halfWidthMm = Math.max(halfWidthMm, getHalfWidthMm(sections, nextIndex));
     }
-    const crater = [
-      1,
-      deepestIndex * SECTION_SPACING_MM,
-      depthsMm[deepestIndex],
-      getHalfWidthMm(sections, deepestIndex),
-    ];
+    const crater = [1, deepestIndex * SECTION_SPACING_MM, depthsMm[deepestIndex], halfWidthMm];
     for (; depthsMm[index] > 0; index++) row.set(crater, 4 * index);
   }
 }

@@ -24,7 +24,7 @@ const SPREAD_DECAY = Math.exp(-SECTION_SPACING_MM / HEAT_SPREAD_MM);
 const SPREAD_GAIN = (1 - SPREAD_DECAY) / (1 + SPREAD_DECAY);
 
 /** The back starts to sag when fusion reaches this fraction of the metal's depth. */
-const MELT_THROUGH_START_FRACTION = 0.72;
+const MELT_THROUGH_START_FRACTION = 0.65;
 
 /** Returns what all passes together left in one section, or null if none reached it. */
 function combineLayers(layers, index) {

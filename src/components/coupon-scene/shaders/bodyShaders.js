@@ -51,6 +51,8 @@ const FRAGMENT_GLSL = /* glsl */ `
       applyHeatTint(surface, point, fromWeldMm / source.tintReachMm);
       applyMeltThrough(surface, point, source, offsetMm);
     }
+    // An underside level with the root lies in the shade of the backing bar, or of a lap's bottom plate.
+    if (abs(dot(modelPosition, modelNormal)) < 0.01 && modelNormal.z < -0.5) surface.occlusion = mix(0.3, 0.9, smoothstep(8.0, 30.0, abs(offsetMm)));
     applyHoleRim(surface, holeDistanceMm);
     gl_FragColor = vec4(gl_FrontFacing ? shadeSurface(surface, modelPosition) : HOLE_WALL_COLOR, 1.0);
   }

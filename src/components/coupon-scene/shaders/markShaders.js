@@ -73,7 +73,7 @@ const PORE_FRAGMENT_GLSL = /* glsl */ `
     float outwardTilt = mix(-1.0, 0.45, smoothstep(0.95, 1.2, radius));
     vec3 normal = markNormal + outwardTilt * (markPoint.x * markAxisX + markPoint.y * markAxisY);
     Surface surface = Surface(vec3(0.36, 0.33, 0.3), normal, 0.45, 0.7, 0.01 + smoothstep(0.7, 1.1, radius));
-    gl_FragColor = vec4(shadeSurface(surface, modelPosition), fadeOut(1.1, 1.35, radius));
+    gl_FragColor = vec4(shadeSurface(surface, modelPosition), fadeOut(0.8, 1.3, radius));
   }
 `;
 

@@ -12,12 +12,12 @@ export const STUDIO_GLSL = /* glsl */ `
   const vec3 FILL_DIRECTION = vec3(0.6, 0.55, -0.58);
   const vec3 BOUNCE_DIRECTION = vec3(0.1, -0.88, 0.46);
   const mat3 LIGHT_DIRECTIONS = mat3(KEY_DIRECTION, FILL_DIRECTION, BOUNCE_DIRECTION);
-  const mat3 LIGHT_COLORS = mat3(vec3(1.0, 0.97, 0.92), vec3(0.45, 0.52, 0.62), vec3(0.3, 0.29, 0.28));
+  const mat3 LIGHT_COLORS = mat3(vec3(1.0, 0.97, 0.92), vec3(0.45, 0.52, 0.62), vec3(0.33, 0.35, 0.4));
 
   // A rougher surface spreads each light's reflection wider and dims it.
   vec3 sampleStudio(vec3 direction, float roughness) {
     float sharpness = 1.0 / (0.05 + 0.9 * roughness * roughness);
-    vec3 lobes = 0.42 * sharpness * exp(sharpness * (direction * LIGHT_DIRECTIONS - 1.0));
+    vec3 lobes = 0.6 * pow(sharpness, 0.72) * exp(sharpness * (direction * LIGHT_DIRECTIONS - 1.0));
     vec3 backdrop = mix(vec3(0.12, 0.12, 0.13), vec3(0.26, 0.28, 0.32), smoothstep(-0.3, 0.9, direction.y));
     return backdrop + 0.2 * direction.x * direction.x + LIGHT_COLORS * lobes;
   }

@@ -19,8 +19,8 @@ export const WELD_METAL_GLSL = /* glsl */ `
     float fineProfile = 0.12 * sin(3.0 * angle + 9.0 * variation.w);
 
     // A weave leaves a ridge on the side where the arc dwelt, and those ridges replace most of the ripples.
-    float weaving = smoothstep(0.7, 1.6, bead.weaveAmplitudeMm);
-    float ridge = 1.6 * ripples.z / max(bead.weaveAmplitudeMm, 1.5) * sin(1.57 * clamp(2.2 * lateral, -1.0, 1.0));
+    float weaving = smoothstep(0.5, 1.2, bead.weaveAmplitudeMm);
+    float ridge = 1.6 * ripples.z / max(bead.weaveAmplitudeMm, 1.2) * sin(1.57 * clamp(2.2 * lateral, -1.0, 1.0));
     profile *= 1.0 - 0.75 * weaving;
     return vec3(0.05 * (profile + fineProfile) + 0.2 * ridge, smoothstep(0.2, 1.2, -profile - ridge), variation.z);
   }
@@ -33,7 +33,7 @@ export const WELD_METAL_GLSL = /* glsl */ `
 
   // Glassy brown deposits from the wire's deoxidizers, which collect along the toes.
   void applySiliconIslands(inout Surface surface, vec3 smoothNormal, Bead bead, vec2 point) {
-    float noise = sampleNoise(point * vec2(0.33, 0.8) + 11.0 * float(bead.layerIndex)).w;
+    float noise = sampleNoise(mat2(0.4, 0.35, -0.5, 0.7) * point + 11.0 * float(bead.layerIndex)).w;
     float island = smoothstep(0.88, 0.91, noise * computeGaussian(2.5 * (abs(bead.lateral) - 0.72)));
     surface.albedo = mix(surface.albedo, vec3(0.3, 0.19, 0.08), island);
     surface.normal = normalize(mix(surface.normal, smoothNormal, island));
@@ -56,8 +56,8 @@ export const WELD_METAL_GLSL = /* glsl */ `
   void applyCrater(inout Surface surface, vec3 smoothNormal, Bead bead, vec2 point) {
     vec4 crater = sampleLayerRow(bead.layerIndex, CRATER_ROW, point.x);
     if (crater.x < 0.01) return;
-    float radiusMm = max(0.85 * crater.w / crater.x, 0.01);
-    float strength = crater.x * smoothstep(0.02, 0.15, crater.z / crater.x / radiusMm);
+    float radiusMm = max(0.75 * crater.w / crater.x, 0.01);
+    float strength = crater.x * smoothstep(0.01, 0.08, crater.z / crater.x / radiusMm);
     vec2 offset = vec2(0.75 * (point.x - crater.y / crater.x), bead.lateral * bead.halfWidthMm) / radiusMm;
     float radius = length(offset);
     float dish = strength * fadeOut(0.85, 1.05, radius);
@@ -74,9 +74,9 @@ export const WELD_METAL_GLSL = /* glsl */ `
     if (severity == 0.0) return;
     float side = sign(bead.lateral);
     float lobeAngle = 0.42 * point.x + 3.0 * sampleNoise(vec2(0.1 * point.x, 5.0 * side)).x;
-    float fromEdge = 1.0 - abs(bead.lateral) - 0.22 * severity * (1.0 - abs(sin(lobeAngle)));
+    float fromEdge = 1.0 - abs(bead.lateral) - 0.3 * severity * (1.0 - abs(sin(lobeAngle)));
     float roll = severity * fadeOut(-0.2, 0.7, fromEdge);
-    surface.normal = tiltNormal(surface.normal, roll * vec2(0.8 * cos(lobeAngle) * sign(sin(lobeAngle)), -0.7 * side));
+    surface.normal = tiltNormal(surface.normal, roll * vec2(0.7 * sin(2.0 * lobeAngle), -0.7 * side));
     surface.occlusion *= 1.0 - 0.97 * severity * fadeOut(-0.02, 0.06, fromEdge);
   }
 
@@ -117,15 +117,15 @@ export const WELD_METAL_GLSL = /* glsl */ `
     float side = sign(neighbor.lateral);
     vec4 raggedness = sampleFractalNoise(vec2(0.45 * point.x, 9.0 * side));
 
-    float grooveWidthMm = (1.2 * columnSpacingMm + 0.9 * min(flaws.x, 1.2)) * (0.55 + 0.9 * raggedness.x);
+    float grooveWidthMm = (1.2 * columnSpacingMm + 0.9 * min(flaws.x, 1.2)) * (0.65 + 0.7 * raggedness.x);
     float groove = smoothstep(0.0, min(0.25, 0.1 * thicknessMm), flaws.x)
       * fadeOut(grooveWidthMm, grooveWidthMm + pixelMm, outsideMm);
     float fraction = min(outsideMm / grooveWidthMm, 1.0);
     surface.normal = tiltNormal(surface.normal, vec2(0.0, side * groove * (2.0 * fraction - 1.2)));
-    surface.albedo = mix(surface.albedo, mix(vec3(0.012), vec3(0.42), smoothstep(0.7, 1.0, fraction)), groove);
+    surface.albedo = mix(surface.albedo, mix(vec3(0.016), vec3(0.32), smoothstep(0.7, 1.0, fraction)), groove);
 
     float overhang = smoothstep(0.0, 0.1 * neighbor.halfWidthMm, flaws.y);
-    float shadowWidthMm = 0.35 + pixelMm + overhang * neighbor.halfWidthMm * (0.05 + 0.15 * raggedness.y);
+    float shadowWidthMm = 0.35 + pixelMm + overhang * neighbor.halfWidthMm * (0.12 + 0.15 * raggedness.y);
     surface.occlusion *= 1.0 - mix(0.35, 0.97, overhang) * fadeOut(0.0, shadowWidthMm, outsideMm);
   }
 `;

@@ -39,16 +39,13 @@ export function createStage({ cameraDistanceMm, depthMm, onFrame, onDraw }) {
     camera,
     requestDraw,
 
-    /** Returns the function that disconnects the canvas and frees the stage's GL resources. */
-    connect(onFrameNeeded) {
+    /** Hands the stage to a canvas. A new GL context connects again, and replaces the old one. */
+    connectCanvas(onFrameNeeded) {
       requestFrame = onFrameNeeded;
       requestDraw();
-      return () => {
-        // The canvas of a new context can connect before that of the old one disconnects.
-        if (requestFrame === onFrameNeeded) requestFrame = null;
-        disposeObjects(scene);
-      };
     },
+
+    freeResources: () => disposeObjects(scene),
 
     setSize(nextSize) {
       size = nextSize;
@@ -62,13 +59,15 @@ export function createStage({ cameraDistanceMm, depthMm, onFrame, onDraw }) {
       camera.setViewOffset(width, height, width / 2 - originXPx, height / 2 - originYPx, width, height);
     },
 
+    /** Returns whether it drew. */
     renderFrame(renderer, elapsedS) {
       onFrame?.(elapsedS);
-      if (!isDrawNeeded || size.width === 0 || size.height === 0) return;
+      if (!isDrawNeeded || size.width === 0 || size.height === 0) return false;
       isDrawNeeded = false;
 
       onDraw(size);
       renderer.render(scene, camera);
+      return true;
     },
   };
 }

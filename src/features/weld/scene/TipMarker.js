@@ -11,7 +11,7 @@ const RING_DIAMETER_PX = 30;
  * A blinking ring around the wire's end until the first strike, and a blinking arrow at the view's edge
  * while the tip is out of view.
  *
- * @param {{ mode: 'aiming' | 'welding' | 'out_of_view' }} props `placement` is a shared TipPlacement or null.
+ * @param {{ mode: 'aiming' | 'hidden' | 'out_of_view' }} props `placement` is a shared TipPlacement or null.
  */
 export function TipMarker({ placement, mode }) {
   const placementStyle = useAnimatedStyle(() => {

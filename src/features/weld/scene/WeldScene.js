@@ -23,6 +23,7 @@ export function WeldScene({
   frameRef,
   isCoachingOn,
   isActive,
+  isReviewing = false,
   insets: { top, bottom },
   onTipVisibilityChange,
   style,
@@ -38,11 +39,12 @@ export function WeldScene({
       shade: machine.shade,
       insets: { top, bottom },
       isCoachingOn,
+      isReviewing,
       isMotionReduced,
       onTipPlacement: (placement) => tipPlacement.set(placement),
       onTipModeChange: setTipMode,
     });
-  }, [stage, frameRef, machine.shade, top, bottom, isCoachingOn, isMotionReduced, tipPlacement]);
+  }, [stage, frameRef, machine.shade, top, bottom, isCoachingOn, isReviewing, isMotionReduced, tipPlacement]);
 
   const isTipVisible = tipMode !== 'out_of_view';
   useEffect(() => {

@@ -1,5 +1,3 @@
-import { clampValue } from '../../../common/math/scalar.js';
-
 /** WCAG allows three flashes a second, so a light that comes on stays on for over a third of one. */
 const MIN_ON_DURATION_S = 0.35;
 
@@ -33,8 +31,8 @@ export function createFader({ riseS, fallS }) {
       if (isOn && !wasOn) remainingOnS = MIN_ON_DURATION_S;
       wasOn = isOn;
       remainingOnS -= elapsedS;
-      const isRising = isOn || remainingOnS > 0;
-      level = clampValue(level + (isRising ? elapsedS / riseS : -elapsedS / fallS), 0, 1);
+      if (isOn || remainingOnS > 0) level = Math.min(1, level + elapsedS / riseS);
+      else level = elapsedS >= fallS ? 0 : Math.max(0, level - elapsedS / fallS);
       return level;
     },
   };

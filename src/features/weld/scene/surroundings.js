@@ -26,7 +26,10 @@ export function createTableMesh(geometry, sceneUniforms) {
   return mesh;
 }
 
-/** The arc with its glow, and the sparks. Both add light over everything else. */
+/**
+ * The arc with its glow, and the sparks. Both add light over everything else. With the arc off they shrink
+ * to nothing but are still drawn, so that their shaders are compiled before the strike.
+ */
 export function createArcMeshes(uniforms) {
   const parameters = {
     uniforms,
@@ -38,10 +41,8 @@ export function createArcMeshes(uniforms) {
   };
   const sparkQuads = new InstancedBufferGeometry().copy(new PlaneGeometry(2, 2));
   sparkQuads.instanceCount = SPARK_COUNT;
-  const meshes = [
-    createShaderMesh(new PlaneGeometry(2, 2), { ...parameters, ...ARC_SHADERS }),
-    createShaderMesh(sparkQuads, { ...parameters, ...SPARK_SHADERS }),
-  ];
-  for (const mesh of meshes) mesh.renderOrder = 3;
-  return meshes;
+  const arc = createShaderMesh(new PlaneGeometry(2, 2), { ...parameters, ...ARC_SHADERS });
+  const sparks = createShaderMesh(sparkQuads, { ...parameters, ...SPARK_SHADERS });
+  arc.renderOrder = sparks.renderOrder = 3;
+  return { arc, sparks };
 }

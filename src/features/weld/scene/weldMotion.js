@@ -2,31 +2,33 @@ import { Vector3 } from 'three';
 import { clampValue, interpolateLinear } from '../../../common/math/scalar.js';
 import { START_STICKOUT_MM } from '../../../common/tracking/torch/grip.js';
 import {
+  COLUMN_COUNT,
   COUPON_LENGTH_MM,
   getSectionIndex,
   getSectionSurfaceMm,
   ROOT_COLUMN_INDEX,
 } from '../../../common/welding/beadGeometry.js';
-import { getBaseHeightMm } from '../../../common/welding/jointProfile.js';
 import { createFader } from './lens.js';
 import { computeGunDirection } from './weldView.js';
 
 /** The eye follows the gun with a lag, so that an unsteady hand moves the gun and not the coupon. */
 const FOLLOW_TIME_CONSTANT_S = 0.4;
-const ZOOM_TIME_CONSTANT_S = 0.18;
 
 /** Hides the steps between grid cells as the wire moves over the bead. */
 const HEIGHT_TIME_CONSTANT_S = 0.15;
 
-const LENS_FADE = { riseS: 0.15, fallS: 1 };
-const ARC_FADE = { riseS: 0.1, fallS: 0.15 };
+/** A tip this far off the coupon is out of view. Further off, it could pass behind the camera. */
+const MAX_TIP_OFFSET_MM = 150;
 
+const LENS_FADE = { riseS: 0.15, fallS: 1 };
+const ARC_FADE = { riseS: 0.1, fallS: 0 };
+
+/** Beside the height field, the gun stays at the height of its edge. */
 function getSurfaceHeightMm(geometry, distanceMm, acrossMm) {
   const columnIndex = ROOT_COLUMN_INDEX + Math.round(acrossMm / geometry.columnSpacingMm);
-  return (
-    getSectionSurfaceMm(geometry, getSectionIndex(distanceMm))[columnIndex] ??
-    getBaseHeightMm(geometry, acrossMm)
-  );
+  return getSectionSurfaceMm(geometry, getSectionIndex(distanceMm))[
+    clampValue(columnIndex, 0, COLUMN_COUNT - 1)
+  ];
 }
 
 function followValue(value, goal, elapsedS, timeConstantS) {
@@ -40,16 +42,16 @@ function followValue(value, goal, elapsedS, timeConstantS) {
 export function createWeldMotion(setup, targets, geometry) {
   const lensFader = createFader(LENS_FADE);
   const arcFader = createFader(ARC_FADE);
-  const startPoint = new Vector3(targets.startDistanceMm, targets.aimAcrossMm, targets.aimHeightMm);
+
   let sampleTimeS = null;
 
   const state = {
     timeS: 0,
-    tip: startPoint.clone(),
-    focus: startPoint.clone(),
+    tip: new Vector3(targets.startDistanceMm, targets.aimAcrossMm, targets.aimHeightMm),
+    followedDistanceMm: targets.startDistanceMm,
     gunDirection: computeGunDirection(setup, targets, new Vector3()),
     stickoutMm: START_STICKOUT_MM,
-    closeness: 0,
+
     lensLevel: 0,
     arcLevel: 0,
   };
@@ -62,21 +64,26 @@ export function createWeldMotion(setup, targets, geometry) {
     sampleTimeS = torch.timeS;
     state.timeS += elapsedS;
 
-    const acrossMm = targets.aimAcrossMm + torch.aimOffsetMm;
-    const heightMm = getSurfaceHeightMm(geometry, torch.distanceMm, acrossMm);
-    state.tip.set(
-      torch.distanceMm,
-      acrossMm,
-      followValue(state.tip.z, heightMm, easingS, HEIGHT_TIME_CONSTANT_S),
+    const distanceMm = clampValue(torch.distanceMm, -MAX_TIP_OFFSET_MM, COUPON_LENGTH_MM + MAX_TIP_OFFSET_MM);
+    const acrossMm = clampValue(
+      targets.aimAcrossMm + torch.aimOffsetMm,
+      -MAX_TIP_OFFSET_MM,
+      MAX_TIP_OFFSET_MM,
     );
-    const focusDistanceMm = clampValue(torch.distanceMm, 0, COUPON_LENGTH_MM);
-    state.focus.x = followValue(state.focus.x, focusDistanceMm, easingS, FOLLOW_TIME_CONSTANT_S);
+    const heightMm = getSurfaceHeightMm(geometry, distanceMm, acrossMm);
+    state.tip.set(distanceMm, acrossMm, followValue(state.tip.z, heightMm, easingS, HEIGHT_TIME_CONSTANT_S));
+    const onCouponMm = clampValue(torch.distanceMm, 0, COUPON_LENGTH_MM);
+    state.followedDistanceMm = followValue(
+      state.followedDistanceMm,
+      onCouponMm,
+      easingS,
+      FOLLOW_TIME_CONSTANT_S,
+    );
     computeGunDirection(setup, torch, state.gunDirection);
     state.stickoutMm = torch.stickoutMm;
 
     state.lensLevel = lensFader.updateLevel(isArcOn, easingS);
     state.arcLevel = arcFader.updateLevel(isArcOn, easingS);
-    state.closeness = followValue(state.closeness, hasStruck ? 1 : 0, easingS, ZOOM_TIME_CONSTANT_S);
   }
 
   return { state, addFrame };

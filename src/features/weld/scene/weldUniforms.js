@@ -1,9 +1,9 @@
-// The values that the weld scene's shaders share. shaders/weldLighting.js and puddleGlsl.js document each.
+// The values that the weld scene's shaders share. Each is described where shaders/ declares it.
 
 import { Color, RedFormat, Vector2, Vector3, Vector4 } from 'three';
 import { clampValue } from '../../../common/math/scalar.js';
 import { colors } from '../../../common/theme/theme.js';
-import { SECTION_COUNT } from '../../../common/welding/beadGeometry.js';
+import { getSectionIndex, SECTION_COUNT } from '../../../common/welding/beadGeometry.js';
 import { createFloatTexture } from '../../../components/coupon-scene/model/meshes.js';
 
 /** Any bead has stopped glowing by this age. It stands in for the infinite age of unwelded sections. */
@@ -39,9 +39,11 @@ export function createWeldUniforms(targets) {
     arcTop: { value: new Vector3() },
     puddleCenter: { value: new Vector2() },
     puddleSize: { value: new Vector4(1, 1, 1, 1) },
+    spotAcrossMm: { value: 0 },
     puddleState: { value: new Vector3() },
     ageMap: { value: createFloatTexture(agesS, SECTION_COUNT, 1, RedFormat) },
     aimLine: { value: new Vector4(startDistanceMm, endDistanceMm, aimAcrossMm, weaveHalfWidthMm) },
+    aimOpacity: { value: 1 },
     pointMm: { value: 1 },
     paceMarker: { value: new Vector2() },
     aimColor: { value: createDisplayColor(colors.text) },
@@ -50,13 +52,23 @@ export function createWeldUniforms(targets) {
   };
 }
 
+/** Returns how far the arc stands from the middle of the bead just behind it. */
+function measureArcOffsetMm({ puddle, geometry }) {
+  const { toeMinMm, toeMaxMm } = geometry.layers.at(-1).sections;
+  const index = getSectionIndex(puddle.distanceMm - puddle.widthMm / 4);
+  return toeMaxMm[index] > toeMinMm[index] ? puddle.acrossMm - (toeMinMm[index] + toeMaxMm[index]) / 2 : 0;
+}
+
 /** Copies the simulation's puddle, and each section's time since it froze, as of sample time `timeS`. */
-export function updatePuddleUniforms(uniforms, { simulation, targets }, timeS) {
+export function updatePuddleUniforms(uniforms, simulation, timeS) {
   const { puddle, lastMoltenTimeS } = simulation;
   uniforms.puddleCenter.value.set(puddle.distanceMm, puddle.acrossMm);
   const halfWidthMm = puddle.widthMm / 2;
+  // In a weave the puddle's front leans toward the arc, and narrows so that it stays between the toes.
+  const spotOffsetMm = measureArcOffsetMm(simulation) / 2;
   const spotRadiusMm =
-    ARC_SPOT_FRACTION * Math.max(halfWidthMm - targets.weaveHalfWidthMm, 0.6 * halfWidthMm);
+    ARC_SPOT_FRACTION * Math.max(halfWidthMm - Math.abs(spotOffsetMm) / 2, halfWidthMm / 2);
+  uniforms.spotAcrossMm.value = puddle.acrossMm - spotOffsetMm;
   uniforms.puddleSize.value
     .set(puddle.frontLengthMm, puddle.tailLengthMm, halfWidthMm, spotRadiusMm)
     .clampScalar(MIN_PUDDLE_SIZE_MM, Infinity);

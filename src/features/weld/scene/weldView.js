@@ -1,7 +1,7 @@
 // Where the welder's eye and the gun are, in model space (coupon-scene/model/couponShape.js).
 
 import { Matrix4, Vector3 } from 'three';
-import { computeRamp, interpolateLinear, RADIANS_PER_DEGREE } from '../../../common/math/scalar.js';
+import { RADIANS_PER_DEGREE } from '../../../common/math/scalar.js';
 import { getJointAxes, getSquareWorkDeg } from '../../../common/tracking/torch/grip.js';
 
 /** As in the booth, the eye is ahead of the gun and to one side, and looks in under the nozzle. */
@@ -10,11 +10,6 @@ const EYE_ASIDE_DEG = 17;
 
 /** The gun is drawn leaning this much further from the eye than it is, to keep the puddle's tail in view. */
 const GUN_LEAN_DEG = 30;
-
-/** The uncovered view's shorter side spans this much while the arc is on, from thin sheet to thick plate. */
-const VIEW_SPAN_RANGE_MM = { min: 40, max: 62 };
-const FULL_SPAN_THICKNESS_IN = 0.375;
-const HOOD_UP_SPAN_MM = 112;
 
 /** Returns the sign of `acrossMm` toward which the gun appears: up the screen, or toward the hand. */
 export function getGunSide({ position }) {
@@ -47,11 +42,4 @@ export function computeGunDirection(setup, { travelDeg, workDeg }, target) {
     -travelDeg,
     getSquareWorkDeg(setup) - workDeg + getGunSide(setup) * GUN_LEAN_DEG,
   );
-}
-
-/** `closeness` runs from 0, which shows the gun and most of the coupon, to 1, which shows the puddle. */
-export function getViewSpanMm({ thicknessIn }, closeness) {
-  const { min, max } = VIEW_SPAN_RANGE_MM;
-  const closeSpanMm = interpolateLinear(min, max, computeRamp(thicknessIn, 0, FULL_SPAN_THICKNESS_IN));
-  return interpolateLinear(HOOD_UP_SPAN_MM, closeSpanMm, closeness);
 }

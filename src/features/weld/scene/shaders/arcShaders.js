@@ -12,7 +12,7 @@ export const ARC_SHADERS = {
 
     void main() {
       quadPoint = position.xy;
-      offsetMm = position.xy * (16.0 + 3.0 * puddleSize.z);
+      offsetMm = position.xy * (16.0 + 3.0 * puddleSize.z) * sign(arcLevel);
       gl_Position = projectionMatrix * vec4(arcBase + vec3(offsetMm, 0.0), 1.0);
     }
   `,
@@ -69,7 +69,7 @@ export const SPARK_SHADERS = {
       vec3 head = getSparkPosition(velocity, ageS + 0.001);
       vec3 tail = getSparkPosition(velocity, max(ageS - STREAK_DURATION_S, 0.0));
       vec2 direction = normalize(head.xy - tail.xy);
-      bool isFlying = index < float(${SPARK_COUNT}) * (0.22 + 0.78 * puddleState.z);
+      bool isFlying = arcLevel > 0.0 && index < float(${SPARK_COUNT}) * (0.22 + 0.78 * puddleState.z);
       float halfWidthMm = isFlying ? 0.12 + (0.16 + 0.25 * puddleState.z) * launch.z * launch.z : 0.0;
       vec3 viewPosition = mix(tail, head, 0.5 + 0.5 * position.x) + vec3(-direction.y, direction.x, 0.0) * halfWidthMm * position.y;
 

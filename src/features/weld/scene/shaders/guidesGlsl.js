@@ -3,6 +3,7 @@ export const GUIDES_GLSL = /* glsl */ `
   uniform vec4 aimLine; // Start distance, end distance, across, and the weave's half width, in millimetres
   uniform vec2 paceMarker; // Distance, and 1 when shown
   uniform float pointMm; // The size of one layout point
+  uniform float aimOpacity;
   uniform vec3 aimColor;
   uniform vec3 paceColor;
 
@@ -32,7 +33,7 @@ export const GUIDES_GLSL = /* glsl */ `
   }
 
   vec3 drawGuides(vec3 color, vec3 position, bool isWelded, float pixelMm) {
-    if (!isWelded) color = mix(color, aimColor, getAimCoverage(position.xy, pixelMm) * mix(0.85, 0.4, lensLevel));
+    if (!isWelded) color = mix(color, aimColor, getAimCoverage(position.xy, pixelMm) * aimOpacity * mix(0.85, 0.4, lensLevel));
     float depthMm = getPaceMarkerDepthMm(position);
     color *= 1.0 - 0.7 * paceMarker.y * smoothstep(-2.5 * pointMm, -pointMm, depthMm);
     return mix(color, paceColor, paceMarker.y * smoothstep(-0.5 * pixelMm, 0.5 * pixelMm, depthMm));

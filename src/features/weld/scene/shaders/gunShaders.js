@@ -39,13 +39,14 @@ export const GUN_SHADERS = {
       vec3 normal = normalize(normalMatrix * modelNormal);
       // Light that the plates throw back keeps the gun's outline readable through the lens.
       vec3 bounce = computeStudioRadiance(surface, normal, -normalize(viewPosition)) * vec3(0.75, 1.0, 0.8);
-      float bounceLevel = 0.55 * arcLevel * lensExposure * exp(-distance(viewPosition, arcBase) / 26.0);
+      float bounceLevel = 0.7 * arcLevel * lensExposure * exp(-distance(viewPosition, arcBase) / 26.0);
 
       // Whatever the hand does, a part that comes between the eye and the puddle turns to glass.
       float fromArcMm = distance(viewPosition.xy * arcBase.z / viewPosition.z, arcBase.xy);
       float clearRadiusMm = max(puddleSize.z, 3.0);
       float opacity = 1.0 - 0.85 * partFinish.z * fadeOut(0.8 * clearRadiusMm, 1.3 * clearRadiusMm, fromArcMm);
-      gl_FragColor = vec4(convertToDisplayColor(computeWeldRadiance(surface, modelPosition) + bounceLevel * bounce), opacity);
+      vec3 wireGlow = vec3(1.6, 0.5, 0.1) * (1.0 - partFinish.z) * arcLevel * exp(-distance(viewPosition, arcTop) / 1.6);
+      gl_FragColor = vec4(convertToDisplayColor(computeWeldRadiance(surface, modelPosition) + bounceLevel * bounce + wireGlow), opacity);
     }
   `,
 };

@@ -51,11 +51,10 @@ export const HOT_METAL_GLSL = /* glsl */ `
     vec3 reflection = reflect(normalize(viewPosition), normal);
 
     // Liquid steel radiates less than the oxidized solid behind it, and mirrors the arc and the lit fume.
-    float heat = mix(0.98, 0.68, smoothstep(0.0, 0.95, radius)) * (0.66 + 0.34 * reflection.z) + 0.12 * reflection.y;
-    float arcImage = smoothstep(0.86, 0.95, dot(reflection, normalize(arcTop - viewPosition)));
-    float fumeImage = smoothstep(0.9, 0.945, dot(reflection, vec3(-0.1, 0.79, 0.6)));
-    float plateImage = fadeOut(-0.1, 0.35, reflection.z);
-    vec3 mirrored = vec3(0.85, 1.0, 0.9) * (0.8 * arcImage * arcLevel + 1.5 * fumeImage) + 0.2 * LENS_GREEN * plateImage * arcLevel;
+    float heat = mix(0.92, 0.7, smoothstep(0.0, 0.95, radius)) * (0.68 + 0.32 * reflection.z) + 0.12 * reflection.y;
+    float arcImage = smoothstep(0.9, 0.96, dot(reflection, normalize(arcTop - viewPosition)));
+    float fumeImage = smoothstep(0.94, 0.965, dot(reflection, vec3(0.15, 0.72, 0.68)));
+    vec3 mirrored = vec3(0.85, 1.0, 0.9) * (0.55 * arcImage * arcLevel + 1.5 * fumeImage);
     return getIncandescence(heat) + mirrored * mix(1.0, lensExposure, lensLevel);
   }
 `;

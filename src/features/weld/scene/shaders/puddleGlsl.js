@@ -14,10 +14,11 @@ export const PUDDLE_GLSL = /* glsl */ `
     return sqrt(pow(behind, 3.5) + pow(side, 2.0 - 0.85 * pointedness * min(behind, 1.0)));
   }
 
-  // Blends the pool with the round spot that the arc melts wherever it stands.
+  // Blends the pool with the round spot that the arc melts, which gives the puddle its blunt front.
   float getPuddleRadius(vec2 point, float lateral) {
     vec2 offsetMm = point - puddleCenter;
-    vec2 spotOffset = offsetMm * vec2(offsetMm.x > 0.0 ? 0.9 : 0.55, 1.0) / puddleSize.w;
+    float spotLengthMm = offsetMm.x > 0.0 ? max(puddleSize.w, puddleSize.x + SECTION_SPACING_MM) : 1.8 * puddleSize.w;
+    vec2 spotOffset = vec2(offsetMm.x, point.y - spotAcrossMm) / vec2(spotLengthMm, puddleSize.w);
     vec2 radii = vec2(getPoolRadius(offsetMm.x, lateral), length(spotOffset));
     float overlap = max(0.25 - abs(radii.x - radii.y), 0.0);
     return max(min(radii.x, radii.y) - overlap * overlap, 1e-4);
@@ -31,14 +32,22 @@ export const PUDDLE_GLSL = /* glsl */ `
     return arcLevel * puddleSize.z * ((0.05 + 0.45 * puddleState.x) * bulge - 0.1 * dent);
   }
 
+  // Each cell of a grid that drifts toward the tail holds one bubble, which swells and bursts.
+  float getBubbleHeight(vec2 offset) {
+    vec2 gridPoint = mat2(1.5, 0.8, -0.8, 1.5) * (offset + vec2(0.8 * timeS, 0.0));
+    vec4 bubble = sampleNoise(floor(gridPoint));
+    float radius = 0.15 + 0.27 * fract(2.3 * timeS + bubble.z);
+    return radius * fadeOut(0.0, radius, distance(fract(gridPoint), 0.42 + 0.16 * bubble.xy));
+  }
+
   // Waves that spread from the arc, and bubbles where shielding is lost.
   float getPuddleWavesMm(vec2 point) {
     vec2 offset = (point - puddleCenter) / puddleSize.z;
     float fromArc = length(offset) + 0.3 * offset.x;
     float wobble = sampleNoise(1.1 * offset + vec2(2.3, 1.1) * timeS).x;
-    float waves = 0.026 * sin(14.0 * fromArc - 15.0 * timeS + 3.0 * wobble) * smoothstep(0.15, 0.5, fromArc) * exp(-0.45 * fromArc);
-    float bubbles = smoothstep(0.4, 0.9, sampleFractalNoise(2.2 * offset + vec2(3.1, -2.2) * timeS).y);
-    return arcLevel * puddleSize.z * (waves * (1.0 + puddleState.z) + 0.3 * puddleState.y * bubbles);
+    float waves = 0.022 * sin(14.0 * fromArc - 15.0 * timeS + 3.0 * wobble) * smoothstep(0.15, 0.5, fromArc) * exp(-0.45 * fromArc);
+    float bubbles = puddleState.y > 0.0 ? getBubbleHeight(offset) : 0.0;
+    return arcLevel * puddleSize.z * (waves * (1.0 + 0.5 * puddleState.z) + 0.45 * puddleState.y * bubbles);
   }
 `;
 

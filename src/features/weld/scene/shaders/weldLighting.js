@@ -12,6 +12,7 @@ export const WELD_UNIFORMS_GLSL = /* glsl */ `
   uniform vec3 arcTop; // The wire's end, in view space
   uniform vec2 puddleCenter;
   uniform vec4 puddleSize; // Front length, tail length, half width and the arc spot's radius, in millimetres
+  uniform float spotAcrossMm;
   uniform vec3 puddleState; // Sag, shielding loss and spatter rate, from 0 to 1
 
   const vec3 LENS_GREEN = vec3(0.26, 1.0, 0.46);
@@ -28,7 +29,7 @@ export const WELD_SURFACE_GLSL = /* glsl */ `
     float reachMm = 7.0 + 1.2 * puddleSize.z;
     float irradiance = arcLevel * 3.6 * pow(1.0 + dot(toLight, toLight) / (reachMm * reachMm), -1.5);
     toLight = normalize(toLight);
-    float diffuse = max(0.85 * dot(normal, toLight) + 0.15, 0.0);
+    float diffuse = 0.14 + 0.86 * max(dot(normal, toLight), 0.0);
     float shininess = 1.5 / (surface.roughness * surface.roughness);
     float highlight = pow(max(dot(normal, normalize(toLight - normalize(viewPosition))), 0.0), shininess);
     return surface.albedo * surface.occlusion * irradiance * diffuse * (1.0 + 0.2 * shininess * surface.metalness * highlight);
