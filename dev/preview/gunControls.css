@@ -69,7 +69,7 @@
   white-space: nowrap;
 }
 
-.control-panel .clock-notice {
+.control-panel button.clock-notice {
   border-color: #ffd04d;
   color: #ffd04d;
 }

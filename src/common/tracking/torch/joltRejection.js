@@ -5,16 +5,15 @@ const THUMB_PRESS_S = 0.3;
 /** A hand turns the phone by more than this within a second. A vibration on a table does not. */
 const MIN_PICK_UP_RAD = 0.5 * RADIANS_PER_DEGREE;
 
-/** Holds every reading except the distance at its value from just before the thumb press. */
+/** Holds the readings at their values from just before the thumb press. */
 export function createThumbPressFilter(initialReadings) {
   let heldReadings = initialReadings;
   let arcTimeS = 0;
 
   function filterReadings(readings, stepS, isArcOn) {
     arcTimeS = isArcOn ? arcTimeS + stepS : 0;
-    if (isArcOn && arcTimeS <= THUMB_PRESS_S) return { ...heldReadings, distanceMm: readings.distanceMm };
-    heldReadings = readings;
-    return readings;
+    if (!isArcOn || arcTimeS > THUMB_PRESS_S) heldReadings = readings;
+    return heldReadings;
   }
 
   return { filterReadings };

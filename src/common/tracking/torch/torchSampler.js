@@ -55,11 +55,10 @@ export function createTorchSampler({ setup, targets, sensitivity = 1, gripOffset
   }
 
   function getRawReadings(state) {
-    const stickoutMm = START_STICKOUT_MM + sensitivity * tip.extensionMm;
     return {
       distanceMm: tip.distanceMm,
       aimOffsetMm: sensitivity * tip.centerMm + tip.weaveMm,
-      stickoutMm: clampValue(stickoutMm, MIN_STICKOUT_MM, MAX_STICKOUT_MM),
+      stickoutMm: START_STICKOUT_MM + sensitivity * tip.extensionMm,
       ...jointFrame.measureAngles(state),
     };
   }
@@ -103,6 +102,7 @@ export function createTorchSampler({ setup, targets, sensitivity = 1, gripOffset
     return {
       timeS: previousTimeS,
       ...filter.readings,
+      stickoutMm: clampValue(filter.readings.stickoutMm, MIN_STICKOUT_MM, MAX_STICKOUT_MM),
       trackingSource: state.source,
       isSpeedEstimated: state.source === 'gyro' || !state.isScaleMeasured,
     };
