@@ -71,7 +71,7 @@ function bindMouse({ input, isEnabled, onInput }) {
   let previousEvent = null;
 
   window.addEventListener('pointerdown', (event) => {
-    previousEvent = isEnabled() && event.target.closest(TRIGGER_SELECTOR) ? event : null;
+    previousEvent = event.isTrusted && isEnabled() && event.target.closest(TRIGGER_SELECTOR) ? event : null;
   });
   window.addEventListener('pointermove', (event) => {
     if (!previousEvent || event.buttons === 0) return;
