@@ -15,6 +15,7 @@ import { DisclaimerScreen } from './features/settings/DisclaimerScreen.js';
 import { HelpScreen } from './features/settings/HelpScreen.js';
 import { PrivacyScreen } from './features/settings/PrivacyScreen.js';
 import { SettingsScreen } from './features/settings/SettingsScreen.js';
+import { usePendingPurchaseCheck } from './features/settings/usePendingPurchaseCheck.js';
 import { DoorChartScreen } from './features/setup/DoorChartScreen.js';
 import { SetupScreen } from './features/setup/SetupScreen.js';
 import { ImportScreen } from './features/sharing/ImportScreen.js';
@@ -31,6 +32,7 @@ const NO_SWIPE_BACK = { gestureEnabled: false };
 export function AppNavigator() {
   const isCalibrated = useSelector((state) => state.settings.calibratedAt !== null);
   const isMotionReduced = useReducedMotion();
+  usePendingPurchaseCheck();
   return (
     <Stack.Navigator
       screenOptions={isMotionReduced ? { ...SCREEN_OPTIONS, animation: 'none' } : SCREEN_OPTIONS}

@@ -1,3 +1,33 @@
+function createSettingsScenario({ billing = {}, control, scrollText }) {
+  async function run(preview) {
+    preview.services.billing.switches.setValues(billing);
+    await preview.openScreen('Settings');
+    if (control) await preview.pressControl(control);
+    if (scrollText) await preview.scrollToText(scrollText);
+  }
+  return { run };
+}
+
+function createBuyScenario(buyOutcome, scrollText) {
+  return createSettingsScenario({ billing: { buyOutcome }, control: 'Remove ads', scrollText });
+}
+
 export const SETTINGS_SCENARIOS = {
-  'settings-purchase-none': { run: (preview) => preview.openScreen('Settings') },
+  settings: createSettingsScenario({}),
+  'settings-purchase-none': createSettingsScenario({ scrollText: 'Remove ads' }),
+  'settings-purchase-pending': createBuyScenario('pending', 'Your purchase is pending'),
+  'settings-purchase-owned': createBuyScenario('owned', 'Ads are removed'),
+  'settings-purchase-failed': createBuyScenario('failed', "That didn't go through"),
+  'settings-purchase-unavailable': createSettingsScenario({
+    billing: { isAvailable: false },
+    scrollText: 'The store is unavailable',
+  }),
+  'settings-nothing-to-restore': createSettingsScenario({
+    control: 'Restore purchase',
+    scrollText: 'Nothing to restore',
+  }),
+  'settings-delete-confirmation': createSettingsScenario({ control: 'Delete all data' }),
+  'settings-disclaimer': createSettingsScenario({ control: 'Practice-aid notice' }),
+  'settings-privacy': createSettingsScenario({ control: 'Privacy' }),
+  'settings-help': createSettingsScenario({ control: 'Help and glossary' }),
 };

@@ -48,9 +48,14 @@ export const settingsSlice = createSlice({
       settings.difficulty = difficulty;
       settings.sensitivity = DIFFICULTIES[difficulty].initialSensitivity;
     },
-    recordPurchase(settings, { payload: { state, verifiedAt } }) {
-      settings.purchase = { productId: REMOVE_ADS_PRODUCT_ID, state, verifiedAt };
-      settings.adsRemoved = state === 'owned';
+    recordPurchase: {
+      prepare: (state) => ({
+        payload: { productId: REMOVE_ADS_PRODUCT_ID, state, verifiedAt: new Date().toISOString() },
+      }),
+      reducer(settings, { payload: purchase }) {
+        settings.purchase = purchase;
+        settings.adsRemoved = purchase.state === 'owned';
+      },
     },
     /** Restores every default except the purchase. */
     resetUserData({ purchase, adsRemoved }) {
