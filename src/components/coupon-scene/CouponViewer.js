@@ -50,7 +50,7 @@ function SlideButtons({ stage }) {
 function ViewButtons({ stage, zoom }) {
   return (
     <Row justify="center" style={[styles.overlay, styles.viewButtons]}>
-      <IconButton isFilled icon="rotate-3d-variant" label="Turn over" onPress={stage.turnCouponOver} />
+      <IconButton isFilled icon="flip-vertical" label="Turn over" onPress={stage.turnCouponOver} />
       <IconButton isFilled icon="rotate-360" label="Rotate" onPress={stage.rotateOneStep} />
       <IconButton
         isFilled

@@ -3,6 +3,9 @@ import { memo, useEffect, useRef } from 'react';
 import { PixelRatio } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 
+/** The GL surface takes its new size some time after layout, with no event, and that clears it. */
+const SURFACE_RESIZE_DELAY_MS = 200;
+
 /** expo-gl always renders at the screen's density, so a lower one takes a smaller view, scaled up. */
 function createCanvasStyle(scale) {
   const size = `${100 / scale}%`;
@@ -26,10 +29,11 @@ function StageRenderer({ stage, scale }) {
 
   useEffect(() => () => drawnStageRef.current?.freeResources(), []);
   useEffect(() => stage.connectCanvas(invalidate), [stage, invalidate]);
-  useEffect(
-    () => stage.setSize({ width: size.width * scale, height: size.height * scale }),
-    [stage, size, scale],
-  );
+  useEffect(() => {
+    stage.setSize({ width: size.width * scale, height: size.height * scale });
+    const timeoutId = setTimeout(stage.requestDraw, SURFACE_RESIZE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [stage, size, scale]);
   useEffect(() => appState.subscribe((isActive) => isActive && stage.requestDraw()), [appState, stage]);
 
   // A positive priority turns off fiber's own rendering, so the stage decides which frames are drawn.

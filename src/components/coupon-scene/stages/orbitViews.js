@@ -23,7 +23,7 @@ const OVERVIEW_ELEVATIONS_DEG = { bead_on_plate: 46, lap: 38, t_joint: 30, v_gro
 const OVERVIEW_MARGIN_MM = 5;
 const SECTION_AZIMUTH_DEG = 70;
 const SECTION_ELEVATION_DEG = 13;
-const SECTION_FRAME_PER_WELD_SIZE = 1.9;
+const SECTION_FRAME_PER_WELD_SIZE = 2.2;
 
 const SETTLED_TOLERANCE = 0.005;
 

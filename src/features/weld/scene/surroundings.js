@@ -1,4 +1,4 @@
-import { AdditiveBlending, DoubleSide, InstancedBufferGeometry, PlaneGeometry, Vector2 } from 'three';
+import { DoubleSide, InstancedBufferGeometry, PlaneGeometry, Vector2 } from 'three';
 import { COUPON_LENGTH_MM } from '../../../common/welding/beadGeometry.js';
 import { getPlateOutlines } from '../../../common/welding/jointPlates.js';
 import { JOINTS } from '../../../common/welding/options.js';
@@ -37,7 +37,7 @@ export function createArcMeshes(uniforms) {
     transparent: true,
     depthTest: false,
     depthWrite: false,
-    blending: AdditiveBlending,
+    premultipliedAlpha: true,
   };
   const sparkQuads = new InstancedBufferGeometry().copy(new PlaneGeometry(2, 2));
   sparkQuads.instanceCount = SPARK_COUNT;

@@ -7,7 +7,7 @@ const WELDING_SPAN_RANGE_MM = { min: 36, max: 62 };
 const WIDEST_SPAN_THICKNESS_IN = 0.375;
 
 /** Along the joint, once the pass is complete. */
-const REVIEW_SPAN_MM = 1.12 * COUPON_LENGTH_MM;
+const REVIEW_SPAN_MM = 1.2 * COUPON_LENGTH_MM;
 
 const ZOOM_DURATION_S = 0.45;
 

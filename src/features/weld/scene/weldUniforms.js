@@ -23,7 +23,7 @@ function createDisplayColor(hexColor) {
 
 /** The arc lengthens with voltage, and is drawn shorter at low current to suit the smaller puddle. */
 export function getArcLengthMm({ voltageRatio, amps }) {
-  const lengthMm = (1.2 + amps / 110) * (1 + 2.5 * (voltageRatio - 1));
+  const lengthMm = (1.2 + amps / 85) * (1 + 2.5 * (voltageRatio - 1));
   return clampValue(lengthMm, ARC_LENGTH_RANGE_MM.min, ARC_LENGTH_RANGE_MM.max);
 }
 
@@ -43,6 +43,7 @@ export function createWeldUniforms(targets) {
     puddleState: { value: new Vector3() },
     ageMap: { value: createFloatTexture(agesS, SECTION_COUNT, 1, RedFormat) },
     aimLine: { value: new Vector4(startDistanceMm, endDistanceMm, aimAcrossMm, weaveHalfWidthMm) },
+    aimHeightMm: { value: targets.aimHeightMm },
     aimOpacity: { value: 1 },
     pointMm: { value: 1 },
     paceMarker: { value: new Vector2() },

@@ -36,8 +36,10 @@ export const ARC_SHADERS = {
       float fume = plume * smoothstep(0.35, 0.8, sampleFractalNoise(offsetMm * vec2(0.14, 0.08) - vec2(0.0, 1.6 * timeS)).x);
 
       vec3 haze = mix(LENS_GREEN, vec3(1.0), 0.35) * (halo + (0.1 + 0.25 * puddleState.y) * fume) * fadeOut(0.3, 1.0, length(quadPoint));
-      vec3 core = vec3(0.45, 0.8, 1.0) * (bell * (0.55 + 0.5 * along) + droplet);
-      gl_FragColor = vec4(arcLevel * (core * min(lensExposure + 0.4, 1.5) + haze * lensExposure), 1.0);
+      // The core covers the puddle, so that it stays blue-white. The haze has no alpha, and only adds light.
+      float core = min(1.25 * bell + droplet, 1.0) * min(lensExposure + 0.4, 1.0);
+      vec3 coreColor = mix(vec3(0.45, 0.78, 1.0), vec3(1.0), bell * bell);
+      gl_FragColor = arcLevel * vec4(core * coreColor + haze * lensExposure, core);
     }
   `,
 };
@@ -86,7 +88,7 @@ export const SPARK_SHADERS = {
     void main() {
       float coverage = (1.0 - abs(streakPoint.y)) * min(0.6 + 0.6 * streakPoint.x, 8.0 - 8.0 * streakPoint.x);
       vec3 color = mix(vec3(1.2, 0.35, 0.05), vec3(1.7, 1.3, 0.6), heat * heat);
-      gl_FragColor = vec4(color * coverage * heat * arcLevel * min(sqrt(lensExposure), 1.3), 1.0);
+      gl_FragColor = vec4(color * coverage * heat * arcLevel * min(sqrt(lensExposure), 1.3), 0.0);
     }
   `,
 };

@@ -3,6 +3,7 @@ export const GUIDES_GLSL = /* glsl */ `
   uniform vec4 aimLine; // Start distance, end distance, across, and the weave's half width, in millimetres
   uniform vec2 paceMarker; // Distance, and 1 when shown
   uniform float pointMm; // The size of one layout point
+  uniform float aimHeightMm;
   uniform float aimOpacity;
   uniform vec3 aimColor;
   uniform vec3 paceColor;
@@ -24,10 +25,9 @@ export const GUIDES_GLSL = /* glsl */ `
 
   // Two arrowheads that point at the joint from outside the puddle. Returns the distance inside them.
   float getPaceMarkerDepthMm(vec3 position) {
-    // Sliding each point along the line of sight to the arc's height keeps sloping plates from skewing them.
+    // Sliding each point along the line of sight to the puddle's height keeps sloping plates from skewing them.
     vec3 toEye = transpose(normalMatrix)[2];
-    float aboveArcMm = dot((modelViewMatrix * vec4(position, 1.0)).xyz - arcBase, normalMatrix[2]);
-    vec2 point = position.xy - aboveArcMm * toEye.xy / toEye.z;
+    vec2 point = position.xy - (position.z - aimHeightMm - 0.5 * puddleSize.z) * toEye.xy / toEye.z;
     float fromApexMm = abs(point.y - aimLine.z) - min(puddleSize.z + 2.0, 30.0 * columnSpacingMm);
     return min(0.55 * fromApexMm - 0.83 * abs(point.x - paceMarker.x), 14.0 * pointMm - fromApexMm);
   }

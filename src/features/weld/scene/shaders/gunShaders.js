@@ -38,8 +38,12 @@ export const GUN_SHADERS = {
       vec3 viewPosition = (modelViewMatrix * vec4(modelPosition, 1.0)).xyz;
       vec3 normal = normalize(normalMatrix * modelNormal);
       // Light that the plates throw back keeps the gun's outline readable through the lens.
-      vec3 bounce = computeStudioRadiance(surface, normal, -normalize(viewPosition)) * vec3(0.75, 1.0, 0.8);
+      vec3 bounce = computeStudioRadiance(surface, normal, -normalize(viewPosition)) * vec3(0.8, 0.85, 0.7);
+      bounce += (0.1 + albedo) * vec3(0.7, 1.3, 0.9) * pow(clamp(1.0 - normal.z, 0.0, 1.0), 2.5);
       float bounceLevel = 0.7 * arcLevel * lensExposure * exp(-distance(viewPosition, arcBase) / 26.0);
+
+      // The nozzle's own mouth shades its outside from the arc.
+      surface.occlusion = 1.0 - 0.75 * lensLevel * smoothstep(1.5, 3.0, modelPosition.y);
 
       // Whatever the hand does, a part that comes between the eye and the puddle turns to glass.
       float fromArcMm = distance(viewPosition.xy * arcBase.z / viewPosition.z, arcBase.xy);

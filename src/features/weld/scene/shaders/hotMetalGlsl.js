@@ -54,7 +54,7 @@ export const HOT_METAL_GLSL = /* glsl */ `
     float heat = mix(0.92, 0.7, smoothstep(0.0, 0.95, radius)) * (0.68 + 0.32 * reflection.z) + 0.12 * reflection.y;
     float arcImage = smoothstep(0.9, 0.96, dot(reflection, normalize(arcTop - viewPosition)));
     float fumeImage = smoothstep(0.94, 0.965, dot(reflection, vec3(0.15, 0.72, 0.68)));
-    vec3 mirrored = vec3(0.85, 1.0, 0.9) * (0.55 * arcImage * arcLevel + 1.5 * fumeImage);
+    vec3 mirrored = vec3(0.85, 1.0, 0.9) * (0.4 * arcImage * arcLevel + 1.5 * fumeImage);
     return getIncandescence(heat) + mirrored * mix(1.0, lensExposure, lensLevel);
   }
 `;
