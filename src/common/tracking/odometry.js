@@ -12,6 +12,12 @@ const FAST_MOVE_INERTIAL_TIMEOUT_S = 1.5;
 /** After a longer pause in all input, the app was suspended and the old velocity means nothing. */
 const MAX_COASTING_STEP_S = 2;
 
+const RUNAWAY_SPEED_MM_PER_S = 200;
+const RUNAWAY_TIME_S = 1.5;
+
+/** After a loss, the filter needs this many frames to settle on a position and a velocity. */
+const ACQUISITION_MATCH_COUNT = 4;
+
 // Detection and search each cost more than following a frame, so they are rate-limited.
 const RECOVERY_INTERVAL_S = 0.11;
 const WEAK_KEYFRAME_RETRY_INTERVAL_S = 0.5;
@@ -22,12 +28,21 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
   const { pose } = poseFilter;
   const { match, followKeyframe, searchKeyframe } = createKeyframeLocator();
   const previousDisplacement = new Vector3();
+  const lastFix = { timeS: -Infinity, heightMm: pose.heightMm };
   let keyframe = null;
-  let hasFix = false;
+  let isMatched = false;
+  /** Matches still needed before position and velocity can be trusted again. */
+  let remainingMatchCount = 0;
   /** The last time that a frame was matched or became the keyframe. */
   let anchorTimeS = -Infinity;
   let detectionTimeS = -Infinity;
   let failedSearchCount = 0;
+
+  const hasFix = () => isMatched && remainingMatchCount === 0;
+
+  function getInertialTimeoutS() {
+    return pose.velocity.length() > FAST_MOVE_MM_PER_S ? FAST_MOVE_INERTIAL_TIMEOUT_S : INERTIAL_TIMEOUT_S;
+  }
 
   function detectKeyframe(frame) {
     detectionTimeS = pose.timeS;
@@ -46,7 +61,7 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
 
   function discardKeyframe() {
     keyframe = null;
-    hasFix = false;
+    isMatched = false;
     detectionTimeS = -Infinity;
   }
 
@@ -61,36 +76,46 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
     const visualHeightMm =
       pose.keyframeHeightMm + match.translation.clone().add(pose.displacement).dot(pose.surfaceNormal);
     poseFilter.applyConstraints(match.constraints);
-    if (hasFix) {
+    if (hasFix()) {
       const stepMm = pose.displacement.clone().sub(previousDisplacement);
       travelHistory.addStep(pose.timeS, pose.timeS - anchorTimeS, stepMm);
     }
-    hasFix = true;
+    isMatched = true;
+    remainingMatchCount = Math.max(0, remainingMatchCount - 1);
     scaleEstimator.addHeight(frame.timeS, visualHeightMm);
+    lastFix.timeS = pose.timeS;
+    lastFix.heightMm = pose.heightMm;
     anchorToFrame(frame, shouldReplaceKeyframe() ? detectKeyframe(frame) : null);
   }
 
   function relocateCamera(frame) {
-    if (!keyframe || !searchKeyframe(frame.pixels, keyframe, pose)) return false;
-    if (!pose.isCoasting) {
+    // While the IMU knows where the camera is, a search could only find a lookalike, such as the next tile.
+    if (!keyframe || poseFilter.isPositionKnown()) return false;
+    if (!searchKeyframe(frame.pixels, keyframe, pose)) return false;
+    const wasHandled = handlingDetector.wasHandledSince(lastFix.timeS);
+    if (wasHandled && !pose.isCoasting) {
       pose.velocity
         .subVectors(pose.displacement, previousDisplacement)
         .divideScalar(pose.timeS - anchorTimeS);
     }
-    poseFilter.resetMotion();
+    poseFilter.resetMotion(wasHandled);
+    remainingMatchCount = ACQUISITION_MATCH_COUNT;
     return true;
   }
 
   function shouldKeepSearching() {
-    if (!keyframe?.isWellTextured || handlingDetector.wasHandledSince(anchorTimeS)) return false;
+    const wasReliable = keyframe?.isWellTextured && lastFix.timeS === anchorTimeS;
+    if (!wasReliable || handlingDetector.wasHandledSince(lastFix.timeS)) return false;
     return failedSearchCount < HIDDEN_KEYFRAME_SEARCH_COUNT;
   }
 
   function restartFromFrame(frame, candidate) {
-    const isHeightUnknown = pose.isCoasting && handlingDetector.wasHandledSince(anchorTimeS);
+    const isMotionUnknown = pose.isCoasting || pose.timeS - lastFix.timeS > getInertialTimeoutS();
+    const isHeightUnknown = isMotionUnknown && handlingDetector.wasHandledSince(lastFix.timeS);
+    if (isMotionUnknown) poseFilter.assumeMotion(lastFix.heightMm, travelHistory.getMeanVelocity());
     if (isHeightUnknown) scaleEstimator.invalidateScale();
     if (isHeightUnknown || !keyframe) poseFilter.resetEstimate(frame.focalLengthPx);
-    if (pose.isCoasting) poseFilter.resetMotion();
+    if (isMotionUnknown || !keyframe) remainingMatchCount = ACQUISITION_MATCH_COUNT;
     anchorToFrame(frame, candidate);
   }
 
@@ -102,11 +127,17 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
     else restartFromFrame(frame, candidate);
   }
 
+  /** A fast move always starts with an acceleration. Without one, the filter has locked onto noise. */
+  function isRunningAway() {
+    return (
+      pose.velocity.length() > RUNAWAY_SPEED_MM_PER_S &&
+      !handlingDetector.wasHandledSince(pose.timeS - RUNAWAY_TIME_S)
+    );
+  }
+
   function advancePose(timeS) {
-    const isFastMove = pose.velocity.length() > FAST_MOVE_MM_PER_S;
-    const timeoutS = isFastMove ? FAST_MOVE_INERTIAL_TIMEOUT_S : INERTIAL_TIMEOUT_S;
-    if (timeS - pose.timeS > MAX_COASTING_STEP_S) poseFilter.startCoasting(new Vector3());
-    if (!pose.isCoasting && timeS - anchorTimeS > timeoutS)
+    if (timeS - pose.timeS > MAX_COASTING_STEP_S || isRunningAway()) poseFilter.startCoasting(new Vector3());
+    if (!pose.isCoasting && timeS - anchorTimeS > getInertialTimeoutS())
       poseFilter.startCoasting(travelHistory.getMeanVelocity());
     poseFilter.advanceTo(timeS);
     if (keyframe && (poseFilter.hasDiverged() || (pose.isCoasting && !isKeyframeSearchable(pose))))
@@ -118,20 +149,30 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
   function addFrame(frame) {
     const exposureTimeS = frame.timeS + pose.timeOffsetS;
     if (!(exposureTimeS > pose.timeS)) return;
+    const isFirstAfterAnchor = pose.timeS === anchorTimeS;
     advancePose(exposureTimeS);
     const isPredictable = keyframe && !pose.isCoasting;
-    if (isPredictable && followKeyframe(frame.pixels, keyframe, pose, poseFilter.getTolerancePx())) {
+    const isFollowed =
+      isPredictable && followKeyframe(frame.pixels, keyframe, pose, poseFilter.getTolerancePx());
+    if (isFollowed || (isFirstAfterAnchor && relocateCamera(frame))) {
       acceptMatch(frame);
       return;
     }
-    hasFix = false;
+    isMatched = false;
     if (pose.timeS - detectionTimeS >= RECOVERY_INTERVAL_S) recoverTracking(frame);
   }
 
   function advanceWithoutFrame(timeS) {
-    hasFix = false;
+    isMatched = false;
     advancePose(timeS);
   }
 
-  return { match, addFrame, advanceWithoutFrame, discardKeyframe, hasFix: () => hasFix };
+  return {
+    match,
+    addFrame,
+    advanceWithoutFrame,
+    discardKeyframe,
+    hasFix,
+    isAcquiring: () => remainingMatchCount > 0 && !pose.isCoasting,
+  };
 }

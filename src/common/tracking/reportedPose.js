@@ -42,13 +42,30 @@ export function createReportedPose() {
   }
 
   /**
-   * Takes up the estimate's jump when the camera is found again. Errors in height and aim are made up
-   * gradually. The error along `travelVelocity` is dropped: making it up would read as a change of speed.
+   * Leaves the estimate's latest change in height and aim to be made up gradually. The change along
+   * `travelVelocity` is dropped, because making it up would read as a change of speed.
    */
-  function absorbJump(estimate, travelVelocity) {
-    step.subVectors(estimate.position, previousEstimate).projectOnPlane(travelVelocity);
-    if (step.length() <= MAX_CORRECTION_MM) pendingCorrection.add(step);
+  function deferMotion(estimate, travelVelocity) {
+    pendingCorrection.add(
+      step.subVectors(estimate.position, previousEstimate).projectOnPlane(travelVelocity),
+    );
     previousEstimate.copy(estimate.position);
+  }
+
+  /** Moves on at `travelVelocity` while the estimate's position is still settling. */
+  function continueTravel(estimate, travelVelocity, intervalS) {
+    deferMotion(estimate, travelVelocity);
+    position.addScaledVector(travelVelocity, intervalS);
+    followEstimate(estimate, intervalS);
+  }
+
+  function dropLargeCorrection() {
+    if (pendingCorrection.length() > MAX_CORRECTION_MM) pendingCorrection.set(0, 0, 0);
+  }
+
+  /** Call when the estimate has changed without any motion of the phone. */
+  function absorbJump(estimate, travelVelocity) {
+    deferMotion(estimate, travelVelocity);
     orientationOffset.copy(estimate.orientation).invert().premultiply(orientation);
   }
 
@@ -60,5 +77,15 @@ export function createReportedPose() {
     };
   }
 
-  return { position, orientation, heldMotion, convertEstimate, followEstimate, holdPose, absorbJump };
+  return {
+    position,
+    orientation,
+    heldMotion,
+    convertEstimate,
+    followEstimate,
+    holdPose,
+    continueTravel,
+    dropLargeCorrection,
+    absorbJump,
+  };
 }

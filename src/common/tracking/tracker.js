@@ -65,9 +65,13 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
   }
 
   function updatePose(timeS) {
+    const intervalS = timeS - state.timeS;
     poseFilter.predictPose(timeS, estimate);
+    if (odometry.hasFix()) reportedPose.dropLargeCorrection();
     if (restMonitor.isResting()) reportedPose.holdPose(estimate);
-    else reportedPose.followEstimate(estimate, timeS - state.timeS);
+    else if (odometry.isAcquiring())
+      reportedPose.continueTravel(estimate, travelHistory.getMeanVelocity(), intervalS);
+    else reportedPose.followEstimate(estimate, intervalS);
     state.timeS = timeS;
   }
 

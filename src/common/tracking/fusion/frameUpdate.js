@@ -1,4 +1,4 @@
-// The pose filter's measurement step. Up to 96 constraints are first reduced to at most 11 equivalent
+// The pose filter's measurement step. Up to 80 constraints are first reduced to at most 13 equivalent
 // measurements, the rows of the Cholesky factor of their normal equations.
 
 import { Vector3 } from 'three';
@@ -9,6 +9,8 @@ import {
   FOCAL_LENGTH,
   KEYFRAME_ROTATION,
   MEASURED_STATE_COUNT,
+  READOUT_X,
+  READOUT_Y,
   ROTATION,
   STATE_COUNT,
   SURFACE_ROTATION,
@@ -49,6 +51,8 @@ function accumulateNormalEquations(constraints) {
     constraint.bySurfaceRotation.toArray(equation, SURFACE_ROTATION);
     equation[FOCAL_LENGTH] = constraint.byFocalLength;
     equation[DISTORTION] = constraint.byDistortion;
+    equation[READOUT_X] = constraint.byReadoutX;
+    equation[READOUT_Y] = constraint.byReadoutY;
     equation[RESIDUAL_COLUMN] = constraint.residualPx;
     addOuterProduct(equation, INDEPENDENT_FRACTION * constraint.weight, 0);
   }

@@ -10,6 +10,8 @@ import {
   FOCAL_LENGTH,
   GYRO_BIAS,
   KEYFRAME_ROTATION,
+  READOUT_X,
+  READOUT_Y,
   ROTATION,
   SURFACE_ROTATION,
   TIME_OFFSET,
@@ -21,6 +23,9 @@ import {
  * pivots about the torch tip, a middle neck length (4 in) ahead of the camera, and leaves the tip in place.
  */
 const PIVOT_MM = new Vector3(0, 0, -4 * MM_PER_INCH);
+
+/** Keeps the geometry valid when integrated acceleration has carried the camera through the surface. */
+const MIN_HEIGHT_MM = 10;
 
 const vector = new Vector3();
 const rotation = new Quaternion();
@@ -40,13 +45,16 @@ export function createPoseEstimate(heightMm) {
     keyframePosition: new Vector3(),
     keyframeOrientation: new Quaternion(),
     keyframeHeightMm: heightMm,
+    keyframeVelocity: new Vector3(),
+    keyframeAngularVelocity: new Vector3(),
+    keyframeImageSpeedPxPerS: 0,
     /** Points toward the phone. */
     surfaceNormal: WORLD_UP.clone(),
     /** What the attitude filter's bias leaves over: device axes, rad/s. */
     gyroBias: new Vector3(),
     /** Device axes, mm/s². */
     accelerometerBias: new Vector3(),
-    lens: { focalLengthPx: ASSUMED_FOCAL_LENGTH_PX, distortion: 0 },
+    lens: { focalLengthPx: ASSUMED_FOCAL_LENGTH_PX, distortion: 0, readoutXS: 0, readoutYS: 0 },
     /** Added to a frame's timestamp to give its exposure time on the IMU's clock. */
     timeOffsetS: 0,
 
@@ -66,6 +74,11 @@ export function refreshDerivedFields(pose, imuHistory) {
   pose.imageSpeedPxPerS = viewRateRadPerS * pose.lens.focalLengthPx;
 }
 
+/** A match suffers from the motion in its frame and in the keyframe. */
+export function getCombinedImageSpeed(pose) {
+  return Math.hypot(pose.imageSpeedPxPerS, pose.keyframeImageSpeedPxPerS);
+}
+
 /** Sets `target` to the normal of a level bench, or of a plumb wall that the camera faces. */
 export function getAssumedNormal(surface, orientation, target) {
   if (surface !== 'wall') return target.copy(WORLD_UP);
@@ -76,7 +89,10 @@ export function getAssumedNormal(surface, orientation, target) {
 export function moveKeyframeToCamera(pose) {
   pose.keyframePosition.add(pose.displacement);
   pose.keyframeOrientation.copy(pose.orientation);
-  pose.keyframeHeightMm = pose.heightMm;
+  pose.keyframeHeightMm = Math.max(MIN_HEIGHT_MM, pose.heightMm);
+  pose.keyframeVelocity.copy(pose.velocity);
+  pose.keyframeAngularVelocity.copy(pose.angularVelocity);
+  pose.keyframeImageSpeedPxPerS = pose.imageSpeedPxPerS;
   pose.displacement.set(0, 0, 0);
 }
 
@@ -85,6 +101,8 @@ export function resetCalibration(pose, focalLengthPx) {
   pose.accelerometerBias.set(0, 0, 0);
   pose.lens.focalLengthPx = focalLengthPx || ASSUMED_FOCAL_LENGTH_PX;
   pose.lens.distortion = 0;
+  pose.lens.readoutXS = 0;
+  pose.lens.readoutYS = 0;
 }
 
 /** Adds the error state `correction` to `pose`. */
@@ -101,5 +119,7 @@ export function applyCorrection(pose, correction) {
   pose.accelerometerBias.add(readVector(ACCELEROMETER_BIAS));
   pose.lens.focalLengthPx *= 1 + correction[FOCAL_LENGTH];
   pose.lens.distortion += correction[DISTORTION];
+  pose.lens.readoutXS += correction[READOUT_X];
+  pose.lens.readoutYS += correction[READOUT_Y];
   pose.timeOffsetS += correction[TIME_OFFSET];
 }

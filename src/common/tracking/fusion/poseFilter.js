@@ -17,6 +17,7 @@ import {
   resetCalibration,
 } from './poseEstimate.js';
 import {
+  computePositionDeviationPx,
   computeTolerancePx,
   GRAVITY_MM_PER_S2,
   moveUncertaintyToKeyframe,
@@ -28,6 +29,7 @@ import {
   resetUncertainty,
 } from './uncertainty.js';
 
+const MAX_KNOWN_POSITION_DEVIATION_PX = 2.5;
 const ASSUMED_SCALE_ERROR = 0.3;
 const MEASURED_SCALE_ERROR = 0.02;
 /** While coasting, tilt returns to the attitude filter's gravity at this rate. */
@@ -107,12 +109,11 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
       .addScaledVector(getOffsetAcceleration(), -step.intervalS);
     pose.velocity.add(velocityChange);
     const scaleError = pose.isScaleFitted ? MEASURED_SCALE_ERROR : ASSUMED_SCALE_ERROR;
-    propagateMotionUncertainty(
-      covariance,
-      pose,
-      step,
-      (scaleError * velocityChange.length()) / step.intervalS,
-    );
+    const accelerationErrorMmPerS2 = (scaleError * velocityChange.length()) / step.intervalS;
+    const rateChangeRadPerS = imuHistory
+      .getAngularRate(timeS, velocityChange)
+      .distanceTo(imuHistory.getAngularRate(pose.timeS, start));
+    propagateMotionUncertainty(covariance, pose, { ...step, accelerationErrorMmPerS2, rateChangeRadPerS });
   }
 
   function advanceTo(timeS) {
@@ -157,9 +158,16 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
   }
 
   /** Declares position and velocity unknown, so that the next frames set them. */
-  function resetMotion() {
+  function resetMotion(wasHandled) {
     pose.isCoasting = false;
-    resetMotionUncertainty(covariance);
+    resetMotionUncertainty(covariance, wasHandled);
+  }
+
+  /** Call only when the keyframe is about to be replaced. */
+  function assumeMotion(heightMm, velocity) {
+    pose.heightMm = heightMm;
+    pose.velocity.copy(velocity);
+    resetMotion(false);
   }
 
   function multiplyScale(factor) {
@@ -206,7 +214,10 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
     resetMotion,
     multiplyScale,
     assumeHeight,
+    assumeMotion,
     hasDiverged,
+    isPositionKnown: () =>
+      !pose.isCoasting && computePositionDeviationPx(covariance, pose) < MAX_KNOWN_POSITION_DEVIATION_PX,
     getTolerancePx: () => computeTolerancePx(covariance, pose),
     applyTouchOff,
   };

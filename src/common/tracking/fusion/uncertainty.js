@@ -12,6 +12,8 @@ import {
   FOCAL_LENGTH,
   GYRO_BIAS,
   KEYFRAME_ROTATION,
+  READOUT_X,
+  READOUT_Y,
   ROTATION,
   SURFACE_ROTATION,
   TIME_OFFSET,
@@ -21,8 +23,8 @@ import {
 export const GRAVITY_MM_PER_S2 = 9806.65;
 
 export const PRIOR = {
-  displacementMm: 20,
-  velocityMmPerS: 100,
+  weldingMotion: { displacementMm: 3, velocityMmPerS: 12 },
+  handlingMotion: { displacementMm: 20, velocityMmPerS: 200 },
   tiltRad: 2 * RADIANS_PER_DEGREE,
   /** Benches are nearly level and walls nearly plumb. */
   surfaceTiltRad: 0.7 * RADIANS_PER_DEGREE,
@@ -32,6 +34,7 @@ export const PRIOR = {
   measuredGyroBiasRadPerS: 0.03 * RADIANS_PER_DEGREE,
   accelerometerBiasMmPerS2: 80,
   distortion: 0.02,
+  readoutS: 0.02,
   timeOffsetS: 0.02,
   measuredTimeOffsetS: 0.004,
   assumedFocalLengthRatio: 0.04,
@@ -49,6 +52,9 @@ const NOISE_DENSITY = {
 };
 /** Scale and alignment error of the gyro, as a noise density per rad/s. */
 const RELATIVE_ROTATION_NOISE = 0.005;
+
+/** How far the IMU may be from its nominal place. */
+const LEVER_ARM_ERROR_MM = 20;
 
 const column = new Vector3();
 
@@ -70,17 +76,21 @@ function addToVector(covariance, firstIndex, sourceIndex, factors) {
 
 const setAxisVector = (axis, length) => column.set(0, 0, 0).setComponent(axis, length);
 
-/** Returns how far from its predicted pixel a point on the surface can plausibly be: three deviations. */
-export function computeTolerancePx(covariance, pose) {
+export function computePositionDeviationPx(covariance, pose) {
   const varianceMm2 = computeSum(AXES.map((axis) => covariance.getVariance(DISPLACEMENT + axis)));
-  const pixelsPerMm = pose.lens.focalLengthPx / pose.keyframeHeightMm;
-  const timingVariancePx2 = covariance.getVariance(TIME_OFFSET) * pose.imageSpeedPxPerS ** 2;
-  return 3 * Math.sqrt(varianceMm2 * pixelsPerMm ** 2 + timingVariancePx2);
+  return (Math.sqrt(varianceMm2) * pose.lens.focalLengthPx) / pose.keyframeHeightMm;
 }
 
-export function resetMotionUncertainty(covariance) {
-  resetVector(covariance, DISPLACEMENT, PRIOR.displacementMm);
-  resetVector(covariance, VELOCITY, PRIOR.velocityMmPerS);
+/** Returns how far from its predicted pixel a point on the surface can plausibly be: three deviations. */
+export function computeTolerancePx(covariance, pose) {
+  const timingDeviationPx = Math.sqrt(covariance.getVariance(TIME_OFFSET)) * pose.imageSpeedPxPerS;
+  return 3 * Math.hypot(computePositionDeviationPx(covariance, pose), timingDeviationPx);
+}
+
+export function resetMotionUncertainty(covariance, wasHandled) {
+  const { displacementMm, velocityMmPerS } = wasHandled ? PRIOR.handlingMotion : PRIOR.weldingMotion;
+  resetVector(covariance, DISPLACEMENT, displacementMm);
+  resetVector(covariance, VELOCITY, velocityMmPerS);
 }
 
 export function resetGyroBiasUncertainty(covariance) {
@@ -88,7 +98,7 @@ export function resetGyroBiasUncertainty(covariance) {
 }
 
 export function resetUncertainty(covariance, surface) {
-  resetMotionUncertainty(covariance);
+  resetMotionUncertainty(covariance, true);
   resetVector(covariance, ROTATION, PRIOR.tiltRad);
 
   resetVector(covariance, SURFACE_ROTATION, PRIOR.surfaceTiltRad);
@@ -98,6 +108,8 @@ export function resetUncertainty(covariance, surface) {
   resetVector(covariance, ACCELEROMETER_BIAS, PRIOR.accelerometerBiasMmPerS2);
   covariance.resetState(FOCAL_LENGTH, 0);
   covariance.resetState(DISTORTION, PRIOR.distortion);
+  covariance.resetState(READOUT_X, PRIOR.readoutS);
+  covariance.resetState(READOUT_Y, PRIOR.readoutS);
   covariance.resetState(TIME_OFFSET, PRIOR.timeOffsetS);
 }
 
@@ -131,12 +143,8 @@ function integrateVelocityError(covariance, intervalS) {
 }
 
 /** `accelerationErrorMmPerS2` is the part of the acceleration that a wrong scale would leave unexplained. */
-export function propagateMotionUncertainty(
-  covariance,
-  pose,
-  { intervalS, hasSamples },
-  accelerationErrorMmPerS2,
-) {
+export function propagateMotionUncertainty(covariance, pose, step) {
+  const { intervalS, hasSamples, accelerationErrorMmPerS2, rateChangeRadPerS } = step;
   integrateVelocityError(covariance, intervalS / 2);
   // A tilt error lets gravity leak into horizontal acceleration.
   covariance.addScaledState(VELOCITY, ROTATION + 1, GRAVITY_MM_PER_S2 * intervalS);
@@ -148,7 +156,11 @@ export function propagateMotionUncertainty(
   const density = hasSamples
     ? Math.hypot(NOISE_DENSITY.velocityMmPerS, accelerationErrorMmPerS2)
     : NOISE_DENSITY.unmeasuredVelocityMmPerS;
-  addVectorVariance(covariance, VELOCITY, density ** 2 * intervalS);
+  addVectorVariance(
+    covariance,
+    VELOCITY,
+    density ** 2 * intervalS + (LEVER_ARM_ERROR_MM * rateChangeRadPerS) ** 2,
+  );
   addVectorVariance(covariance, ACCELEROMETER_BIAS, NOISE_DENSITY.accelerometerBiasMmPerS2 ** 2 * intervalS);
   integrateVelocityError(covariance, intervalS / 2);
 }

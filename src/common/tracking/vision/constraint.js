@@ -5,6 +5,7 @@ import { Vector3 } from 'three';
 
 const surfaceGradient = new Vector3();
 const pointGradient = new Vector3();
+const pointVelocity = new Vector3();
 
 export const createConstraint = () => ({
   patchIndex: 0,
@@ -20,6 +21,9 @@ export const createConstraint = () => ({
   /** px per relative change. */
   byFocalLength: 0,
   byDistortion: 0,
+  /** px per second. */
+  byReadoutX: 0,
+  byReadoutY: 0,
 });
 
 /** Sets `target` to the patch's shift along `axis` per mm that its point moves, in device axes. */
@@ -32,6 +36,15 @@ function computeDeviceGradient(axis, { warp, devicePoint }, lens, target) {
 }
 
 const getRadiusSquared = ({ x, y, z }) => (x * x + y * y) / (z * z);
+
+function setReadoutDerivatives(constraint, { surfacePoint, devicePoint, keyframeRay }, pose) {
+  const byFrameTime =
+    constraint.byDisplacement.dot(pose.velocity) + constraint.byRotation.dot(pose.angularVelocity);
+  pointVelocity.crossVectors(pose.keyframeAngularVelocity, surfacePoint).add(pose.keyframeVelocity);
+  const byKeyframeTime = surfaceGradient.dot(pointVelocity);
+  constraint.byReadoutX = (byFrameTime * devicePoint.x) / -devicePoint.z + byKeyframeTime * keyframeRay.x;
+  constraint.byReadoutY = (byFrameTime * devicePoint.y) / -devicePoint.z + byKeyframeTime * keyframeRay.y;
+}
 
 /** Fills in the derivatives for the pixel that `projector` projected last. */
 export function setConstraintDerivatives(constraint, axis, projector, pose) {
@@ -51,4 +64,5 @@ export function setConstraintDerivatives(constraint, axis, projector, pose) {
   constraint.byFocalLength = byFrameZoom - byKeyframeZoom;
   constraint.byDistortion =
     byFrameZoom * getRadiusSquared(devicePoint) - byKeyframeZoom * getRadiusSquared(keyframeRay);
+  setReadoutDerivatives(constraint, projector, pose);
 }

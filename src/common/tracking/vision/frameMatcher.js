@@ -1,4 +1,5 @@
 import { Vector2, Vector3 } from 'three';
+import { getCombinedImageSpeed } from '../fusion/poseEstimate.js';
 import { createConstraint, setConstraintDerivatives } from './constraint.js';
 import { MAX_FEATURE_COUNT } from './cornerDetector.js';
 import { alignPatch, isPatchInFrame } from './patchAlignment.js';
@@ -9,8 +10,8 @@ export const MIN_INLIER_COUNT = 8;
 
 /** Interpolation, aliasing and surface relief, which do not shrink with contrast. */
 const MODEL_ERROR_PX = 0.12;
-/** A rolling shutter exposes a patch about this long before or after the frame's centre. */
-const EXPOSURE_SPREAD_S = 0.006;
+/** Blur and timestamp jitter displace a patch by the image motion during about this time. */
+const TIMING_ERROR_S = 0.0015;
 /** Parallel lines leave one direction unmeasured, however many patches match. */
 const MAX_TRANSLATION_DEVIATION_PX = 1.5;
 
@@ -81,7 +82,7 @@ export function createFrameMatcher() {
     match.visibleCornerCount = 0;
     match.constraints.length = 0;
     projector.setPose(pose);
-    const motionErrorPx = EXPOSURE_SPREAD_S * Math.hypot(pose.imageSpeedPxPerS, keyframe.imageSpeedPxPerS);
+    const motionErrorPx = TIMING_ERROR_S * getCombinedImageSpeed(pose);
     const frameVariancePx2 = MODEL_ERROR_PX ** 2 + motionErrorPx ** 2;
     for (const feature of keyframe.features) matchFeature(pixels, feature, pose, frameVariancePx2);
 

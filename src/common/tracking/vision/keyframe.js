@@ -11,9 +11,9 @@ export const MIN_KEYFRAME_FEATURE_COUNT = MIN_INLIER_COUNT + 2;
 /** A ray further from the surface normal is strongly foreshortened, and often passes the bench's edge. */
 const MIN_INCIDENCE_COSINE = Math.cos(60 * RADIANS_PER_DEGREE);
 
-// A nearly plain surface gets a second, slower search. A blank frame is not worth one.
+const MIN_DISTINCT_FEATURE_COUNT = 3;
+/** A surface with fewer corners gets a second, slower search. */
 const WELL_TEXTURED_CORNER_COUNT = 14;
-const MIN_FEATURE_COUNT_FOR_DENSE_SEARCH = 3;
 
 const ray = new Vector3();
 
@@ -37,17 +37,16 @@ function detectFeatures(pixels, pixelNoise, sampling, { lens, orientation, surfa
 export function createKeyframe(pixels, pose) {
   const pixelNoise = estimatePixelNoise(pixels);
   let features = detectFeatures(pixels, pixelNoise, SPARSE_SAMPLING, pose);
-  const isWellTextured =
-    features.filter(({ template }) => template.isCorner).length >= WELL_TEXTURED_CORNER_COUNT;
-  if (!isWellTextured && features.length >= MIN_FEATURE_COUNT_FOR_DENSE_SEARCH) {
-    features = detectFeatures(pixels, pixelNoise, DENSE_SAMPLING, pose);
-  }
+  const templates = features.map(({ template }) => template);
+  if (templates.filter(({ isDistinct }) => isDistinct).length < MIN_DISTINCT_FEATURE_COUNT) return null;
+  const isWellTextured = templates.filter(({ isCorner }) => isCorner).length >= WELL_TEXTURED_CORNER_COUNT;
+  if (!isWellTextured) features = detectFeatures(pixels, pixelNoise, DENSE_SAMPLING, pose);
   if (features.length < MIN_KEYFRAME_FEATURE_COUNT) return null;
   return {
     pixels: new Uint8Array(pixels),
     features,
     isWellTextured,
-    imageSpeedPxPerS: pose.imageSpeedPxPerS,
+
     /** Selected by the first coarse search. */
     probes: null,
   };

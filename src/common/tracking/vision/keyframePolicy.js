@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
 import { MIN_KEYFRAME_FEATURE_COUNT } from './keyframe.js';
 
-const MIN_VISIBLE_FRACTION = 0.6;
+const MIN_VISIBLE_FRACTION = 0.7;
 const MAX_HEIGHT_RATIO = 1.4;
 const MIN_INLIER_FRACTION = 0.4;
 /** Above this image speed, blur and rolling shutter spoil the templates. */
@@ -21,7 +21,7 @@ export function isKeyframeLeavingView(keyframe, match, pose) {
 export function isKeyframeWeak(keyframe, match, pose) {
   const minInlierCount = Math.max(MIN_INLIER_FRACTION * keyframe.features.length, MIN_KEYFRAME_FEATURE_COUNT);
   const isBlurred =
-    keyframe.imageSpeedPxPerS > Math.max(SHARP_IMAGE_SPEED_PX_PER_S, 3 * pose.imageSpeedPxPerS);
+    pose.keyframeImageSpeedPxPerS > Math.max(SHARP_IMAGE_SPEED_PX_PER_S, 3 * pose.imageSpeedPxPerS);
   return match.inlierCount < minInlierCount || isBlurred;
 }
 

@@ -1,4 +1,5 @@
-// Pinhole camera with one radial distortion term: `lens` is `{ focalLengthPx, distortion }`.
+// Pinhole camera with one radial distortion term and a rolling shutter:
+// `lens` is `{ focalLengthPx, distortion, readoutXS, readoutYS }`.
 // Pixel centres lie at integers, with y down. Rays are in device axes, so the camera looks along -z.
 
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
@@ -11,6 +12,11 @@ const UNDISTORT_ITERATION_COUNT = 3;
 export const ASSUMED_FOCAL_LENGTH_PX = FRAME_HEIGHT / 2 / Math.tan(ASSUMED_FIELD_OF_VIEW_RAD / 2);
 export const CENTER_X_PX = (FRAME_WIDTH - 1) / 2;
 export const CENTER_Y_PX = (FRAME_HEIGHT - 1) / 2;
+
+/** Returns how long after the frame's centre the shutter exposes `point`. */
+export function getReadoutDelayS(lens, point) {
+  return (lens.readoutXS * point.x + lens.readoutYS * point.y) / -point.z;
+}
 
 /** Sets the Vector2 `target` to the pixel that sees `point`, whose z must be negative. */
 export function projectPoint(lens, point, target) {

@@ -5,8 +5,12 @@ export const PATCH_PIXEL_COUNT = PATCH_SIZE_PX * PATCH_SIZE_PX;
 /** From a patch's centre to the centres of its outer pixels. */
 export const PATCH_RADIUS_PX = (PATCH_SIZE_PX - 1) / 2;
 
-/** An axis is usable when its gradient energy is this many times that of noise alone. */
-const MIN_ENERGY_TO_NOISE_RATIO = 1.6;
+// Gradient energies along an axis, as multiples of the mean energy of noise.
+const MIN_USABLE_RATIO = 1.6;
+/** Typical of the patches that the detector selects from a blank frame. */
+const SELECTED_NOISE_RATIO = 1.3;
+/** No such patch reaches this. */
+const MIN_DISTINCT_RATIO = 3.2;
 
 const createPatch = (getValue) => Array.from({ length: PATCH_PIXEL_COUNT }, (_, index) => getValue(index));
 const RAMP_X = createPatch((index) => (index % PATCH_SIZE_PX) - PATCH_RADIUS_PX);
@@ -74,10 +78,16 @@ function findUsableAxes(pixelNoise) {
     { x: Math.cos(angleRad), y: Math.sin(angleRad), energy: (xx + yy + eigenvalueGap) / 2 },
     { x: -Math.sin(angleRad), y: Math.cos(angleRad), energy: (xx + yy - eigenvalueGap) / 2 },
   ]
-    .filter(({ energy }) => energy > MIN_ENERGY_TO_NOISE_RATIO * noiseEnergy)
+    .filter(({ energy }) => energy > MIN_USABLE_RATIO * noiseEnergy)
     .map(({ x, y, energy }) => {
-      const signalEnergy = energy - noiseEnergy;
-      return { x, y, signalEnergy, variancePx2: (2 * noiseVariance * energy) / signalEnergy ** 2 };
+      const certainEnergy = energy - SELECTED_NOISE_RATIO * noiseEnergy;
+      return {
+        x,
+        y,
+        signalEnergy: energy - noiseEnergy,
+        variancePx2: (2 * noiseVariance * energy) / certainEnergy ** 2,
+        isDistinct: energy > MIN_DISTINCT_RATIO * noiseEnergy,
+      };
     });
 }
 
@@ -95,6 +105,7 @@ export function createPatchTemplate(pixels, { leftPx, topPx }, pixelNoise) {
     expectedCorrelation: 1 - (PATCH_PIXEL_COUNT * pixelNoise * pixelNoise) / variation,
     axes,
     isCorner: axes.length === 2,
+    isDistinct: axes[0].isDistinct,
     gradientX: gradientX.slice(),
     gradientY: gradientY.slice(),
     gradientProductX: computeDotProduct(gradientX, values),

@@ -1,9 +1,11 @@
-import { computeQuantile } from '../../math/statistics.js';
+import { computeMean } from '../../math/statistics.js';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../frameFormat.js';
 
-const SAMPLE_SPACING_PX = 7;
-/** Median absolute response of the 3 x 3 second-difference mask to Gaussian noise of deviation 1. */
-const UNIT_NOISE_RESPONSE = 6 * 0.6745;
+const SAMPLE_SPACING_PX = 5;
+/** The largest responses come from texture. */
+const KEPT_FRACTION = 0.8;
+/** The 3 x 3 second-difference mask has gain 6, and the smallest 80% of a unit Gaussian's magnitudes average 0.559. */
+const UNIT_NOISE_RESPONSE = 6 * 0.559;
 /** Keeps the rounding steps of a clean image from counting as texture. */
 const MIN_PIXEL_NOISE = 1;
 
@@ -18,5 +20,8 @@ export function estimatePixelNoise(pixels) {
       responses.push(Math.abs(outerCurvature - 2 * getCurvature(index)));
     }
   }
-  return Math.max(MIN_PIXEL_NOISE, computeQuantile(responses, 0.5) / UNIT_NOISE_RESPONSE);
+  const smallResponses = Uint16Array.from(responses)
+    .sort()
+    .subarray(0, Math.round(KEPT_FRACTION * responses.length));
+  return Math.max(MIN_PIXEL_NOISE, computeMean(smallResponses) / UNIT_NOISE_RESPONSE);
 }

@@ -1,5 +1,5 @@
 import { Matrix3, Matrix4, Vector2, Vector3 } from 'three';
-import { projectPoint, unprojectPixel } from './lens.js';
+import { getReadoutDelayS, projectPoint, unprojectPixel } from './lens.js';
 
 /**
  * Carries keyframe pixels over the surface plane into the current frame. Call `setPose` with the pose
@@ -13,6 +13,8 @@ export function createPlaneProjector() {
   const keyframeAxisY = new Vector3();
   const worldRay = new Vector3();
   const neighborPoint = new Vector3();
+  const keyframeOrigin = new Vector3();
+  const rate = new Vector3();
   let pose = null;
 
   const projector = {
@@ -41,24 +43,46 @@ export function createPlaneProjector() {
     worldToDevice.copy(projector.deviceToWorld).transpose();
   }
 
-  const getDepthMm = (ray) => pose.keyframeHeightMm / -ray.dot(pose.surfaceNormal);
+  /** Intersects the surface with the ray as it was when the shutter reached `keyframePixel`. */
+  function locateSurfacePoint(keyframePixel) {
+    const { lens, surfaceNormal } = pose;
+    unprojectPixel(lens, keyframePixel, keyframeRay);
+    const delayS = getReadoutDelayS(lens, keyframeRay);
+    worldRay.copy(keyframeRay).applyMatrix3(keyframeToWorld);
+    worldRay.addScaledVector(rate.crossVectors(pose.keyframeAngularVelocity, worldRay), delayS);
+    keyframeOrigin.copy(pose.keyframeVelocity).multiplyScalar(delayS);
+    projector.keyframeDepthMm =
+      (pose.keyframeHeightMm + keyframeOrigin.dot(surfaceNormal)) / -worldRay.dot(surfaceNormal);
+    surfacePoint.copy(keyframeOrigin).addScaledVector(worldRay, projector.keyframeDepthMm);
+  }
+
+  function viewSurfacePoint() {
+    lineOfSight.subVectors(surfacePoint, pose.displacement);
+    const delayS = getReadoutDelayS(pose.lens, devicePoint.copy(lineOfSight).applyMatrix3(worldToDevice));
+    lineOfSight.addScaledVector(
+      rate.crossVectors(pose.angularVelocity, lineOfSight).add(pose.velocity),
+      -delayS,
+    );
+    devicePoint.copy(lineOfSight).applyMatrix3(worldToDevice);
+  }
 
   /** Returns false when the point lies behind either camera. */
   function projectPixel(keyframePixel) {
-    unprojectPixel(pose.lens, keyframePixel, keyframeRay);
-    worldRay.copy(keyframeRay).applyMatrix3(keyframeToWorld);
-    projector.keyframeDepthMm = getDepthMm(worldRay);
-    surfacePoint.copy(worldRay).multiplyScalar(projector.keyframeDepthMm);
-    lineOfSight.subVectors(surfacePoint, pose.displacement);
-    devicePoint.copy(lineOfSight).applyMatrix3(worldToDevice);
+    locateSurfacePoint(keyframePixel);
+    viewSurfacePoint();
     projectPoint(pose.lens, devicePoint, warp.center);
     return projector.keyframeDepthMm > 0 && devicePoint.z < 0;
   }
 
   function computeWarpStep(keyframeAxis, target) {
-    neighborPoint.copy(worldRay).addScaledVector(keyframeAxis, 1 / pose.lens.focalLengthPx);
-    neighborPoint.multiplyScalar(getDepthMm(neighborPoint)).sub(pose.displacement);
-    return projectPoint(pose.lens, neighborPoint.applyMatrix3(worldToDevice), target).sub(warp.center);
+    const { lens, surfaceNormal } = pose;
+    neighborPoint
+      .copy(keyframeAxis)
+      .addScaledVector(worldRay, -keyframeAxis.dot(surfaceNormal) / worldRay.dot(surfaceNormal))
+      .multiplyScalar(projector.keyframeDepthMm / lens.focalLengthPx)
+      .applyMatrix3(worldToDevice)
+      .add(devicePoint);
+    return projectPoint(lens, neighborPoint, target).sub(warp.center);
   }
 
   /** Completes `warp` for the pixel last projected. */
