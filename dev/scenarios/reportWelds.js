@@ -1,6 +1,9 @@
 // The welds behind the Inspection, Cut View and Run Log scenarios.
 
-import { createScriptedWeld } from '../scripted-welder/scriptedWeld.js';
+import { createGradedWeld } from '../../src/common/grading/gradedWeld.js';
+import { createSetupGeometry } from '../../src/common/welding/passPlan.js';
+import { createPassRun } from '../../src/common/welding/run/passRun.js';
+import { createChartSetup, createScriptedWeld, runScriptedArc } from '../scripted-welder/scriptedWeld.js';
 
 function createTechnique(faults) {
   return { tremorGain: 1, ...faults };
@@ -14,7 +17,7 @@ export const REPORT_WELDS = {
     technique: createTechnique({ excursion: { startIn: 1.6, endIn: 2.6, stickoutIn: 0.95 } }),
   },
   failed: { machine: { gasCfh: 12 }, technique: createTechnique({ speedRatio: 2, fillsCrater: false }) },
-  slowPlate: { joint: 'bead_on_plate', technique: createTechnique({ speedRatio: 0.5 }) },
+  slowPlate: { joint: 'bead_on_plate', technique: createTechnique({ speedRatio: 0.4 }) },
   coldLap: { machine: { volts: 17 }, technique: createTechnique() },
   plate: { joint: 'bead_on_plate', thicknessIn: 0.1875, technique: createTechnique() },
   lap: { joint: 'lap', thicknessIn: 0.1875, technique: createTechnique() },
@@ -39,9 +42,40 @@ export const REPORT_WELDS = {
   gyroOnly: { technique: createTechnique({ trackingSource: 'gyro', travelDeg: 18 }) },
 };
 
-/** Welds and stores a coupon, and opens `routeName` on it. */
+const BACK_STEP = { timeS: 20, durationS: 2.5, lengthMm: 28 };
+
+/** A T-joint on which the welder goes back over part of the bead, then hurries on. */
+export function createBackStepWeld() {
+  const seed = 1;
+  const setup = createChartSetup();
+  const passRun = createPassRun({
+    setup,
+    machine: setup.machine,
+    geometry: createSetupGeometry(setup),
+    seed,
+  });
+  function addSample(sample, isArcOn) {
+    const retreatMm =
+      BACK_STEP.lengthMm * Math.exp(-(((sample.timeS - BACK_STEP.timeS) / BACK_STEP.durationS) ** 2));
+    passRun.addSample({ ...sample, distanceMm: sample.distanceMm - retreatMm }, isArcOn);
+  }
+  runScriptedArc({ ...passRun, addSample }, { setup, technique: createTechnique(), seed });
+  const { pass, geometry } = passRun.getResult();
+  const createdAt = new Date().toISOString();
+  return createGradedWeld({
+    id: 'back-step',
+    createdAt,
+    setup,
+    seed,
+    passes: [pass],
+    geometry,
+    isDraft: false,
+  });
+}
+
+/** Stores a weld and opens `routeName` on it. `weldOptions` may also be a function that returns the weld. */
 export async function openScriptedWeld(preview, routeName, weldOptions, params) {
-  const weld = createScriptedWeld(weldOptions);
+  const weld = typeof weldOptions === 'function' ? weldOptions() : createScriptedWeld(weldOptions);
   // The save-failed scenarios make this reject.
   await Promise.allSettled([preview.services.repository.saveWeld(weld)]);
   await preview.openScreen(routeName, { couponId: weld.coupon.id, ...params });

@@ -1,4 +1,4 @@
-import { createPositionScenario, REPORT_WELDS } from './reportWelds.js';
+import { createBackStepWeld, createPositionScenario, REPORT_WELDS } from './reportWelds.js';
 
 const createScenario = (weldOptions, view) => createPositionScenario('RunLog', weldOptions, view);
 
@@ -10,5 +10,6 @@ export const RUN_LOG_SCENARIOS = {
   'run-log-gyro-stretch': createScenario(REPORT_WELDS.gyroStretch, { distanceIn: 2.6 }),
   'run-log-gyro-only': createScenario(REPORT_WELDS.gyroOnly),
   'run-log-long-weave': createScenario(REPORT_WELDS.verticalWeave),
+  'run-log-back-step': createScenario(createBackStepWeld, { distanceIn: 2.3 }),
   'run-log-defects': createScenario(REPORT_WELDS.failed, { scrollText: 'Defects' }),
 };

@@ -6,7 +6,7 @@ import { createSectionPaths } from '../../common/grading/cut/sectionPaths.js';
 import { projectPoint } from '../../common/grading/cut/sectionView.js';
 
 import { formatCircle, formatPolyline } from '../../common/math/svgPath.js';
-import { createBoundingBox, layOutLabels } from './labelLayout.js';
+import { areBoxesOverlapping, createBoundingBox, layOutLabels } from './labelLayout.js';
 import { createScaleBar } from './scaleBar.js';
 import { createCallouts } from './sectionCallouts.js';
 import { createDimensions } from './sectionDimensions.js';
@@ -38,13 +38,17 @@ function createPointBox(point, radiusPx) {
   return createBoundingBox(point, point, radiusPx);
 }
 
+/** Where passes thin out, at the ends of the bead, a number that a later one would cover is left out. */
 function createPassNumbers(section, view) {
-  return section.passes
+  const numbers = section.passes
     .filter(({ labelPoint }) => labelPoint)
     .map(({ passIndex, labelPoint }) => ({
       number: passIndex + 1,
       box: createPointBox(projectPoint(view, labelPoint), PASS_NUMBER_SIZE_PX / 2),
     }));
+  return numbers.filter(
+    ({ box }, index) => !numbers.slice(index + 1).some((later) => areBoxesOverlapping(box, later.box)),
+  );
 }
 
 /** An unfused root has no penetration to point at, so its callout takes that label's position. */

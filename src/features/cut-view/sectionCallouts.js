@@ -15,10 +15,15 @@ const FACE_DEFECT_TYPES = ['crater', 'convexity', 'excess_reinforcement', 'misse
 function findDefectPoint(section, { type, passIndex }) {
   if (type === 'porosity') return section.pores[0]?.center;
 
+  // The penetration dimension's own label names this defect.
+  if (type === 'incomplete_pen') return null;
   if (FACE_DEFECT_TYPES.includes(type)) {
     return section.passes.find((pass) => pass.passIndex === passIndex)?.crownPoint;
   }
-  return section.flaws.find((flaw) => flaw.type === type)?.point;
+  const flaws = section.flaws.filter((flaw) => flaw.type === type);
+  // Overlap usually comes with cold lap, which then takes the other toe.
+  const isToeTaken = type === 'cold_lap' && section.flaws.some((flaw) => flaw.type === 'overlap');
+  return flaws.at(isToeTaken ? -1 : 0)?.point;
 }
 
 /** The callouts step down the fillet's face in the order of their anchors, so their leaders do not cross. */

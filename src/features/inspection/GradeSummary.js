@@ -29,9 +29,12 @@ export function GradeSummary({ coupon, report, judge }) {
           {coupon.isSpeedEstimated && <Tag label="Speed estimated" tone="info" />}
           {coupon.received && <Tag label="Received" />}
         </View>
-        <Text variant="caption" tone="textMuted">
-          {formatJointTitle(coupon)} · {formatCouponSize(coupon, units)}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" tone="textMuted">{`${formatJointTitle(coupon)} · `}</Text>
+          <Text variant="caption" tone="textMuted">
+            {formatCouponSize(coupon, units)}
+          </Text>
+        </View>
         <Text variant="caption" tone="textMuted">
           {JUDGES[judge].label} · Not official
         </Text>
@@ -42,5 +45,6 @@ export function GradeSummary({ coupon, report, judge }) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

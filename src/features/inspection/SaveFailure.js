@@ -16,7 +16,7 @@ export function SaveFailure({ saveRetry }) {
         <Text variant="captionStrong" tone="error">
           {retryStatus === 'failed' ? 'Still not saved' : 'Not saved yet'}
         </Text>
-        <Text variant="footnote">Free up some space on your phone.</Text>
+        <Text variant="footnote">Your phone may be full.</Text>
       </View>
       <Button variant="text" label="Try again" isDisabled={retryStatus === 'saving'} onPress={ensureSaved} />
       <ConfirmSheet
@@ -35,6 +35,7 @@ export function SaveFailure({ saveRetry }) {
 const styles = StyleSheet.create({
   banner: {
     paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: applyOpacity(colors.error, 0.1),

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     marginLeft: -DOT_SIZE / 2,
     alignItems: 'center',
   },
-  line: { flex: 1, width: 1.5, backgroundColor: colors.accent },
+  line: { flex: 1, width: 2, backgroundColor: colors.accent },
   dot: {
     position: 'absolute',
     width: DOT_SIZE,

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { radii } from '../../common/theme/theme.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 
 const SEGMENT_WIDTH = 66;
@@ -17,6 +18,7 @@ export function PassSelector({ passes, passIndex, onChange }) {
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
+      onLayout={scrollToSelection}
       onContentSizeChange={scrollToSelection}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
@@ -33,6 +35,6 @@ export function PassSelector({ passes, passIndex, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
+  scrollView: { flexGrow: 0, borderRadius: radii.control },
   content: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
 import { Text } from '../../components/Text.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useUnits } from '../../hooks/useUnits.js';
-import { createTracePaths, findGyroStretches, getValueYPx } from './runTrace.js';
+import { createTracePaths, findGyroStretches, getBandRectangle } from './runTrace.js';
 import { createAxisTicks, TICK_HEIGHT_PX } from './valueAxis.js';
 
 export const PLOT_HEIGHT = 58;
@@ -14,6 +14,9 @@ export const PLOT_HEIGHT = 58;
 export const VALUE_AXIS_WIDTH = 34;
 export const BAND_COLOR = applyOpacity(colors.success, 0.17);
 export const GYRO_COLOR = applyOpacity(colors.info, 0.16);
+
+/** A long, slow run packs more detail into the graph, and gets a finer line. */
+const DENSE_SAMPLES_PER_PX = 2;
 
 export const ValueAxis = memo(function ValueAxis({ variable, band, range }) {
   const ticks = createAxisTicks({ variable, band, range, heightPx: PLOT_HEIGHT, units: useUnits() });
@@ -38,8 +41,7 @@ export const ValueAxis = memo(function ValueAxis({ variable, band, range }) {
 function PlotDrawing({ samples, variable, bands, range, size }) {
   const { widthPx, heightPx } = size;
   const paths = createTracePaths(samples, { variable, bands, range, size });
-  const bandTopPx = getValueYPx(bands[variable].max, range, heightPx);
-  const bandBottomPx = getValueYPx(bands[variable].min, range, heightPx);
+  const isDense = samples.length > DENSE_SAMPLES_PER_PX * widthPx;
   const pxPerInch = widthPx / COUPON_LENGTH_IN;
   return (
     <Svg width={widthPx} height={heightPx}>
@@ -52,8 +54,13 @@ function PlotDrawing({ samples, variable, bands, range, size }) {
           fill={GYRO_COLOR}
         />
       ))}
-      <Rect y={bandTopPx} width={widthPx} height={bandBottomPx - bandTopPx} rx={3} fill={BAND_COLOR} />
-      <G fill="none" strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
+      <Rect
+        {...getBandRectangle(bands[variable], range, heightPx)}
+        width={widthPx}
+        rx={3}
+        fill={BAND_COLOR}
+      />
+      <G fill="none" strokeWidth={isDense ? 1.1 : 2} strokeLinecap="round" strokeLinejoin="round">
         <Path d={paths.inBand} stroke={colors.text} />
         <Path d={paths.outOfBand} stroke={colors.warning} />
         <Path d={paths.estimated} stroke={colors.info} strokeDasharray="3 5" />

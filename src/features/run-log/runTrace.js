@@ -36,6 +36,12 @@ export function getValueYPx(value, range, heightPx) {
   );
 }
 
+/** Returns `{ y, height }` of the band's rectangle, whichever way the axis runs. */
+export function getBandRectangle(band, range, heightPx) {
+  const [minYPx, maxYPx] = [band.min, band.max].map((value) => getValueYPx(value, range, heightPx));
+  return { y: Math.min(minYPx, maxYPx), height: Math.abs(maxYPx - minYPx) };
+}
+
 /** @returns {'estimated' | 'outOfBand' | 'inBand'} */
 export function getReadingState(sample, variable, bands) {
   if (isReadingEstimated(sample, variable)) return 'estimated';

@@ -1,15 +1,19 @@
 // Positions along the bead: where it ends, and which defects lie at a cut.
 
+import { computeQuantile, computeSum } from '../../math/statistics.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
-import { SECTION_COUNT, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
+import { SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
 import { DEFECT_TYPES } from '../defectTypes.js';
+import { createSeries } from '../detection/sectionSeries.js';
 import { judgeWeld } from '../judgement.js';
-import { hasDeposit } from '../sectionMeasurements.js';
 
 const SECTION_SPACING_IN = SECTION_SPACING_MM / MM_PER_INCH;
 
 /** Wider than the bare plate that a full-length bead leaves at each end of the coupon. */
 const SNAP_DISTANCE_IN = 0.5;
+
+/** Below this share of the median section's area, a section is only the tip of the bead's rounded end. */
+const MIN_AREA_RATIO = 0.4;
 
 /** Returns the theme tone of a verdict. */
 export function getVerdictTone(verdict) {
@@ -45,11 +49,13 @@ export function findDefectsAt(defects, distanceIn) {
   );
 }
 
-/** Returns the distance of every section that holds weld metal, in order. */
+/** Returns the distance of every section that holds enough weld to measure, in order. */
 export function listWeldedDistancesIn(geometry) {
-  return Array.from({ length: SECTION_COUNT }, (_, sectionIndex) => sectionIndex)
-    .filter((sectionIndex) => geometry.layers.some((layer) => hasDeposit(layer, sectionIndex)))
-    .map((sectionIndex) => sectionIndex * SECTION_SPACING_IN);
+  const areasMm2 = createSeries((index) =>
+    computeSum(geometry.layers.map(({ sections }) => sections.depositedAreaMm2[index])),
+  );
+  const minAreaMm2 = MIN_AREA_RATIO * computeQuantile([0, ...areasMm2.filter(Boolean)], 0.5);
+  return areasMm2.flatMap((areaMm2, index) => (areaMm2 > minAreaMm2 ? index * SECTION_SPACING_IN : []));
 }
 
 export function getBeadMiddleIn(weldedDistancesIn) {

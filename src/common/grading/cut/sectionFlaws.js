@@ -30,11 +30,12 @@ const TOES = [
   },
 ];
 const UNDERCUT_SEARCH_MM = 2;
-const LIP_RADIUS_PER_WIDTH = 0.6;
+const LIP_RADIUS_PER_WIDTH = 0.7;
+const MAX_LIP_RADIUS_PER_HEIGHT = 0.22;
 /** The ends of a lip's axis: in from the toe and above the plate, in lip radii. */
 const LIP_AXIS_RADII = [
   [1, 1],
-  [4, 1.8],
+  [4, 2.4],
 ];
 const UNFUSED_LINE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
@@ -53,8 +54,14 @@ function findUndercut(geometry, columns, pass, toeMm) {
 }
 
 /** A height field cannot overhang, so the rolled edge is a capsule that lies on the unfused `line`. */
-function createLip([toe, next], offsetMm) {
-  const radiusMm = LIP_RADIUS_PER_WIDTH * Math.abs(offsetMm);
+function createLip(pass, [toe, next], offsetMm) {
+  const beadHeightMm = Math.max(
+    ...pass.ceilingMm.map((heightMm, index) => heightMm - pass.startSurfaceMm[index]),
+  );
+  const radiusMm = Math.min(
+    LIP_RADIUS_PER_WIDTH * Math.abs(offsetMm),
+    MAX_LIP_RADIUS_PER_HEIGHT * beadHeightMm,
+  );
   const angle = Math.atan2(next[1] - toe[1], next[0] - toe[0]);
   const axis = LIP_AXIS_RADII.map(([along, above]) => [
     toe[0] + radiusMm * (along * Math.cos(angle) - Math.sign(offsetMm) * above * Math.sin(angle)),
@@ -73,7 +80,7 @@ function findUnfusedToe(geometry, pass, type, toeMm, offsetMm) {
     .map((acrossMm) => getSurfacePoint(geometry, pass.startSurfaceMm, acrossMm));
   if (line.length < 2) return null;
   const flaw = { type, sizeMm: Math.abs(offsetMm), point: line[0], line };
-  return type === 'overlap' ? { ...flaw, lip: createLip(line, offsetMm) } : flaw;
+  return type === 'overlap' ? { ...flaw, lip: createLip(pass, line, offsetMm) } : flaw;
 }
 
 function findToeFlaws(geometry, sectionIndex, columns, pass) {
@@ -123,11 +130,12 @@ function createBurnThrough(geometry, { minMm, maxMm }) {
   return { type: 'burn_through', sizeMm: maxMm - minMm, point, line: null };
 }
 
-/** @returns {Flaw[]} Largest first. */
+/** @returns {Flaw[]} Largest first. A hole has taken the toes and the root with it. */
 export function findFlaws(geometry, sectionIndex, columns, hole) {
+  if (hole) return [createBurnThrough(geometry, hole)];
   return [
     ...columns.passes.flatMap((pass) => findToeFlaws(geometry, sectionIndex, columns, pass)),
-    hole ? createBurnThrough(geometry, hole) : findUnfusedRoot(geometry, columns),
+    findUnfusedRoot(geometry, columns),
   ]
     .filter(Boolean)
     .sort((first, second) => second.sizeMm - first.sizeMm);
