@@ -6,7 +6,7 @@ import { Buffer } from 'buffer/index.js';
 import zlib from 'react-zlib-js';
 import { CouponFileError } from './couponFileError.js';
 
-export const MAX_INFLATED_BYTES = 4 * 1024 * 1024;
+export const MAX_INFLATED_BYTES = 2 * 1024 * 1024;
 
 const BLOCK_BYTES = 8192;
 /** Incompressible input grows by gzip's header, its trailer and a few deflate block headers. */

@@ -11,6 +11,7 @@ import { createIntegerReader, encodeIntegers } from './integerStream.js';
 const SIGNATURE_BYTES = 8;
 const HEADER_BYTES = SIGNATURE_BYTES + 2;
 const JSON_LENGTH_BYTES = 4;
+const MAX_JSON_BYTES = 512 * 1024;
 /** A few bytes can declare a long run, so the total is bounded. The largest valid coupon has 470,000. */
 const MAX_INTEGER_COUNT = 600_000;
 
@@ -28,7 +29,11 @@ function serializeDocument(document) {
 }
 
 function deserializeDocument(payload) {
-  const jsonEndOffset = JSON_LENGTH_BYTES + payload.readUInt32BE(0);
+  const jsonByteCount = payload.readUInt32BE(0);
+  if (jsonByteCount > MAX_JSON_BYTES) {
+    throw new CouponFileError('inflates_too_large', `The JSON exceeds ${MAX_JSON_BYTES} bytes`);
+  }
+  const jsonEndOffset = JSON_LENGTH_BYTES + jsonByteCount;
   const reader = createIntegerReader(payload.slice(jsonEndOffset));
   let totalCount = 0;
   const document = JSON.parse(payload.toString('utf8', JSON_LENGTH_BYTES, jsonEndOffset), (_key, value) => {

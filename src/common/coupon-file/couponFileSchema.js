@@ -8,7 +8,7 @@ import { createListSchema } from './fixedPoint.js';
 import { MAX_PASS_COUNT, packedGeometrySchema } from './packedGeometry.js';
 import { MAX_PASS_DURATION_S, packedPassSchema } from './packedPass.js';
 
-const MAX_DEFECT_COUNT = 10_000;
+const MAX_DEFECT_COUNT = 3000;
 const MAX_FOCUS_TIP_LENGTH = 120;
 const PASSING_GRADES = ['A', 'B', 'C'];
 

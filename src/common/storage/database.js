@@ -1,8 +1,9 @@
 import { Database, Model } from '@nozbe/watermelondb';
-import { migrations, schema, SCHEMA_VERSION, TABLES } from './schema.js';
+import { migrations, schema, TABLES } from './schema.js';
 
-/** Holds one empty file per schema version that the database has had, named after that version. */
-const VERSIONS_DIRECTORY = 'schema-versions';
+/** An empty file that records that the database has been created. */
+const MARKER_DIRECTORY = 'database';
+const MARKER_PATH = `${MARKER_DIRECTORY}/created`;
 
 const modelClasses = Object.keys(TABLES).map(
   (tableName) =>
@@ -11,36 +12,47 @@ const modelClasses = Object.keys(TABLES).map(
     },
 );
 
-async function getStoredVersion(fileStore) {
-  const paths = await fileStore.listFiles(VERSIONS_DIRECTORY);
-  const versions = paths.map((path) => Number(path.split('/').pop())).filter(Number.isInteger);
-  return Math.max(0, ...versions);
-}
-
-/** WatermelonDB erases a database that is newer than its schema, so a downgraded app must not open one. */
-async function claimSchemaVersion(fileStore) {
-  const storedVersion = await getStoredVersion(fileStore);
-  if (storedVersion > SCHEMA_VERSION) {
-    throw new Error(`The database has schema version ${storedVersion}; this app supports ${SCHEMA_VERSION}`);
-  }
-  if (storedVersion < SCHEMA_VERSION) {
-    await fileStore.writeFile(`${VERSIONS_DIRECTORY}/${SCHEMA_VERSION}`, new Uint8Array(0));
-  }
-}
-
 /**
- * Resolves once the database has answered a query. A database that cannot be opened is left as it is.
- *
- * @param {(options: { schema, migrations, onSetUpError }) => object} createAdapter Builds a WatermelonDB adapter.
+ * WatermelonDB erases and sets up again any database whose version is newer than the schema, has no
+ * migration or, on iOS, cannot be read. It first passes the set-up SQL through the schema's `unsafeSql`
+ * hook, which is the only point at which that can be stopped.
  */
-export async function openDatabase(createAdapter, fileStore) {
-  await claimSchemaVersion(fileStore);
+function connectDatabase(createAdapter, maySetUp) {
   return new Promise((resolve, reject) => {
-    const adapter = createAdapter({ schema, migrations, onSetUpError: reject });
+    let isOpen = false;
+
+    function guardSetUp(sql) {
+      if (maySetUp || isOpen) return sql;
+      const error = new Error(`The existing database cannot be opened with schema version ${schema.version}`);
+      reject(error);
+      throw error;
+    }
+
+    const adapter = createAdapter({
+      schema: { ...schema, unsafeSql: guardSetUp },
+      migrations,
+      onSetUpError: reject,
+    });
     // The SQLite adapter also reports a set-up error through this promise, which must not go unhandled.
     adapter.initializingPromise?.catch(reject);
     const database = new Database({ adapter, modelClasses });
     const firstQuery = database.get('joint_records').query().fetchCount();
-    firstQuery.then(() => resolve(database), reject);
+    firstQuery.then(() => {
+      isOpen = true;
+      resolve(database);
+    }, reject);
   });
+}
+
+/**
+ * Resolves once the database has answered a query. An existing database that cannot be opened is left as it
+ * is, unless `mayErase` is set.
+ *
+ * @param {{ createAdapter: (options: { schema, migrations, onSetUpError }) => object }} options
+ */
+export async function openDatabase({ createAdapter, fileStore, mayErase }) {
+  const isCreated = (await fileStore.listFiles(MARKER_DIRECTORY)).includes(MARKER_PATH);
+  const database = await connectDatabase(createAdapter, mayErase || !isCreated);
+  if (!isCreated) await fileStore.writeFile(MARKER_PATH, new Uint8Array(0));
+  return database;
 }

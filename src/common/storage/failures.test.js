@@ -197,9 +197,23 @@ describe('a database that fails to open', () => {
   });
 });
 
-test('a database from a newer version of the app is refused, not erased', async () => {
-  storage.runSql(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
-  await storage.fileStore.writeFile(`schema-versions/${SCHEMA_VERSION + 1}`, new Uint8Array(0));
-  await expect(storage.openRepository()).rejects.toThrow('schema version');
-  expect(storage.runSql('SELECT couponId FROM coupons')).toEqual([{ couponId: 'a' }]);
+describe.each([
+  ['is newer than the app', SCHEMA_VERSION + 1],
+  ['reads as 0, as it does on iOS after a read error', 0],
+])('a database whose version %s', (_description, version) => {
+  beforeEach(async () => {
+    storage.runSql(`PRAGMA user_version = ${version}`);
+    repository = openNodeRepository(storage.directory);
+    await expect(repository.getCoupons()).rejects.toThrow('cannot be opened');
+  });
+
+  test('is not erased', () => {
+    expect(storage.runSql('SELECT couponId FROM coupons')).toEqual([{ couponId: 'a' }]);
+  });
+
+  test('is replaced when the user deletes all data', async () => {
+    await repository.deleteAllCoupons();
+    await repository.saveWeld(finishedWeld);
+    await expectAfterRestart([finishedWeld]);
+  });
 });

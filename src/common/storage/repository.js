@@ -63,7 +63,7 @@ function createWeldReaders({ enqueueTask }, cache) {
 }
 
 function createWriters({ enqueueTask }, cache, notifyListeners) {
-  const runWrite = (task) => enqueueTask(task).finally(notifyListeners);
+  const runWrite = (task, openOptions) => enqueueTask(task, openOptions).finally(notifyListeners);
 
   function cacheCoupon(coupon) {
     const entry = coupon && cache.getEntry(coupon.id);
@@ -104,7 +104,9 @@ function createWriters({ enqueueTask }, cache, notifyListeners) {
         const isSaveQueued = cache.getEntry(couponId)?.status === 'saving';
         if (!isSaveQueued) cache.deleteEntry(couponId);
       }),
-    deleteAllCoupons: () => runWrite((storage) => deleteAllWelds(storage).finally(cache.clearEntries)),
+    /** Also replaces a database that cannot be opened. */
+    deleteAllCoupons: () =>
+      runWrite((storage) => deleteAllWelds(storage).finally(cache.clearEntries), { mayErase: true }),
   };
 }
 

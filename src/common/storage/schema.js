@@ -96,5 +96,5 @@ export const schema = appSchema({
   ),
 });
 
-/** Every increase of SCHEMA_VERSION needs an entry here: WatermelonDB erases a database that it cannot migrate. */
+/** Every increase of SCHEMA_VERSION needs an entry here, or older databases no longer open. */
 export const migrations = schemaMigrations({ migrations: [] });

@@ -7,8 +7,8 @@ export function createStorageConnection({ createAdapter, fileStore, createId }) 
   const enqueueSerially = createTaskQueue();
   let databasePromise = null;
 
-  function getDatabase() {
-    databasePromise ??= openDatabase(createAdapter, fileStore).catch((error) => {
+  function getDatabase({ mayErase = false } = {}) {
+    databasePromise ??= openDatabase({ createAdapter, fileStore, mayErase }).catch((error) => {
       databasePromise = null;
       throw error;
     });
@@ -16,8 +16,10 @@ export function createStorageConnection({ createAdapter, fileStore, createId }) 
   }
 
   /** Calls `task(storage)` once every earlier task has settled. */
-  function enqueueTask(task) {
-    return enqueueSerially(async () => task({ database: await getDatabase(), fileStore, createId }));
+  function enqueueTask(task, openOptions) {
+    return enqueueSerially(async () =>
+      task({ database: await getDatabase(openOptions), fileStore, createId }),
+    );
   }
 
   // Nothing waits for this. If it fails, the files stay until the next start.
