@@ -39,7 +39,7 @@ export const DEMO_COUPONS = {
   verticalGroove: { ...GROOVE, ...VERTICAL, ageHours: 75, technique: novice.technique },
   verticalTJoint: { ...T_JOINT, ...VERTICAL, ageHours: 50, technique: createRushedTechnique(4, 4.4, 1.4) },
   porousTJoint: { ...T_JOINT, ageHours: 26, technique: long_stickout.technique },
-  groove: { ...GROOVE, ageHours: 23, technique: createRushedTechnique(2, 2.6, 1.4) },
+  groove: { ...GROOVE, ageHours: 23, technique: createRushedTechnique(2, 2.6, 1.15) },
   receivedGroove: {
     ...GROOVE,
     thicknessIn: 0.375,

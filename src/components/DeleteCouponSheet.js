@@ -13,9 +13,7 @@ const FAILURE_TEXTS = {
 function describeDeletion(coupon) {
   if (!coupon) return 'It will be removed from this phone and from your records.';
   const summary = `${formatJointTitle(coupon)} · Grade ${coupon.grade} · ${formatDateTime(coupon.createdAt)}`;
-  const effect = coupon.received
-    ? 'The sender keeps their copy.'
-    : 'It will no longer count in your records.';
+  const effect = coupon.received ? 'The sender keeps their copy.' : 'It leaves your records too.';
   return `${summary}\n${effect}`;
 }
 

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatJointTitle } from '../../common/couponLabels.js';
 import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/cutPositions.js';
-import { spacing } from '../../common/theme/theme.js';
+import { colors, spacing } from '../../common/theme/theme.js';
 import { formatDistance } from '../../common/units/format.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
 import { BeadPositionCard } from '../../components/BeadPositionCard.js';
@@ -27,15 +27,17 @@ import { CouponLinks } from './CouponLinks.js';
 function ViewerCard({ weld: { coupon, geometry }, cut, onToggleCut }) {
   return (
     <Card style={styles.viewerCard}>
-      <Spotlight />
-      <Row align="flex-start" style={styles.viewerHeading}>
-        <View style={styles.viewerTexts}>
+      <Row style={styles.viewerHeading}>
+        <View style={styles.fill}>
           <CouponSubtitle coupon={coupon} />
-          <CouponTags coupon={coupon} style={styles.tags} />
         </View>
         <Button variant="text" label={cut.isOpen ? 'Close cut' : 'Cut open'} onPress={onToggleCut} />
       </Row>
-      <CouponViewer geometry={geometry} cutAtIn={cut.isOpen ? cut.distanceIn : null} style={styles.fill} />
+      <View style={styles.fill}>
+        <Spotlight />
+        <CouponViewer geometry={geometry} cutAtIn={cut.isOpen ? cut.distanceIn : null} style={styles.fill} />
+        <CouponTags coupon={coupon} style={styles.tags} />
+      </View>
     </Card>
   );
 }
@@ -118,10 +120,14 @@ export function CouponDetailScreen({ route }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   deleteButton: { marginRight: -spacing.md },
-  viewerCard: { flex: 1, minHeight: 260, padding: 0 },
-  viewerHeading: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
-  viewerTexts: { flex: 1, gap: spacing.xs, paddingTop: spacing.lg },
-  tags: { flexWrap: 'wrap' },
+  viewerCard: { flex: 1, minHeight: 244, padding: 0 },
+  viewerHeading: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.surfaceRaised,
+  },
+  tags: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
   details: { flexGrow: 0 },
   detailsContent: { gap: spacing.md },
 });

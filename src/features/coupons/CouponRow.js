@@ -12,11 +12,13 @@ import { Touchable } from '../../components/Touchable.js';
 import { CouponThumbnail } from './CouponThumbnail.js';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+/** Leaves the screen's left edge to iOS's swipe-back. */
+const SWIPE_HIT_SLOP = { left: -40 };
 
 /** Hidden from screen readers, which get the row's own Delete action. */
 function SwipeDeleteButton({ onPress }) {
   return (
-    <Touchable aria-hidden testID="swipe-delete" onPress={onPress} style={styles.swipeButton}>
+    <Touchable aria-hidden onPress={onPress} style={styles.swipeButton}>
       <Icon name="trash-can-outline" tone="onAccent" />
       <Text variant="captionStrong" tone="onAccent">
         Delete
@@ -38,10 +40,11 @@ export const CouponRow = memo(function CouponRow({ coupon, isEditing, onOpen, on
   }
 
   return (
-    <Row>
+    <Row testID="coupon-row">
       <Swipeable
         ref={swipeableRef}
         enabled={!isEditing}
+        hitSlop={SWIPE_HIT_SLOP}
         overshootFriction={8}
         renderRightActions={() => <SwipeDeleteButton onPress={requestDeletion} />}
         onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}

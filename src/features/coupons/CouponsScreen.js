@@ -100,7 +100,7 @@ export function CouponsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  titleButtons: { gap: 0, marginRight: -spacing.md },
+  titleButtons: { gap: 0, marginRight: -spacing.sm },
   list: { marginHorizontal: -spacing.lg },
   listContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -11,12 +11,12 @@ export function getLayerSections(layer) {
   });
 }
 
-/** Returns the runs of consecutive sections in which `field` exceeds `threshold`. */
-export function findRuns(sections, field, threshold = 0) {
+/** Returns the runs of consecutive sections in which `field` is positive. */
+export function findRuns(sections, field) {
   const runs = [];
   sections.forEach((section, index) => {
-    if (section[field] <= threshold) return;
-    if (index === 0 || sections[index - 1][field] <= threshold) runs.push([]);
+    if (section[field] <= 0) return;
+    if (index === 0 || sections[index - 1][field] <= 0) runs.push([]);
     runs[runs.length - 1].push(section);
   });
   return runs;

@@ -1,7 +1,7 @@
 import { MM_PER_INCH } from '../../../common/units/conversions.js';
 import { COUPON_LENGTH_MM } from '../../../common/welding/beadGeometry.js';
 import { GROOVE_BEVEL_TANGENT } from '../../../common/welding/jointProfile.js';
-import { createFilledShape, formatBand, HALF_HEIGHT_MM } from './stripLayout.js';
+import { createFilledShape, END_MARGIN_MM, formatBand, HALF_HEIGHT_MM } from './stripLayout.js';
 
 const MILL_SCALE_COLOR = '#414852';
 const SHADED_MILL_SCALE_COLOR = '#30363E';
@@ -10,10 +10,10 @@ const SHADED_CUT_FACE_COLOR = '#59616A';
 const ROOT_COLOR = '#15181C';
 const ROOT_LINE_HALF_WIDTH_MM = 0.2;
 
-const COUPON_ENDS = [{ distanceMm: 0 }, { distanceMm: COUPON_LENGTH_MM }];
+const STRIP_ENDS = [{ distanceMm: -END_MARGIN_MM }, { distanceMm: COUPON_LENGTH_MM + END_MARGIN_MM }];
 
 function createFace(minAcrossMm, maxAcrossMm, color) {
-  return createFilledShape([formatBand(COUPON_ENDS, () => [minAcrossMm, maxAcrossMm])], color);
+  return createFilledShape([formatBand(STRIP_ENDS, () => [minAcrossMm, maxAcrossMm])], color);
 }
 
 /** Returns the unwelded joint's faces, back to front. */
