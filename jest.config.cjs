@@ -12,6 +12,8 @@ const ESM_PACKAGES = [
 ];
 
 const sharedConfig = {
+  // Global lookups are slow inside Jest's sandbox, and the simulation makes millions of them.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?build/'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,

@@ -5,7 +5,7 @@ import { decodeCouponFile, encodeCouponFile, MAX_COUPON_FILE_BYTES } from '../co
 import { ShareError } from './shareError.js';
 import { parseShareId } from './shareLink.js';
 
-export const TRANSFER_TIMEOUT_MS = 20_000;
+const TRANSFER_TIMEOUT_MS = 20_000;
 
 /** Returns a `catch` handler that rethrows any error as a ShareError of `kind`. */
 function rethrowAs(kind) {
