@@ -81,6 +81,11 @@ export const WELD_SCENARIOS = {
     preview.phone.switches.setValues({ hasCameraError: true });
     await preview.phone.advanceClock(2);
   }),
+  'weld-set-down': createScenario({ setup: { joint: 'bead_on_plate' } }, async ({ phone }) => {
+    await phone.weldPass({ pauseAtIn: 1.5 });
+    phone.switches.setValues({ isSetDown: true });
+    await phone.advanceClock(2);
+  }),
   'weld-gyro-only': createScenario({ switches: { isCameraDenied: true } }, weldPass({ pauseAtIn: 2 })),
   'weld-too-short': createScenario({}, weldPass({ technique: { lengthRatio: 0.1 } })),
   'weld-interrupted': createScenario({}, async ({ phone, services, findText }) => {

@@ -31,12 +31,10 @@ export function createSimulatedThumb() {
     if (pressedTrigger) return;
     pressedTrigger = document.querySelector(TRIGGER_SELECTOR);
     if (pressedTrigger) fireEvent.pointerDown(pressedTrigger, createPointerInit(pressedTrigger, 1));
-    if (pressedTrigger) fireEvent.mouseDown(pressedTrigger, { buttons: 1 });
   }
 
   function release() {
     if (pressedTrigger) fireEvent.pointerUp(pressedTrigger, createPointerInit(pressedTrigger, 0));
-    if (pressedTrigger) fireEvent.mouseUp(document.body);
     pressedTrigger = null;
   }
 

@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createChartSetup, createScriptedWeld } from '../../../dev/scripted-welder/scriptedWeld.js';
 import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
 import { createConstantSamples } from '../../../dev/testing/imuSamples.js';
@@ -31,17 +33,21 @@ async function openWeld({
   }
 
   async function runArc(durationS) {
-    fireTriggerEvent('responderGrant');
+    pressTrigger();
     await advanceTime(durationS);
-    fireTriggerEvent('responderRelease');
+    finalizeTrigger(State.END);
     await advanceTime(2.2);
   }
 
   return { ...app, advanceTime, runArc, getRoute: () => app.navigation.getCurrentRoute() };
 }
 
-function fireTriggerEvent(eventName) {
-  return fireEvent(screen.getByTestId('weld-trigger'), eventName);
+function pressTrigger() {
+  act(() => getByGestureTestId('weld-trigger').handlers.onBegin({ state: State.BEGAN }));
+}
+
+function finalizeTrigger(state) {
+  act(() => getByGestureTestId('weld-trigger').handlers.onFinalize({ state }));
 }
 
 async function openReadyWeld(options) {
@@ -52,7 +58,7 @@ async function openReadyWeld(options) {
 
 async function strikeArc(options) {
   const app = await openReadyWeld(options);
-  fireTriggerEvent('responderGrant');
+  pressTrigger();
   await app.advanceTime(1);
   return app;
 }
@@ -92,9 +98,10 @@ test('without the camera the speed gauge is marked as estimated', async () => {
   expect(screen.getByLabelText(/^Speed: .*estimated$/)).toBeOnTheScreen();
 });
 
-test('the trigger refuses to hand its touch to another view', async () => {
+test('a touch that the system cancels interrupts the pass', async () => {
   await strikeArc();
-  expect(fireTriggerEvent('responderTerminationRequest')).toBe(false);
+  finalizeTrigger(State.CANCELLED);
+  expect(screen.getByText('Weld interrupted')).toBeOnTheScreen();
 });
 
 test('60 frames of welding render the app at most 9 times', async () => {

@@ -8,14 +8,29 @@ import { Blink } from '../../../components/Blink.js';
 import { Icon } from '../../../components/Icon.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
-import { useSettings } from '../../../hooks/useSettings.js';
+import { useUnits } from '../../../hooks/useUnits.js';
 import { useDisplayValue } from '../session/useSessionValues.js';
 
 /** Returns the most urgent hint, or null. */
-function selectHint({ phase, tracking: { cameraStatus, tracker }, isDetailLow, isTipVisible, settings }) {
+function selectHint({
+  phase,
+  tracking: { cameraStatus, tracker },
+  isDetailLow,
+  isResting,
+  isTipVisible,
+  units,
+}) {
   if (phase === 'too_short') {
-    const detail = `Run at least ${formatDistance(MIN_BEAD_LENGTH_IN, settings.units).text}. Try again.`;
+    const detail = `Run at least ${formatDistance(MIN_BEAD_LENGTH_IN, units).text}. Try again.`;
     return { icon: 'ruler', tone: 'warning', title: 'Bead too short to inspect', detail };
+  }
+  if (isResting && isDetailLow) {
+    return {
+      icon: 'pause',
+      tone: 'info',
+      title: 'Phone set down',
+      detail: 'The tip waits until you pick it up',
+    };
   }
   if (cameraStatus === 'error') {
     return {
@@ -41,9 +56,10 @@ function selectHint({ phase, tracking: { cameraStatus, tracker }, isDetailLow, i
 /** What the welder must know about the tracking and the last bead. It shows with coaching off too. */
 export function StatusHint({ session, tracking, isTipVisible, style }) {
   const { phase } = useSelector(selectWeld);
-  const settings = useSettings();
+  const units = useUnits();
   const isDetailLow = useDisplayValue(session, 'isDetailLow');
-  const hint = selectHint({ phase, tracking, isDetailLow, isTipVisible, settings });
+  const isResting = useDisplayValue(session, 'isResting');
+  const hint = selectHint({ phase, tracking, isDetailLow, isResting, isTipVisible, units });
   if (!hint) return null;
   const Heading = hint.isBlinking ? Blink : View;
   return (

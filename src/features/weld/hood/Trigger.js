@@ -1,4 +1,6 @@
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
 import { colors, radii, spacing } from '../../../common/theme/theme.js';
@@ -26,47 +28,49 @@ function getTriggerTexts({ phase, hasStruck, targets }, units) {
 }
 
 /**
- * It uses the responder system directly, because a Pressable cancels when the thumb slides off it. The
- * responder is released only when the last finger that started on it lifts, wherever other fingers are.
+ * A pan begins at the first touch on the trigger and ends when the last such touch lifts, however far it
+ * slid. React Native's own touches would not do: on Android they all go to the first finger's view.
  */
+function createHoldGesture(session) {
+  return Gesture.Pan()
+    .withTestId('weld-trigger')
+    .runOnJS(true)
+    .onBegin(session.pressTrigger)
+    .onFinalize(({ state }) =>
+      state === State.CANCELLED ? session.interruptPass() : session.releaseTrigger(),
+    );
+}
+
 export function Trigger({ session }) {
   const weld = useSelector(selectWeld);
   const { title, detail } = getTriggerTexts(weld, useUnits());
   const { height } = useWindowDimensions();
   const isArcOn = weld.phase === 'arc_on';
-
-  function handleGrant() {
-    session.pressTrigger();
-    // On Android, true keeps native ancestors from intercepting the touch.
-    return true;
-  }
+  const holdGesture = useMemo(() => createHoldGesture(session), [session]);
 
   return (
-    <View
-      testID="weld-trigger"
-      accessible
-      role="button"
-      aria-label={title}
-      accessibilityHint={detail}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={isArcOn ? session.releaseTrigger : session.pressTrigger}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={handleGrant}
-      onResponderRelease={session.releaseTrigger}
-      onResponderTerminate={session.interruptPass}
-      style={[styles.trigger, isArcOn && styles.pressed, { minHeight: HEIGHT_FRACTION * height }]}
-    >
-      <Row gap="xs">
-        <Icon name="flash" size={30} tone={isArcOn ? 'accent' : 'onAccent'} />
-        <Text variant="readout" tone={isArcOn ? 'text' : 'onAccent'}>
-          {title}
+    <GestureDetector gesture={holdGesture}>
+      <View
+        testID="weld-trigger"
+        accessible
+        role="button"
+        aria-label={title}
+        accessibilityHint={detail}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={isArcOn ? session.releaseTrigger : session.pressTrigger}
+        style={[styles.trigger, isArcOn && styles.pressed, { minHeight: HEIGHT_FRACTION * height }]}
+      >
+        <Row gap="xs">
+          <Icon name="flash" size={30} tone={isArcOn ? 'accent' : 'onAccent'} />
+          <Text variant="readout" tone={isArcOn ? 'text' : 'onAccent'}>
+            {title}
+          </Text>
+        </Row>
+        <Text variant="captionStrong" tone={isArcOn ? 'textMuted' : 'onAccent'} numberOfLines={1}>
+          {detail}
         </Text>
-      </Row>
-      <Text variant="captionStrong" tone={isArcOn ? 'textMuted' : 'onAccent'} numberOfLines={1}>
-        {detail}
-      </Text>
-    </View>
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -79,9 +83,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.accent,
     backgroundColor: colors.accent,
-    // The labels change on a press. A touch whose target had been replaced would never report its end.
-    pointerEvents: 'box-only',
-    userSelect: 'none',
   },
   pressed: { backgroundColor: colors.onAccent },
 });

@@ -14,13 +14,21 @@ export function createDisplaySampler(initialFrame) {
     featureCount: 0,
     touchOffProgress: 0,
     isDetailLow: false,
+    isResting: false,
   };
 
-  function addFrame({ timeS, source, featureCount, touchOffProgress }, { readings, cueName }) {
+  function addFrame({ timeS, source, isResting, featureCount, touchOffProgress }, { readings, cueName }) {
     const isDetailLow = lowDetailDebouncer.addValue(timeS, source === 'gyro');
     if (timeS >= nextSampleS) {
       nextSampleS = timeS + DISPLAY_INTERVAL_S;
-      display = { readings: { ...readings }, cueName, featureCount, touchOffProgress, isDetailLow };
+      display = {
+        readings: { ...readings },
+        cueName,
+        featureCount,
+        touchOffProgress,
+        isDetailLow,
+        isResting,
+      };
     } else if (cueName !== display.cueName) {
       display = { ...display, cueName };
     }
