@@ -22,11 +22,11 @@ const techniqueSchema = z.strictObject({
   travelDeg: z.number().min(-80).max(80),
   workOffsetDeg: z.number().min(-80).max(80),
   stickoutIn: z.number().positive().max(3),
-  aimOffsetIn: z.number().min(-1.5).max(1.5),
-  lengthRatio: z.number().positive().max(1),
+  aimOffsetIn: z.number().min(-1.25).max(1.25),
+  lengthRatio: z.number().positive().max(1.25),
   fillsCrater: z.boolean(),
   sampleRateHz: z.number().min(5).max(1000),
-  tremorGain: z.number().min(0).max(10),
+  tremorGain: z.number().min(0).max(4),
   pausesAtToes: z.boolean(),
 });
 

@@ -2,10 +2,9 @@
 
 import { MM_PER_INCH } from '../units/conversions.js';
 import { getDoorChartRow } from '../welding/doorChart.js';
+import { isSheet } from '../welding/jointProfile.js';
 import { computeChartBead } from './chartBead.js';
 import { getGrooveOpeningMm } from './sectionMeasurements.js';
-
-const MAX_SHEET_THICKNESS_IN = 0.1;
 
 /**
  * @typedef {object} WeldRequirements
@@ -17,10 +16,6 @@ const MAX_SHEET_THICKNESS_IN = 0.1;
  * @property {?number} heightMm Of the chart's bead.
  * @property {number} minPenetrationMm
  */
-
-export function isSheet({ thicknessIn }) {
-  return thicknessIn < MAX_SHEET_THICKNESS_IN;
-}
 
 function getRequiredSize(setup) {
   const { joint, thicknessIn } = setup;

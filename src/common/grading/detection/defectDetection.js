@@ -11,7 +11,9 @@ import { createSeries, findExtents } from './sectionSeries.js';
 import { createSizeChecks } from './sizeChecks.js';
 
 /** A shorter change of size is a ripple. */
-const MIN_SIZE_DEFECT_LENGTH_IN = 1 / 4;
+const MIN_LENGTH_IN = 1 / 4;
+/** A poor restart leaves a neck that is shorter still. */
+const MIN_LENGTHS_BY_TYPE_IN = { undersize: 1 / 8, underfill: 1 / 8 };
 
 function createDefects(extentsByType, passIndex) {
   return Object.entries(extentsByType).flatMap(([type, extents]) =>
@@ -31,7 +33,7 @@ function runChecks(sections, checks) {
   return Object.fromEntries(
     Object.entries(checks).map(([type, getSizeMm]) => {
       const sizesMm = sections.map((section) => (section ? getSizeMm(section) : 0));
-      return [type, findExtents(sizesMm, MIN_SIZE_DEFECT_LENGTH_IN)];
+      return [type, findExtents(sizesMm, MIN_LENGTHS_BY_TYPE_IN[type] ?? MIN_LENGTH_IN)];
     }),
   );
 }

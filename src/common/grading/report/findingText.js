@@ -32,6 +32,8 @@ const CHART_BEAD_SIZE_SUFFIXES = {
   convexity: 'too high',
 };
 const FRACTION_DENOMINATOR = 64;
+/** A gap this small needs more decimals than a position does. */
+const MAX_SMALL_GAP_MM = MM_PER_INCH / 4;
 
 function formatSize(sizeMm, units) {
   return formatMeasurement(sizeMm / MM_PER_INCH, units).text;
@@ -50,7 +52,10 @@ export function formatMeasuredText({ type, totals, limit }, requirements, units)
   const { sizeMm, sizeSumMm, count, lengthMm, weldLengthMm } = totals;
   if (type === 'porosity')
     return `${formatCount(count, 'pore')}, ${formatSize(sizeSumMm, units)} ${count === 1 ? 'across' : 'total'}`;
-  if (type === 'incomplete_length') return `${formatDistance(sizeMm / MM_PER_INCH, units).text} unwelded`;
+  if (type === 'incomplete_length') {
+    const formatLength = sizeMm < MAX_SMALL_GAP_MM ? formatMeasurement : formatDistance;
+    return `${formatLength(sizeMm / MM_PER_INCH, units).text} unwelded`;
+  }
   if (type === 'incomplete_pen') {
     return `${formatSize(Math.max(0, requirements.minPenetrationMm - sizeMm), units)} of penetration`;
   }

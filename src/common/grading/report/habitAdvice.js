@@ -2,7 +2,7 @@
 
 import { formatCount, formatDistance } from '../../units/format.js';
 import { COUPON_LENGTH_IN } from '../../welding/beadGeometry.js';
-import { isSheet } from '../weldRequirements.js';
+import { isSheet } from '../../welding/jointProfile.js';
 
 const RESTART_CORRECTION = 'Restart in the crater, and move on when the puddle is as wide as the bead.';
 
@@ -26,7 +26,7 @@ function adviseOnLength({ defect, units }) {
   }
   return {
     title: 'Restart in the crater',
-    causeText: `The bead stops at ${startText} and picks up again at ${endText}.`,
+    causeText: `The bead stops at ${startText}, and picks up too far ahead.`,
     correctionText: RESTART_CORRECTION,
   };
 }
@@ -52,7 +52,7 @@ const ADVISERS = {
   }),
   poor_restart: () => ({
     title: 'Restart in the crater',
-    causeText: 'The arc stopped here, and the restart did not tie in.',
+    causeText: 'The arc stopped here, and the restart does not match the rest of the bead.',
     correctionText: RESTART_CORRECTION,
   }),
   no_toe_pause: () => ({
