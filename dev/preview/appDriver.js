@@ -29,6 +29,10 @@ export const appDriver = {
     fireEvent.change(await findEnabledControl(name, 'textbox'), { target: { value } });
   },
 
+  hasText(text) {
+    return getAppQueries().queryAllByText(text).length > 0;
+  },
+
   async findText(text) {
     return (await getAppQueries().findAllByText(text)).at(-1);
   },

@@ -12,7 +12,8 @@ function createFirstLaunchScenario({ switches = {}, controls = CAMERA_REQUEST_CO
 
 async function startMeasuring(preview) {
   await preview.findText('Set it down');
-  await preview.phone.advanceClock(3.6);
+  while (!preview.hasText('Measuring')) await preview.phone.advanceClock(0.2);
+  await preview.phone.advanceClock(0.8);
 }
 
 export const FIRST_LAUNCH_SCENARIOS = {
