@@ -1,48 +1,38 @@
 // Decides what to do with each frame: follow the keyframe, replace it, or search for it after a loss.
 
 import { Vector3 } from 'three';
-import { FAST_MOVE_MM_PER_S } from './travelHistory.js';
+import { createDeadReckoning } from './deadReckoning.js';
+import { setHeight } from './fusion/poseEstimate.js';
 import { createKeyframe } from './vision/keyframe.js';
 import { createKeyframeLocator } from './vision/keyframeLocator.js';
-import { isKeyframeLeavingView, isKeyframeSearchable, isKeyframeWeak } from './vision/keyframePolicy.js';
-
-// How long acceleration is integrated without a camera fix. In a fast move it beats coasting for longer.
-const INERTIAL_TIMEOUT_S = 0.4;
-const FAST_MOVE_INERTIAL_TIMEOUT_S = 1.5;
-/** After a longer pause in all input, the app was suspended and the old velocity means nothing. */
-const MAX_COASTING_STEP_S = 2;
-
-const RUNAWAY_SPEED_MM_PER_S = 200;
-const RUNAWAY_TIME_S = 1.5;
+import { isKeyframeSearchable, shouldReplaceKeyframe } from './vision/keyframePolicy.js';
 
 /** After a loss, the filter needs this many frames to settle on a position and a velocity. */
 const ACQUISITION_MATCH_COUNT = 4;
 
 // Detection and search each cost more than following a frame, so they are rate-limited.
 const RECOVERY_INTERVAL_S = 0.11;
-const WEAK_KEYFRAME_RETRY_INTERVAL_S = 0.5;
-/** A well-textured keyframe that stops matching is probably hidden, so it is kept for about 1.5 s. */
-const HIDDEN_KEYFRAME_SEARCH_COUNT = 11;
+// A well-textured keyframe that stops matching is hidden by something, and is searched for about 5 s.
+// After blank frames the lens was covered, so the detail that returns is the surface, found or not.
+const OCCLUDED_SEARCH_COUNT = 38;
+const UNCOVERED_SEARCH_COUNT = 5;
 
 export function createOdometry({ poseFilter, scaleEstimator, travelHistory, handlingDetector }) {
   const { pose } = poseFilter;
   const { match, followKeyframe, searchKeyframe } = createKeyframeLocator();
-  const previousDisplacement = new Vector3();
-  const lastFix = { timeS: -Infinity, heightMm: pose.heightMm };
+  const deadReckoning = createDeadReckoning({ poseFilter, travelHistory, handlingDetector });
+  const lastMatch = { timeS: -Infinity, heightMm: pose.heightMm };
   let keyframe = null;
   let isMatched = false;
   /** Matches still needed before position and velocity can be trusted again. */
   let remainingMatchCount = 0;
-  /** The last time that a frame was matched or became the keyframe. */
+  // The anchor is the last frame that was matched or became the keyframe.
+  const anchorDisplacement = new Vector3();
   let anchorTimeS = -Infinity;
   let detectionTimeS = -Infinity;
-  let failedSearchCount = 0;
+  let remainingSearchCount = 0;
 
   const hasFix = () => isMatched && remainingMatchCount === 0;
-
-  function getInertialTimeoutS() {
-    return pose.velocity.length() > FAST_MOVE_MM_PER_S ? FAST_MOVE_INERTIAL_TIMEOUT_S : INERTIAL_TIMEOUT_S;
-  }
 
   function detectKeyframe(frame) {
     detectionTimeS = pose.timeS;
@@ -55,8 +45,7 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
       poseFilter.startKeyframe(frame.focalLengthPx);
     }
     anchorTimeS = pose.timeS;
-    previousDisplacement.copy(pose.displacement);
-    failedSearchCount = 0;
+    anchorDisplacement.copy(pose.displacement);
   }
 
   function discardKeyframe() {
@@ -65,83 +54,65 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
     detectionTimeS = -Infinity;
   }
 
-  function shouldReplaceKeyframe() {
-    if (isKeyframeLeavingView(keyframe, match, pose)) return true;
-    return (
-      pose.timeS - detectionTimeS > WEAK_KEYFRAME_RETRY_INTERVAL_S && isKeyframeWeak(keyframe, match, pose)
-    );
-  }
-
   function acceptMatch(frame) {
     const visualHeightMm =
       pose.keyframeHeightMm + match.translation.clone().add(pose.displacement).dot(pose.surfaceNormal);
     poseFilter.applyConstraints(match.constraints);
     if (hasFix()) {
-      const stepMm = pose.displacement.clone().sub(previousDisplacement);
-      travelHistory.addStep(pose.timeS, pose.timeS - anchorTimeS, stepMm);
+      const stepMm = pose.displacement.clone().sub(anchorDisplacement);
+      travelHistory.addStep(pose.timeS - anchorTimeS, stepMm);
     }
     isMatched = true;
     remainingMatchCount = Math.max(0, remainingMatchCount - 1);
     scaleEstimator.addHeight(frame.timeS, visualHeightMm);
-    lastFix.timeS = pose.timeS;
-    lastFix.heightMm = pose.heightMm;
-    anchorToFrame(frame, shouldReplaceKeyframe() ? detectKeyframe(frame) : null);
+    lastMatch.timeS = pose.timeS;
+    lastMatch.heightMm = pose.heightMm;
+    const isReplacementDue = shouldReplaceKeyframe(keyframe, match, pose, pose.timeS - detectionTimeS);
+    anchorToFrame(frame, isReplacementDue ? detectKeyframe(frame) : null);
+    remainingSearchCount = hasFix() && keyframe.isWellTextured ? OCCLUDED_SEARCH_COUNT : 0;
   }
 
   function relocateCamera(frame) {
     // While the IMU knows where the camera is, a search could only find a lookalike, such as the next tile.
     if (!keyframe || poseFilter.isPositionKnown()) return false;
     if (!searchKeyframe(frame.pixels, keyframe, pose)) return false;
-    const wasHandled = handlingDetector.wasHandledSince(lastFix.timeS);
+    const wasHandled = handlingDetector.wasHandledSince(lastMatch.timeS);
     if (wasHandled && !pose.isCoasting) {
-      pose.velocity
-        .subVectors(pose.displacement, previousDisplacement)
-        .divideScalar(pose.timeS - anchorTimeS);
+      pose.velocity.subVectors(pose.displacement, anchorDisplacement).divideScalar(pose.timeS - anchorTimeS);
     }
     poseFilter.resetMotion(wasHandled);
     remainingMatchCount = ACQUISITION_MATCH_COUNT;
     return true;
   }
 
-  function shouldKeepSearching() {
-    const wasReliable = keyframe?.isWellTextured && lastFix.timeS === anchorTimeS;
-    if (!wasReliable || handlingDetector.wasHandledSince(lastFix.timeS)) return false;
-    return failedSearchCount < HIDDEN_KEYFRAME_SEARCH_COUNT;
-  }
-
+  /** Gives up the old keyframe. If dead reckoning has expired too, height and velocity are assumed. */
   function restartFromFrame(frame, candidate) {
-    const isMotionUnknown = pose.isCoasting || pose.timeS - lastFix.timeS > getInertialTimeoutS();
-    const isHeightUnknown = isMotionUnknown && handlingDetector.wasHandledSince(lastFix.timeS);
-    if (isMotionUnknown) poseFilter.assumeMotion(lastFix.heightMm, travelHistory.getMeanVelocity());
-    if (isHeightUnknown) scaleEstimator.invalidateScale();
-    if (isHeightUnknown || !keyframe) poseFilter.resetEstimate(frame.focalLengthPx);
-    if (isMotionUnknown || !keyframe) remainingMatchCount = ACQUISITION_MATCH_COUNT;
+    const isMotionKnown = deadReckoning.isMotionKnownSince(lastMatch.timeS);
+    const isScaleLost = !isMotionKnown && handlingDetector.wasHandledSince(lastMatch.timeS);
+    if (!isMotionKnown) {
+      setHeight(pose, lastMatch.heightMm);
+      pose.velocity.copy(travelHistory.getMeanVelocity());
+      poseFilter.resetMotion(isScaleLost);
+    }
+    if (isScaleLost) scaleEstimator.invalidateScale();
+    if (isScaleLost || !keyframe) poseFilter.resetEstimate(frame.focalLengthPx);
+    if (!isMotionKnown || !keyframe) remainingMatchCount = ACQUISITION_MATCH_COUNT;
     anchorToFrame(frame, candidate);
   }
 
   function recoverTracking(frame) {
     const candidate = detectKeyframe(frame);
-    if (!candidate) return;
-    if (relocateCamera(frame)) acceptMatch(frame);
-    else if (shouldKeepSearching()) failedSearchCount++;
+    if (!keyframe || handlingDetector.wasHandledSince(lastMatch.timeS)) remainingSearchCount = 0;
+    if (!candidate) remainingSearchCount = Math.min(remainingSearchCount, UNCOVERED_SEARCH_COUNT);
+    else if (relocateCamera(frame)) acceptMatch(frame);
+    else if (remainingSearchCount > 0) remainingSearchCount--;
     else restartFromFrame(frame, candidate);
   }
 
-  /** A fast move always starts with an acceleration. Without one, the filter has locked onto noise. */
-  function isRunningAway() {
-    return (
-      pose.velocity.length() > RUNAWAY_SPEED_MM_PER_S &&
-      !handlingDetector.wasHandledSince(pose.timeS - RUNAWAY_TIME_S)
-    );
-  }
-
-  function advancePose(timeS) {
-    if (timeS - pose.timeS > MAX_COASTING_STEP_S || isRunningAway()) poseFilter.startCoasting(new Vector3());
-    if (!pose.isCoasting && timeS - anchorTimeS > getInertialTimeoutS())
-      poseFilter.startCoasting(travelHistory.getMeanVelocity());
-    poseFilter.advanceTo(timeS);
-    if (keyframe && (poseFilter.hasDiverged() || (pose.isCoasting && !isKeyframeSearchable(pose))))
-      discardKeyframe();
+  function advancePose(timeS, currentTimeS = timeS) {
+    deadReckoning.advanceTo(timeS, currentTimeS - anchorTimeS);
+    const isOutOfView = pose.isCoasting && !isKeyframeSearchable(pose);
+    if (keyframe && (isOutOfView || poseFilter.hasDiverged())) discardKeyframe();
     if (!keyframe) poseFilter.followAttitude();
   }
 
@@ -162,9 +133,10 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
     if (pose.timeS - detectionTimeS >= RECOVERY_INTERVAL_S) recoverTracking(frame);
   }
 
-  function advanceWithoutFrame(timeS) {
+  /** `timeS` lags `currentTimeS`, so that a late frame can still be used. */
+  function advanceWithoutFrame(timeS, currentTimeS) {
     isMatched = false;
-    advancePose(timeS);
+    advancePose(timeS, currentTimeS);
   }
 
   return {
@@ -173,6 +145,7 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
     advanceWithoutFrame,
     discardKeyframe,
     hasFix,
+    getFeatureCount: () => (isMatched ? match.inlierCount : 0),
     isAcquiring: () => remainingMatchCount > 0 && !pose.isCoasting,
   };
 }

@@ -1,35 +1,47 @@
 // A single camera sees motion only in multiples of its height. This module supplies the height: measured by
 // the touch-off if possible, and otherwise assumed to be the last working height.
 
-import { isInRange } from '../math/scalar.js';
+import { interpolateLinear, isInRange } from '../math/scalar.js';
+import { multiplyScale, setHeight } from './fusion/poseEstimate.js';
 import { createTouchOff } from './touchOff.js';
 
 // The hand has settled in the grip when it stays within this fraction of its height for this long.
 const SETTLING_TIME_S = 0.5;
 const MAX_SETTLED_EXCURSION_RATIO = 0.06;
+/** Averages the dips out over about 1.3 s at 30 frames a second. */
+const MEAN_HEIGHT_FRAME_WEIGHT = 0.025;
 const WORKING_HEIGHT_RANGE_MM = { min: 80, max: 500 };
 
 export function createScaleEstimator({ poseFilter, imuHistory, travelHistory }) {
   const { pose } = poseFilter;
   let touchOff = createTouchOff(imuHistory);
   let isTouchOffFinished = false;
-  let workingHeightMm = pose.heightMm;
+  let meanHeightMm = pose.heightMm;
   /** Since when the height has been arbitrary, or null once it is assumed or measured. */
   let unscaledSinceS = -Infinity;
 
   const estimator = {
     isMeasured: false,
     progress: 0,
+    workingHeightMm: pose.heightMm,
     addHeight,
+    assumeWorkingHeight,
     invalidateScale,
     restartTouchOff,
     finishTouchOff,
   };
 
-  function listenForDips(frameTimeS, heightMm) {
+  function setWorkingHeight(heightMm) {
+    if (isInRange(heightMm, WORKING_HEIGHT_RANGE_MM)) estimator.workingHeightMm = heightMm;
+  }
+
+  function updateTouchOff(frameTimeS, heightMm) {
+    meanHeightMm = interpolateLinear(meanHeightMm, heightMm, MEAN_HEIGHT_FRAME_WEIGHT);
     const fit = touchOff.addHeight(frameTimeS, heightMm, pose);
     if (fit) {
       poseFilter.applyTouchOff(fit);
+      meanHeightMm *= fit.scaleFactor;
+      setWorkingHeight(meanHeightMm);
       unscaledSinceS = null;
     }
     estimator.progress = Math.max(estimator.progress, touchOff.getProgress());
@@ -37,15 +49,21 @@ export function createScaleEstimator({ poseFilter, imuHistory, travelHistory }) 
     if (estimator.isMeasured && isTouchOffFinished) touchOff = null;
   }
 
+  /** Call when the phone is certainly in the grip. It has no effect on a scale that dips have given. */
+  function assumeWorkingHeight() {
+    if (pose.isScaleFitted) return;
+    const scaleFactor = estimator.workingHeightMm / pose.heightMm;
+    multiplyScale(pose, scaleFactor);
+    touchOff?.multiplyScale(scaleFactor);
+    meanHeightMm = pose.heightMm;
+  }
+
   function updateWorkingHeight() {
     if (travelHistory.getExcursionMm(SETTLING_TIME_S) > MAX_SETTLED_EXCURSION_RATIO * pose.heightMm) return;
     if (unscaledSinceS === null) {
-      if (pose.isScaleFitted && isInRange(pose.heightMm, WORKING_HEIGHT_RANGE_MM))
-        workingHeightMm = pose.heightMm;
+      if (pose.isScaleFitted && !touchOff) setWorkingHeight(pose.heightMm);
     } else if (pose.timeS - unscaledSinceS > SETTLING_TIME_S) {
-      const scaleFactor = workingHeightMm / pose.heightMm;
-      poseFilter.multiplyScale(scaleFactor);
-      touchOff?.multiplyScale(scaleFactor);
+      assumeWorkingHeight();
       unscaledSinceS = null;
     }
   }
@@ -56,11 +74,13 @@ export function createScaleEstimator({ poseFilter, imuHistory, travelHistory }) 
     estimator.isMeasured = false;
     estimator.progress = 0;
     unscaledSinceS = pose.timeS;
-    poseFilter.assumeHeight(workingHeightMm);
+    pose.isScaleFitted = false;
+    setHeight(pose, estimator.workingHeightMm);
+    meanHeightMm = estimator.workingHeightMm;
   }
 
   function addHeight(frameTimeS, heightMm) {
-    if (touchOff) listenForDips(frameTimeS, heightMm);
+    if (touchOff) updateTouchOff(frameTimeS, heightMm);
     updateWorkingHeight();
   }
 
@@ -71,8 +91,7 @@ export function createScaleEstimator({ poseFilter, imuHistory, travelHistory }) 
   }
 
   function finishTouchOff() {
-    // After a skip, the assumed height is that of the grip that the phone is in now.
-    if (!isTouchOffFinished && !pose.isScaleFitted) poseFilter.multiplyScale(workingHeightMm / pose.heightMm);
+    if (!isTouchOffFinished) assumeWorkingHeight();
     isTouchOffFinished = true;
     touchOff = null;
   }

@@ -19,6 +19,14 @@ const FRAME_TIMEOUT_S = 0.35;
 /** How long frames are used without IMU samples. */
 const IMU_TIMEOUT_S = 2;
 
+/**
+ * A new tracker is already listening for the touch-off. Its `state` is mutated in place.
+ *
+ * @param {object} options
+ * @param {'bench' | 'wall'} options.surface
+ * @param {[number, number, number]} options.gyroBias In rad/s.
+ * @param {?number} options.assumedHeightMm The camera's height until the touch-off has measured it.
+ */
 export function createTracker({ surface, gyroBias, assumedHeightMm }) {
   const attitude = createAttitudeFilter({ gyroBias });
   const imuHistory = createImuHistory();
@@ -35,15 +43,21 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
   let lastSampleTimeS = -Infinity;
 
   const state = {
+    /** The instant that `position` and `orientation` describe: that of the newest input. */
     timeS: 0,
+    /** The camera's, in world millimetres, with z up. */
     position: reportedPose.position,
+    /** Device to world. */
     orientation: reportedPose.orientation,
     source: 'gyro',
     isResting: false,
     featureCount: 0,
+    /** x, y pairs. The first `featureCount` are valid. */
     featurePointsPx: odometry.match.inlierPointsPx,
     surfaceNormal: pose.surfaceNormal,
     heightMm,
+    /** `heightMm` without the dips: the value to assume when a later touch-off is skipped. */
+    workingHeightMm: heightMm,
     isScaleMeasured: false,
     touchOffProgress: 0,
     gyroBias: attitude.gyroBias.toArray(),
@@ -57,9 +71,10 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
 
   function updateStatus() {
     state.source = odometry.hasFix() ? 'camera' : 'gyro';
-    state.featureCount = odometry.hasFix() ? odometry.match.inlierCount : 0;
+    state.featureCount = odometry.getFeatureCount();
     state.isResting = restMonitor.isResting();
     state.heightMm = pose.heightMm;
+    state.workingHeightMm = scaleEstimator.workingHeightMm;
     state.isScaleMeasured = scaleEstimator.isMeasured;
     state.touchOffProgress = scaleEstimator.progress;
   }
@@ -97,7 +112,7 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     if (lastSampleTimeS === -Infinity) startAt(timeS);
     lastSampleTimeS = timeS;
     if (timeS - FRAME_TIMEOUT_S >= pose.timeS) {
-      odometry.advanceWithoutFrame(timeS - FRAME_TIMEOUT_S);
+      odometry.advanceWithoutFrame(timeS - FRAME_TIMEOUT_S, timeS);
       absorbJump();
     }
     restMonitor.addSample(sample, odometry.hasFix(), reportedPose.heldMotion.length());
@@ -141,7 +156,6 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     getFramePose,
     restartTouchOff,
     finishTouchOff: scaleEstimator.finishTouchOff,
-    pose,
-    odometry,
+    assumeWorkingHeight: scaleEstimator.assumeWorkingHeight,
   };
 }

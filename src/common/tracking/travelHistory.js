@@ -1,11 +1,11 @@
 import { Vector3 } from 'three';
-import { clampValue } from '../math/scalar.js';
 
 /** Long enough for a weave to average out. */
-const SHORT_WINDOW_S = 3;
-/** Also averages out the hand's slow wander. Used unless the pace has changed by more than the ratio below. */
-const LONG_WINDOW_S = 8;
-const MAX_STEADY_PACE_CHANGE_RATIO = 0.4;
+const WINDOW_S = 3;
+/** Earlier windows average out the hand's slow wander, for as far back as the pace was about the same. */
+const EARLIER_WINDOW_AGES_S = [1.5, 3, 4.5];
+const MAX_PACE_CHANGE_RATIO = 0.35;
+const HISTORY_S = Math.max(...EARLIER_WINDOW_AGES_S) + WINDOW_S;
 
 /** Above any welding or weaving speed: the hand is repositioning. */
 export const FAST_MOVE_MM_PER_S = 50;
@@ -15,40 +15,42 @@ const BRAKING_TIME_S = 0.3;
 export function createTravelHistory() {
   const steps = [];
   const sum = new Vector3();
+  /** Counts only the time with a camera fix, so that a covered lens leaves no hole in a window. */
+  let timeS = 0;
   let lastFastMoveTimeS = -Infinity;
   let meanVelocity = null;
 
   /** `stepMm` is a Vector3, and is kept. */
-  function addStep(timeS, durationS, stepMm) {
+  function addStep(durationS, stepMm) {
+    timeS += durationS;
     if (stepMm.length() > FAST_MOVE_MM_PER_S * durationS) lastFastMoveTimeS = timeS;
     steps.push({ timeS, durationS, stepMm });
-    while (timeS - steps[0].timeS >= LONG_WINDOW_S) steps.shift();
+    while (timeS - steps[0].timeS >= HISTORY_S) steps.shift();
     meanVelocity = null;
   }
 
-  const getAgeS = (step) => steps[steps.length - 1].timeS - step.timeS + step.durationS / 2;
+  const getAgeS = (step) => timeS - step.timeS + step.durationS / 2;
 
-  /** Hann-weighted mean. Time up to the last fast move counts as stationary. */
-  function computeWindowVelocity(windowS) {
+  /** Hann-weighted mean of the window that ended `ageS` ago. Time before the last fast move is stationary. */
+  function computeWindowVelocity(ageS) {
     const velocity = new Vector3();
-    let weightedDurationS = 0;
-    for (const step of steps.filter((candidate) => getAgeS(candidate) < windowS)) {
-      const weight = Math.sin((Math.PI * getAgeS(step)) / windowS) ** 2;
-      if (step.timeS > lastFastMoveTimeS + BRAKING_TIME_S) velocity.addScaledVector(step.stepMm, weight);
-      weightedDurationS += weight * step.durationS;
+    for (const step of steps) {
+      const phase = (getAgeS(step) - ageS) / WINDOW_S;
+      if (phase < 0 || phase > 1 || step.timeS < lastFastMoveTimeS + BRAKING_TIME_S) continue;
+      velocity.addScaledVector(step.stepMm, (2 * Math.sin(Math.PI * phase) ** 2) / WINDOW_S);
     }
-    // A full window weighs windowS / 2. With under half of that, the mean is mostly tremor, so it shrinks.
-    return velocity.divideScalar(Math.max(weightedDurationS, windowS / 4));
+    return velocity;
   }
 
   function computeMeanVelocity() {
-    if (steps.length === 0) return new Vector3();
-    const shortVelocity = computeWindowVelocity(SHORT_WINDOW_S);
-    const slowDurationS = steps[steps.length - 1].timeS - lastFastMoveTimeS;
-    const longVelocity = computeWindowVelocity(clampValue(slowDurationS, SHORT_WINDOW_S, LONG_WINDOW_S));
-    const isSteady =
-      longVelocity.distanceTo(shortVelocity) < MAX_STEADY_PACE_CHANGE_RATIO * longVelocity.length();
-    return isSteady ? longVelocity : shortVelocity;
+    const mean = computeWindowVelocity(0);
+    let windowCount = 1;
+    for (const ageS of EARLIER_WINDOW_AGES_S) {
+      const velocity = computeWindowVelocity(ageS);
+      if (velocity.distanceTo(mean) > MAX_PACE_CHANGE_RATIO * mean.length()) break;
+      mean.lerp(velocity, 1 / ++windowCount);
+    }
+    return mean;
   }
 
   /** Returns the travel velocity in mm/s, without weave and tremor. Do not mutate it. */

@@ -1,3 +1,6 @@
+/** A measurement that would shrink a variance by a smaller fraction is skipped, to save time. */
+const MIN_RELATIVE_INFORMATION = 2e-4;
+
 /** The covariance of a Kalman filter's error state, changed by one elementary operation at a time. */
 export function createCovariance(size) {
   const rows = Array.from({ length: size }, () => new Float64Array(size));
@@ -46,6 +49,7 @@ export function createCovariance(size) {
       innovation -= jacobian[index] * correction[index];
       innovationVariance += jacobian[index] * crossCovariance[index];
     }
+    if (innovationVariance < 1 + MIN_RELATIVE_INFORMATION) return;
     for (let rowIndex = 0; rowIndex < size; rowIndex++) {
       const row = rows[rowIndex];
       const gain = crossCovariance[rowIndex] / innovationVariance;

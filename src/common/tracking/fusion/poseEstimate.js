@@ -96,6 +96,21 @@ export function moveKeyframeToCamera(pose) {
   pose.displacement.set(0, 0, 0);
 }
 
+/** Invalidates the keyframe, so call it only when that is about to be replaced. */
+export function setHeight(pose, heightMm) {
+  pose.heightMm = heightMm;
+  moveKeyframeToCamera(pose);
+}
+
+/** Multiplies every length by `factor`, and leaves the camera's world position unchanged. */
+export function multiplyScale(pose, factor) {
+  pose.keyframePosition.addScaledVector(pose.displacement, 1 - factor);
+  pose.keyframeHeightMm *= factor;
+  pose.heightMm *= factor;
+  for (const length of [pose.displacement, pose.velocity, pose.keyframeVelocity])
+    length.multiplyScalar(factor);
+}
+
 export function resetCalibration(pose, focalLengthPx) {
   pose.gyroBias.set(0, 0, 0);
   pose.accelerometerBias.set(0, 0, 0);

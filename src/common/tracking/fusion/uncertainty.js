@@ -53,7 +53,10 @@ const NOISE_DENSITY = {
 /** Scale and alignment error of the gyro, as a noise density per rad/s. */
 const RELATIVE_ROTATION_NOISE = 0.005;
 
-/** How far the IMU may be from its nominal place. */
+// The fraction of an acceleration that a wrong scale leaves unexplained.
+const ASSUMED_SCALE_ERROR = 0.3;
+const FITTED_SCALE_ERROR = 0.02;
+/** How far the IMU may be from its nominal position. */
 const LEVER_ARM_ERROR_MM = 20;
 
 const column = new Vector3();
@@ -142,9 +145,8 @@ function integrateVelocityError(covariance, intervalS) {
   for (const axis of AXES) covariance.addScaledState(DISPLACEMENT + axis, VELOCITY + axis, intervalS);
 }
 
-/** `accelerationErrorMmPerS2` is the part of the acceleration that a wrong scale would leave unexplained. */
 export function propagateMotionUncertainty(covariance, pose, step) {
-  const { intervalS, hasSamples, accelerationErrorMmPerS2, rateChangeRadPerS } = step;
+  const { intervalS, hasSamples, accelerationMmPerS2, rateChangeRadPerS } = step;
   integrateVelocityError(covariance, intervalS / 2);
   // A tilt error lets gravity leak into horizontal acceleration.
   covariance.addScaledState(VELOCITY, ROTATION + 1, GRAVITY_MM_PER_S2 * intervalS);
@@ -153,8 +155,9 @@ export function propagateMotionUncertainty(covariance, pose, step) {
     setAxisVector(axis, -intervalS).applyQuaternion(pose.orientation);
     addToVector(covariance, VELOCITY, ACCELEROMETER_BIAS + axis, column);
   }
+  const scaleError = pose.isScaleFitted ? FITTED_SCALE_ERROR : ASSUMED_SCALE_ERROR;
   const density = hasSamples
-    ? Math.hypot(NOISE_DENSITY.velocityMmPerS, accelerationErrorMmPerS2)
+    ? Math.hypot(NOISE_DENSITY.velocityMmPerS, scaleError * accelerationMmPerS2)
     : NOISE_DENSITY.unmeasuredVelocityMmPerS;
   addVectorVariance(
     covariance,

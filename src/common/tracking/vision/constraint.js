@@ -1,4 +1,4 @@
-// A constraint is one scalar measurement: how far a patch lies from its predicted place along one of its
+// A constraint is one scalar measurement: how far a patch lies from its predicted position along one of its
 // axes (`residualPx`), and how that prediction changes with each unknown. docs/tracking.md has the equations.
 
 import { Vector3 } from 'three';

@@ -12,6 +12,7 @@ const PATCH_BLOCK_OFFSETS = [0, 1, COLUMN_COUNT, COLUMN_COUNT + 1];
 const CELL_COLUMN_COUNT = 5;
 const CELL_ROW_COUNT = 8;
 export const MAX_FEATURE_COUNT = CELL_COLUMN_COUNT * CELL_ROW_COUNT;
+const SUFFICIENT_PATCH_COUNT = 30;
 
 /** One pixel in each row and each column of a block: a quarter of the work, and no thin line is missed. */
 export const SPARSE_SAMPLING = [1, FRAME_WIDTH + 3, 2 * FRAME_WIDTH, 3 * FRAME_WIDTH + 2];
@@ -93,7 +94,7 @@ function scorePatch(top, sampleCount) {
   return (xx + yy - eigenvalueGap) / 2 + EDGE_SCORE_WEIGHT * eigenvalueGap;
 }
 
-/** Takes the best patch of each cell, then fills the places of blank cells with the best of the rest. */
+/** Takes the best patch of each cell, and if many cells are blank, the best of the rest. */
 function selectPatches(minScore) {
   const selected = [];
   isBlockUsed.fill(0);
@@ -108,7 +109,7 @@ function selectPatches(minScore) {
   for (const patches of PATCHES_BY_CELL) {
     selectIfFree(patches.reduce((best, patch) => (scores[patch] > scores[best] ? patch : best)));
   }
-  if (selected.length > 0.75 * MAX_FEATURE_COUNT) return selected;
+  if (selected.length > SUFFICIENT_PATCH_COUNT) return selected;
   ALL_PATCHES.filter((patch) => scores[patch] >= minScore)
     .sort((first, second) => scores[second] - scores[first])
     .forEach(selectIfFree);

@@ -39,7 +39,9 @@ export function createKeyframe(pixels, pose) {
   let features = detectFeatures(pixels, pixelNoise, SPARSE_SAMPLING, pose);
   const templates = features.map(({ template }) => template);
   if (templates.filter(({ isDistinct }) => isDistinct).length < MIN_DISTINCT_FEATURE_COUNT) return null;
-  const isWellTextured = templates.filter(({ isCorner }) => isCorner).length >= WELL_TEXTURED_CORNER_COUNT;
+  const isWellTextured =
+    templates.filter(({ isCorner, isDistinct }) => isCorner && isDistinct).length >=
+    WELL_TEXTURED_CORNER_COUNT;
   if (!isWellTextured) features = detectFeatures(pixels, pixelNoise, DENSE_SAMPLING, pose);
   if (features.length < MIN_KEYFRAME_FEATURE_COUNT) return null;
   return {

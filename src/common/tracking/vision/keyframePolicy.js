@@ -1,28 +1,45 @@
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
+import { getCombinedImageSpeed } from '../fusion/poseEstimate.js';
 import { MIN_KEYFRAME_FEATURE_COUNT } from './keyframe.js';
 
 const MIN_VISIBLE_FRACTION = 0.7;
 const MAX_HEIGHT_RATIO = 1.4;
 const MIN_INLIER_FRACTION = 0.4;
-/** Above this image speed, blur and rolling shutter spoil the templates. */
+const WEAK_KEYFRAME_RETRY_INTERVAL_S = 0.5;
+/** Above this image speed, blur spoils the templates. */
 const SHARP_IMAGE_SPEED_PX_PER_S = 40;
+
+// A keyframe with a hand in it would track the hand, so an occluded keyframe is kept for longer.
+const MAX_OCCLUDED_INLIER_FRACTION = 0.75;
+const MIN_OCCLUDED_VISIBLE_FRACTION = 0.4;
+
 const MAX_SEARCHABLE_ANGLE_RAD = 45 * RADIANS_PER_DEGREE;
 
-/** True when the view has changed so much that the keyframe is about to be lost. */
-export function isKeyframeLeavingView(keyframe, match, pose) {
-  const heightRatio = pose.heightMm / pose.keyframeHeightMm;
+const getVisibleFraction = (keyframe, match) => match.visibleCount / keyframe.features.length;
+
+function isOccluded(keyframe, match, pose) {
   return (
-    match.visibleCount < MIN_VISIBLE_FRACTION * keyframe.features.length ||
-    Math.max(heightRatio, 1 / heightRatio) > MAX_HEIGHT_RATIO
+    keyframe.isWellTextured &&
+    getCombinedImageSpeed(pose) < SHARP_IMAGE_SPEED_PX_PER_S &&
+    match.inlierCount < MAX_OCCLUDED_INLIER_FRACTION * match.visibleCount
   );
 }
 
-/** True when the current frame would probably make a better keyframe. */
-export function isKeyframeWeak(keyframe, match, pose) {
+function isWeak(keyframe, match, pose) {
   const minInlierCount = Math.max(MIN_INLIER_FRACTION * keyframe.features.length, MIN_KEYFRAME_FEATURE_COUNT);
-  const isBlurred =
-    pose.keyframeImageSpeedPxPerS > Math.max(SHARP_IMAGE_SPEED_PX_PER_S, 3 * pose.imageSpeedPxPerS);
-  return match.inlierCount < minInlierCount || isBlurred;
+  const isBlurred = pose.keyframeImageSpeedPxPerS > SHARP_IMAGE_SPEED_PX_PER_S;
+  const hasSlowedDown = pose.imageSpeedPxPerS < SHARP_IMAGE_SPEED_PX_PER_S / 2;
+  return match.inlierCount < minInlierCount || (isBlurred && hasSlowedDown);
+}
+
+/** `detectionAgeS` is the time since features were last detected, successfully or not. */
+export function shouldReplaceKeyframe(keyframe, match, pose, detectionAgeS) {
+  const heightRatio = pose.heightMm / pose.keyframeHeightMm;
+  if (Math.max(heightRatio, 1 / heightRatio) > MAX_HEIGHT_RATIO) return true;
+  if (isOccluded(keyframe, match, pose))
+    return getVisibleFraction(keyframe, match) < MIN_OCCLUDED_VISIBLE_FRACTION;
+  if (getVisibleFraction(keyframe, match) < MIN_VISIBLE_FRACTION) return true;
+  return detectionAgeS > WEAK_KEYFRAME_RETRY_INTERVAL_S && isWeak(keyframe, match, pose);
 }
 
 export function isKeyframeSearchable(pose) {

@@ -6,9 +6,9 @@ export const PATCH_PIXEL_COUNT = PATCH_SIZE_PX * PATCH_SIZE_PX;
 export const PATCH_RADIUS_PX = (PATCH_SIZE_PX - 1) / 2;
 
 // Gradient energies along an axis, as multiples of the mean energy of noise.
-const MIN_USABLE_RATIO = 1.6;
+const MIN_USABLE_RATIO = 1.4;
 /** Typical of the patches that the detector selects from a blank frame. */
-const SELECTED_NOISE_RATIO = 1.3;
+const SELECTED_NOISE_RATIO = 1.15;
 /** No such patch reaches this. */
 const MIN_DISTINCT_RATIO = 3.2;
 
