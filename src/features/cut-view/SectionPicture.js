@@ -10,7 +10,7 @@ import { Text } from '../../components/Text.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { createCutDrawing, PASS_NUMBER_SIZE_PX } from './cutDrawing.js';
-import { LABEL_PADDING_PX } from './labelLayout.js';
+import { EDGE_MARGIN_PX, LABEL_PADDING_PX } from './labelLayout.js';
 import { getPicturePaddingPx } from './sectionDimensions.js';
 
 const MIN_HEIGHT = 216;
@@ -27,9 +27,15 @@ function OutlinedPath({ path, tone, widthPx }) {
   );
 }
 
-function PictureLabel({ text, tone }) {
+/** A label at the picture's edge may overflow only inward. */
+function getEdgeStyle({ left, width }, { widthPx }) {
+  if (left <= 2 * EDGE_MARGIN_PX) return styles.atLeftEdge;
+  return left + width >= widthPx - 2 * EDGE_MARGIN_PX ? styles.atRightEdge : null;
+}
+
+function PictureLabel({ text, tone, style }) {
   return (
-    <View style={styles.labelArea}>
+    <View style={[styles.labelArea, style]}>
       <View style={styles.label}>
         <Text variant="small" tone={tone}>
           {text}
@@ -74,7 +80,7 @@ function SectionDrawing({ size, geometry, ...cut }) {
       ))}
       {drawing.labels.map(({ text, tone, box }) => (
         <View key={text} style={[styles.box, box]}>
-          <PictureLabel text={text} tone={tone} />
+          <PictureLabel text={text} tone={tone} style={getEdgeStyle(box, size)} />
         </View>
       ))}
       <View style={[styles.box, drawing.scaleBar.box]}>
@@ -113,6 +119,8 @@ const styles = StyleSheet.create({
   frame: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.surfaceRaised },
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   labelArea: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: -LABEL_OVERFLOW },
+  atLeftEdge: { alignItems: 'flex-start', marginLeft: 0 },
+  atRightEdge: { alignItems: 'flex-end', marginRight: 0 },
   label: {
     paddingHorizontal: LABEL_PADDING_PX.horizontal,
     paddingVertical: LABEL_PADDING_PX.vertical,

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../common/theme/theme.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE, spacing } from '../../common/theme/theme.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';
 import { formatMeasurement, formatShopLength } from '../../common/units/format.js';
 import { Card } from '../../components/Card.js';
@@ -10,6 +10,8 @@ import { useUnits } from '../../hooks/useUnits.js';
 import { listSectionSizes } from './sectionSizes.js';
 
 const ICON_SIZE = 16;
+/** Wider than any value, so that a drag never changes how the row wraps, and with it the picture's zoom. */
+const MIN_COLUMN_WIDTH = { compact: 47, full: 92 };
 
 /** Keeps its width when it is empty, so that the readouts hold still during a drag. */
 function SizeStatus({ size: { sizeMm, minMm, defect } }) {
@@ -25,9 +27,11 @@ function SizeStatus({ size: { sizeMm, minMm, defect } }) {
 /** `defects` are those at the cut. The compact form is one row of bare numbers. */
 export function SectionReadouts({ measurements, requirements, defects, isCompact }) {
   const units = useUnits();
-  const isFillet = measurements.throatMm !== null;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const isGrid = measurements.throatMm !== null && !isCompact;
+  const minWidth = fontScale * MIN_COLUMN_WIDTH[isCompact ? 'compact' : 'full'];
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       {listSectionSizes(measurements, requirements, defects).map((size) => (
         <Readout
           key={size.label}
@@ -35,16 +39,16 @@ export function SectionReadouts({ measurements, requirements, defects, isCompact
           value={measurements.hasWeld ? formatMeasurement(size.sizeMm / MM_PER_INCH, units).value : '–'}
           unit={isCompact ? '' : units}
           tone={size.defect?.tone}
-          variant={isCompact ? 'readoutSmall' : 'readout'}
-          style={isFillet && !isCompact && styles.halfWidth}
+          variant={isGrid ? 'readout' : 'readoutSmall'}
+          style={isGrid ? styles.halfWidth : { minWidth }}
         >
           {!isCompact && <SizeStatus size={size} />}
         </Readout>
       ))}
       {!isCompact && requirements.legMm !== null && (
         <Text variant="footnote" tone="textMuted">
-          Calls for {formatShopLength(requirements.legMm / MM_PER_INCH, units).text} legs. Throat is 0.707 ×
-          the smaller leg.
+          Needs {formatShopLength(requirements.legMm / MM_PER_INCH, units).text} legs. Throat is 0.707 ×
+          smaller leg.
         </Text>
       )}
     </Card>
@@ -56,9 +60,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: 6,
     rowGap: 2,
     paddingVertical: spacing.md,
   },
-  halfWidth: { width: '50%' },
+  compactCard: { paddingHorizontal: spacing.md },
+  halfWidth: { width: '48%' },
   status: { width: ICON_SIZE },
 });

@@ -15,7 +15,7 @@ import { clampValue } from '../../common/math/scalar.js';
 const CHARACTER_WIDTH_PX = 6;
 const LINE_HEIGHT_PX = 16;
 export const LABEL_PADDING_PX = { horizontal: 6, vertical: 2 };
-const EDGE_MARGIN_PX = 6;
+export const EDGE_MARGIN_PX = 6;
 
 const SHIFT_STEPS_PX = [0, -6, 6, -14, 14, -24, 24, -36, 36, -52, 52, -74, 74, -100, 100, -140, 140];
 /** Offsets from a label's preferred position, nearest first. */

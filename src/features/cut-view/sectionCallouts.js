@@ -10,7 +10,7 @@ const FILLET_INDENT_PX = 34;
 const BUTT_CLEARANCE_PX = 56;
 
 /** These are hollows or humps of the whole face. The readouts flag the other size defects. */
-const FACE_DEFECT_TYPES = ['crater', 'convexity', 'excess_reinforcement', 'missed_joint'];
+const FACE_DEFECT_TYPES = ['crater', 'convexity', 'missed_joint'];
 
 function findDefectPoint(section, { type, passIndex }) {
   if (type === 'porosity') return section.pores[0]?.center;
@@ -46,7 +46,10 @@ function arrangeAlongFace(callouts, { view, fontScale }, weldTopPx) {
 export function createCallouts(section, cut) {
   const { geometry, defects, bounds, view } = cut;
   const [, weldTopPx] = projectPoint(view, [0, bounds.maxYMm]);
+  const { isFillet } = JOINTS[geometry.joint];
   const callouts = defects
+    // On plate, convexity is the cap height, which has its own dimension.
+    .filter(({ type }) => isFillet || type !== 'convexity')
     .flatMap((defect) => {
       const point = findDefectPoint(section, defect);
       if (!point) return [];
@@ -58,7 +61,7 @@ export function createCallouts(section, cut) {
       };
     })
     .slice(0, MAX_CALLOUT_COUNT);
-  if (JOINTS[geometry.joint].isFillet) return arrangeAlongFace(callouts, cut, weldTopPx);
+  if (isFillet) return arrangeAlongFace(callouts, cut, weldTopPx);
   return callouts.map((callout) => ({
     ...callout,
     center: [callout.anchor[0], weldTopPx - BUTT_CLEARANCE_PX],

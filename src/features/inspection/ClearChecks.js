@@ -47,7 +47,13 @@ export function ClearChecks({ labels, hasDefects }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.button },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingVertical: spacing.md,
+  },
   fill: { flex: 1 },
   list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, paddingBottom: spacing.lg },
   check: { width: '50%' },

@@ -1,5 +1,6 @@
 // The discontinuities that a cut exposes. Whether they count as defects is decided in ../, not here.
 
+import { interpolateLinear } from '../../math/scalar.js';
 import { ROOT_COLUMN_INDEX, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
 import { convertFaceToPlateFrame } from '../../welding/jointPlates.js';
 import { getBaseHeightMm } from '../../welding/jointProfile.js';
@@ -32,11 +33,8 @@ const TOES = [
 const UNDERCUT_SEARCH_MM = 2;
 const LIP_RADIUS_PER_WIDTH = 0.7;
 const MAX_LIP_RADIUS_PER_HEIGHT = 0.22;
-/** The ends of a lip's axis: in from the toe and above the plate, in lip radii. */
-const LIP_AXIS_RADII = [
-  [1, 1],
-  [4, 2.4],
-];
+/** A lip merges into the face this share of the bead's width in from the toe. */
+const LIP_REACH_RATIO = 0.2;
 const UNFUSED_LINE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
 /** Returns the deepest point of the groove beside a toe, or null if a later pass filled the groove. */
@@ -54,7 +52,7 @@ function findUndercut(geometry, columns, pass, toeMm) {
 }
 
 /** A height field cannot overhang, so the rolled edge is a capsule that lies on the unfused `line`. */
-function createLip(pass, [toe, next], offsetMm) {
+function createLip(geometry, pass, [toe, next], offsetMm) {
   const beadHeightMm = Math.max(
     ...pass.ceilingMm.map((heightMm, index) => heightMm - pass.startSurfaceMm[index]),
   );
@@ -62,12 +60,18 @@ function createLip(pass, [toe, next], offsetMm) {
     LIP_RADIUS_PER_WIDTH * Math.abs(offsetMm),
     MAX_LIP_RADIUS_PER_HEIGHT * beadHeightMm,
   );
-  const angle = Math.atan2(next[1] - toe[1], next[0] - toe[0]);
-  const axis = LIP_AXIS_RADII.map(([along, above]) => [
-    toe[0] + radiusMm * (along * Math.cos(angle) - Math.sign(offsetMm) * above * Math.sin(angle)),
-    toe[1] + radiusMm * (along * Math.sin(angle) + Math.sign(offsetMm) * above * Math.cos(angle)),
-  ]);
-  return { axis, radiusMm };
+  const noseAngle = Math.atan2(next[1] - toe[1], next[0] - toe[0]) + (Math.sign(offsetMm) * Math.PI) / 4;
+  const nose = [
+    toe[0] + Math.SQRT2 * radiusMm * Math.cos(noseAngle),
+    toe[1] + Math.SQRT2 * radiusMm * Math.sin(noseAngle),
+  ];
+  const mergeMm = interpolateLinear(
+    pass.toeMinMm,
+    pass.toeMaxMm,
+    offsetMm > 0 ? LIP_REACH_RATIO : 1 - LIP_REACH_RATIO,
+  );
+  const mergeHeightMm = interpolateHeightMm(geometry, pass.ceilingMm, mergeMm) - 1.2 * radiusMm;
+  return { axis: [nose, convertFaceToPlateFrame(geometry.joint, mergeMm, mergeHeightMm)], radiusMm };
 }
 
 /** Returns the unfused strip from a toe to `toeMm + offsetMm`, or null if a later pass melted it out. */
@@ -80,7 +84,7 @@ function findUnfusedToe(geometry, pass, type, toeMm, offsetMm) {
     .map((acrossMm) => getSurfacePoint(geometry, pass.startSurfaceMm, acrossMm));
   if (line.length < 2) return null;
   const flaw = { type, sizeMm: Math.abs(offsetMm), point: line[0], line };
-  return type === 'overlap' ? { ...flaw, lip: createLip(pass, line, offsetMm) } : flaw;
+  return type === 'overlap' ? { ...flaw, lip: createLip(geometry, pass, line, offsetMm) } : flaw;
 }
 
 function findToeFlaws(geometry, sectionIndex, columns, pass) {
