@@ -56,7 +56,8 @@ function createGalleryScenario(renderScene, cases, columnCount) {
 }
 
 export const SCENE_SCENARIOS = {
-  'scene-joints-finished': createGalleryScenario(renderCoupon, JOINT_CASES, 2),
+  'scene-plate-and-lap-finished': createGalleryScenario(renderCoupon, JOINT_CASES.slice(0, 4), 1),
+  'scene-tee-and-groove-finished': createGalleryScenario(renderCoupon, JOINT_CASES.slice(4), 1),
   'scene-joints-welding': createGalleryScenario(renderPuddle, JOINT_CASES, 2),
   'scene-faults-finished': createGalleryScenario(renderBead, TECHNIQUE_CASES, 1),
   'scene-faults-welding': createGalleryScenario(renderPuddle, TECHNIQUE_CASES, 2),

@@ -65,5 +65,5 @@ export function showGallery(services, tiles, columnCount) {
 const styles = StyleSheet.create({
   gallery: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.surface },
   scene: { flex: 1, margin: 1 },
-  label: { position: 'absolute', top: spacing.xs, left: spacing.sm },
+  label: { position: 'absolute', top: spacing.xs, left: spacing.sm, backgroundColor: colors.backdrop },
 });

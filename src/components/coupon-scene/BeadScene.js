@@ -1,8 +1,6 @@
-import { useMemo } from 'react';
-import { View } from 'react-native';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
-import { SceneCanvas } from './SceneCanvas.js';
 import { COUPON_WIDTH_FRACTION, createBeadStage } from './stages/beadStage.js';
+import { StillScene } from './StillScene.js';
 
 /** The joint line's position, as a fraction of the view's height. */
 export const BEAD_Y_FRACTION = 0.5;
@@ -12,12 +10,7 @@ export function getBeadXFraction(distanceIn) {
   return 0.5 + (distanceIn / COUPON_LENGTH_IN - 0.5) * COUPON_WIDTH_FRACTION;
 }
 
-/** A still view square to the bead, with its start at the left, on a transparent background. */
+/** A still view square to the bead, with its start at the left. */
 export function BeadScene({ geometry, style }) {
-  const stage = useMemo(() => createBeadStage(geometry), [geometry]);
-  return (
-    <View aria-hidden testID="bead-scene" style={[style, { pointerEvents: 'none' }]}>
-      <SceneCanvas stage={stage} />
-    </View>
-  );
+  return <StillScene createStage={createBeadStage} geometry={geometry} testID="bead-scene" style={style} />;
 }

@@ -15,7 +15,7 @@ const BUTTON_ROW_HEIGHT_PX = sizes.touchTarget + spacing.sm;
 
 function createOrbitGesture(stage) {
   const panGesture = Gesture.Pan()
-    .withTestId('coupon-pan')
+
     .runOnJS(true)
     .averageTouches(true)
     .onChange(({ changeX, changeY, numberOfPointers }) =>

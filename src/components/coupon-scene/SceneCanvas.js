@@ -1,5 +1,5 @@
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 
@@ -56,8 +56,23 @@ function StageRenderer({ stage, scale }) {
  */
 export const SceneCanvas = memo(function SceneCanvas({ stage, isPolling = false, maxPixelRatio = Infinity }) {
   const scale = Math.max(1, PixelRatio.get() / maxPixelRatio);
+  const [canvasKey, setCanvasKey] = useState(0);
+  const contextRef = useRef(null);
+
+  // Fiber destroys the previous context when it gets a new one. A restored context is both, so it is replaced.
+  function handleCreated({ gl }) {
+    if (gl.getContext() === contextRef.current) setCanvasKey((key) => key + 1);
+    contextRef.current = gl.getContext();
+  }
+
   return (
-    <Canvas frameloop={isPolling ? 'always' : 'demand'} pointerEvents="none" style={createCanvasStyle(scale)}>
+    <Canvas
+      key={canvasKey}
+      onCreated={handleCreated}
+      frameloop={isPolling ? 'always' : 'demand'}
+      pointerEvents="none"
+      style={createCanvasStyle(scale)}
+    >
       <StageRenderer stage={stage} scale={scale} />
     </Canvas>
   );

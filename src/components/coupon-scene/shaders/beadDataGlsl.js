@@ -28,7 +28,8 @@ export const BEAD_DATA_GLSL = /* glsl */ `
   uniform float cutDistanceMm;
 
   vec3 getSplineWeights(float offset) {
-    return vec3(0.5 * (0.5 - offset) * (0.5 - offset), 0.75 - offset * offset, 0.5 * (0.5 + offset) * (0.5 + offset));
+    return vec3(0.5 * (0.5 - offset) * (0.5 - offset), 0.75 - offset * offset,
+      0.5 * (0.5 + offset) * (0.5 + offset));
   }
 
   vec3 getSplineSlopeWeights(float offset) {
@@ -59,7 +60,8 @@ export const BEAD_DATA_GLSL = /* glsl */ `
     ivec2 cell = ivec2(floor(gridPoint + 0.5));
     vec2 offset = gridPoint - vec2(cell);
     mat3 heights = mat3(
-      fetchColumnHeightsMm(cell - ivec2(0, 1)), fetchColumnHeightsMm(cell), fetchColumnHeightsMm(cell + ivec2(0, 1)));
+      fetchColumnHeightsMm(cell - ivec2(0, 1)), fetchColumnHeightsMm(cell),
+        fetchColumnHeightsMm(cell + ivec2(0, 1)));
     vec3 columnHeights = getSplineWeights(offset.x) * heights;
     vec3 columnWeights = getSplineWeights(offset.y);
     return vec3(

@@ -27,7 +27,8 @@ const FRAGMENT_GLSL = /* glsl */ `
     float halfWidthMm = 0.8 * source.halfWidthMm * source.meltThrough * (0.7 + 0.6 * lumps.x) - 0.15;
     if (abs(offsetMm) >= halfWidthMm) return;
     vec2 slope = vec2(0.0, -1.1 * offsetMm / halfWidthMm) + 1.2 * (lumps.yz - 0.5);
-    surface = Surface(vec3(0.33, 0.33, 0.35) * (0.6 + 0.8 * lumps.w), tiltNormal(modelNormal, slope), 0.42, 0.85, 1.0);
+    surface = Surface(vec3(0.33, 0.33, 0.35) * (0.6 + 0.8 * lumps.w), tiltNormal(modelNormal, slope), 0.42,
+      0.85, 1.0);
   }
 
   void main() {
@@ -45,14 +46,16 @@ const FRAGMENT_GLSL = /* glsl */ `
     float depthMm = dot(fromRoot, modelNormal);
     float offsetMm = getPlatePoint(fromRoot, modelNormal).y;
     // Heat that reaches the far side has nowhere to go, so depth counts for less than distance along a plate.
-    float fromWeldMm = length(vec3(1.4 * source.beyondEndMm, offsetMm, 0.9 * depthMm)) - 0.8 * source.halfWidthMm;
+    float fromWeldMm = length(vec3(1.4 * source.beyondEndMm, offsetMm, 0.9 * depthMm))
+      - 0.8 * source.halfWidthMm;
     bool isBehindWeld = depthMm > 0.01 && modelNormal.z < 0.0;
     if (isBehindWeld) {
       applyHeatTint(surface, point, fromWeldMm / source.tintReachMm);
       applyMeltThrough(surface, point, source, offsetMm);
     }
     // An underside level with the root lies in the shade of the backing bar, or of a lap's bottom plate.
-    if (abs(dot(modelPosition, modelNormal)) < 0.01 && modelNormal.z < -0.5) surface.occlusion = mix(0.3, 0.9, smoothstep(8.0, 30.0, abs(offsetMm)));
+    if (abs(dot(modelPosition, modelNormal)) < 0.01 && modelNormal.z < -0.5) surface.occlusion = mix(0.3, 0.9,
+      smoothstep(8.0, 30.0, abs(offsetMm)));
     applyHoleRim(surface, holeDistanceMm);
     gl_FragColor = vec4(gl_FrontFacing ? shadeSurface(surface, modelPosition) : HOLE_WALL_COLOR, 1.0);
   }

@@ -15,7 +15,8 @@ export const COMMON_GLSL = /* glsl */ `
   vec4 sampleFractalNoise(vec2 point) {
     const mat2 NEXT_OCTAVE = mat2(1.9, 1.3, -1.3, 1.9);
     vec2 finerPoint = NEXT_OCTAVE * point;
-    return 0.52 * sampleNoise(point) + 0.3 * sampleNoise(finerPoint) + 0.18 * sampleNoise(NEXT_OCTAVE * finerPoint);
+    return 0.52 * sampleNoise(point) + 0.3 * sampleNoise(finerPoint)
+      + 0.18 * sampleNoise(NEXT_OCTAVE * finerPoint);
   }
 
   // 1 at start and 0 at end. GLSL leaves smoothstep undefined for reversed edges.

@@ -33,10 +33,12 @@ export const CUT_FACE_SHADERS = {
       // Weld metal freezes in columns that grow from the fusion line toward the crown.
       vec2 fromCrown = modelPosition.yz - regionGrain.xy - vec2(0.0, columnSpacingMm);
       float angle = atan(fromCrown.x, -fromCrown.y);
-      float columns = sampleFractalNoise(vec2(24.0 * angle + speckle.y, 0.04 * length(fromCrown) / grainSizeMm)).x - 0.5;
+      float columns = sampleFractalNoise(vec2(24.0 * angle + speckle.y,
+        0.04 * length(fromCrown) / grainSizeMm)).x - 0.5;
 
       float sheen = 0.55 + 0.4 * abs(normalMatrix[0].z) + 0.12 * (sampleNoise(0.012 * point).x - 0.5);
-      vec3 color = regionColor * sheen * (1.0 + 0.5 * visibility * speckle.x + regionGrain.z * (0.9 * columns - 0.1));
+      vec3 color = regionColor * sheen * (1.0 + 0.5 * visibility * speckle.x
+        + regionGrain.z * (0.9 * columns - 0.1));
       gl_FragColor = vec4(pow(max(color, 0.0), vec3(1.0 / 2.2)), 1.0);
     }
   `,

@@ -30,8 +30,10 @@ const VERTEX_GLSL = /* glsl */ `
   void main() {
     ivec2 cell = ivec2(position.xy);
     int sectionIndex = clamp(cell.x, 0, LAST_SECTION_INDEX);
-    vec2 point = vec2(float(sectionIndex) * SECTION_SPACING_MM, (position.y - ROOT_COLUMN_INDEX) * columnSpacingMm);
-    float heightMm = cell.x == sectionIndex ? fetchHeightMm(cell) + getLiftMm(point) : fetchBaseHeightMm(cell.y);
+    vec2 point = vec2(float(sectionIndex) * SECTION_SPACING_MM,
+      (position.y - ROOT_COLUMN_INDEX) * columnSpacingMm);
+    float heightMm = cell.x == sectionIndex ? fetchHeightMm(cell) + getLiftMm(point)
+      : fetchBaseHeightMm(cell.y);
     modelPosition = vec3(point, heightMm);
     weldStain = measureWeldStain(point);
     plateOcclusion = computePlateOcclusion(cell.y);

@@ -27,10 +27,12 @@ const PLACEMENT_GLSL = /* glsl */ `
     vec3 viewPosition = (modelViewMatrix * vec4(modelPosition, 1.0)).xyz;
     // Moved toward the camera, so that the curved surface around the mark does not clip it.
     viewPosition -= normalize(viewPosition) * (0.2 + 0.4 * mark.z);
-    bool isOnMetal = mark.x > 0.0 && mark.x < min(cutDistanceMm, float(LAST_SECTION_INDEX) * SECTION_SPACING_MM) - 0.5 * mark.z
+    bool isOnMetal = mark.x > 0.0 && mark.x < min(cutDistanceMm,
+      float(LAST_SECTION_INDEX) * SECTION_SPACING_MM) - 0.5 * mark.z
       && abs(mark.y) < ROOT_COLUMN_INDEX * columnSpacingMm && getHoleDistanceMm(center) > 0.0;
     bool isFacingCamera = dot(normalMatrix * getSlopeNormal(sampleHeightField(mark.xy).xy), viewPosition) < 0.0;
-    gl_Position = isExposed && isOnMetal && isFacingCamera ? projectionMatrix * vec4(viewPosition, 1.0) : vec4(2.0, 2.0, 2.0, 1.0);
+    gl_Position = isExposed && isOnMetal && isFacingCamera ? projectionMatrix * vec4(viewPosition, 1.0)
+      : vec4(2.0, 2.0, 2.0, 1.0);
   }
 `;
 
@@ -41,7 +43,8 @@ const SPATTER_VERTEX_GLSL = /* glsl */ `
     markAxisY = viewToModel[1];
     markNormal = viewToModel[2];
     vec3 field = sampleHeightField(mark.xy);
-    placeQuad(vec3(mark.xy, field.z) + 0.3 * mark.z * getSlopeNormal(field.xy), findCoveringLayerIndex() < int(mark.w));
+    placeQuad(vec3(mark.xy, field.z) + 0.3 * mark.z * getSlopeNormal(field.xy),
+      findCoveringLayerIndex() < int(mark.w));
   }
 `;
 
@@ -49,7 +52,8 @@ const SPATTER_FRAGMENT_GLSL = /* glsl */ `
   void main() {
     float radius = length(markPoint);
     float ball = fadeOut(1.0 - fwidth(radius), 1.001, radius);
-    vec3 normal = markPoint.x * markAxisX + markPoint.y * markAxisY + sqrt(max(1.0 - radius * radius, 0.0)) * markNormal;
+    vec3 normal = markPoint.x * markAxisX + markPoint.y * markAxisY
+      + sqrt(max(1.0 - radius * radius, 0.0)) * markNormal;
     vec3 color = shadeSurface(Surface(vec3(0.46, 0.43, 0.4), normal, 0.36, 0.7, 1.0), modelPosition);
     float shadow = 0.65 * fadeOut(0.7, 1.25, length(markPoint - vec2(0.15, -0.25)));
     gl_FragColor = vec4(color * ball, max(ball, shadow));

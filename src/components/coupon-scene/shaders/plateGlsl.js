@@ -25,8 +25,9 @@ export const PLATE_GLSL = /* glsl */ `
   }
 
   Surface createSawnSteel(vec2 point, vec3 normal, float pixelMm) {
-    vec4 marks = (sampleNoise(vec2(2.6 * point.x + 0.9 * point.y, 0.15 * point.y)) - 0.5) * getDetailVisibility(0.6, pixelMm);
-    vec3 albedo = vec3(0.42, 0.435, 0.46) * (0.85 + 0.3 * marks.x + 0.3 * sampleNoise(point * 0.12).x);
+    vec4 marks = (sampleNoise(vec2(2.6 * point.x + 0.9 * point.y, 0.15 * point.y)) - 0.5)
+      * getDetailVisibility(0.6, pixelMm);
+    vec3 albedo = vec3(0.33, 0.345, 0.37) * (0.85 + 0.3 * marks.x + 0.3 * sampleNoise(point * 0.12).x);
     return Surface(albedo, tiltNormal(normal, vec2(0.16 * marks.y, 0.0)), 0.5, 0.55, 1.0);
   }
 

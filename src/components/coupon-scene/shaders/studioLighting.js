@@ -27,7 +27,8 @@ export const STUDIO_GLSL = /* glsl */ `
     vec3 diffuse = 0.3 + LIGHT_COLORS * max(normal * LIGHT_DIRECTIONS, 0.0);
     float fresnel = 0.35 * (1.0 - surface.roughness) * pow(clamp(1.0 - dot(normal, toCamera), 0.0, 1.0), 5.0);
     vec3 reflection = sampleStudio(reflect(-toCamera, normal), surface.roughness);
-    return 0.75 * surface.occlusion * (surface.albedo * mix(diffuse, reflection, surface.metalness) + fresnel * reflection);
+    return 0.75 * surface.occlusion * (surface.albedo * mix(diffuse, reflection, surface.metalness)
+      + fresnel * reflection);
   }
 `;
 
@@ -39,7 +40,8 @@ export const STUDIO_LIGHTING = {
 
     vec3 shadeSurface(Surface surface, vec3 position) {
       vec3 toCamera = -normalize((modelViewMatrix * vec4(position, 1.0)).xyz);
-      return convertToDisplayColor(computeStudioRadiance(surface, normalize(normalMatrix * surface.normal), toCamera));
+      return convertToDisplayColor(computeStudioRadiance(surface, normalize(normalMatrix * surface.normal),
+        toCamera));
     }
   `,
   faceFragmentGlsl: /* glsl */ `

@@ -20,9 +20,11 @@ export const WELD_METAL_GLSL = /* glsl */ `
 
     // A weave leaves a ridge on the side where the arc dwelt, and those ridges replace most of the ripples.
     float weaving = smoothstep(0.5, 1.2, bead.weaveAmplitudeMm);
-    float ridge = 1.6 * ripples.z / max(bead.weaveAmplitudeMm, 1.2) * sin(1.57 * clamp(2.2 * lateral, -1.0, 1.0));
+    float ridge = 1.6 * ripples.z / max(bead.weaveAmplitudeMm, 1.2)
+      * sin(1.57 * clamp(2.2 * lateral, -1.0, 1.0));
     profile *= 1.0 - 0.75 * weaving;
-    return vec3(0.05 * (profile + fineProfile) + 0.2 * ridge, smoothstep(0.2, 1.2, -profile - ridge), variation.z);
+    return vec3(0.05 * (profile + fineProfile) + 0.2 * ridge, smoothstep(0.2, 1.2, -profile - ridge),
+      variation.z);
   }
 
   // Returns the undercut depth and the unfused width at the toe nearer to the point.
@@ -87,7 +89,7 @@ export const WELD_METAL_GLSL = /* glsl */ `
     vec2 steppedHeightsMm = vec2(
       sampleRipples(bead, point.x + STEP_MM, bead.lateral, ripples.y).x,
       sampleRipples(bead, point.x, bead.lateral + STEP_MM / bead.halfWidthMm, ripples.y).x);
-    float visibility = getDetailVisibility(0.6, pixelMm) * smoothstep(0.0, 0.5, bead.insideMm);
+    float visibility = getDetailVisibility(0.9, pixelMm) * smoothstep(0.0, 0.5, bead.insideMm);
     vec2 slope = clamp((steppedHeightsMm - ripple.x) / STEP_MM, -0.8, 0.8) * visibility;
     // Surface tension rounds the face toward its toes more finely than the grid records.
     slope.y -= 0.24 * bead.lateral * (1.0 + bead.lateral * bead.lateral);
@@ -95,8 +97,10 @@ export const WELD_METAL_GLSL = /* glsl */ `
     slope += 0.1 * (sampleNoise(point * 7.0).xy - 0.5) * getDetailVisibility(0.2, pixelMm);
 
     vec4 mottle = sampleNoise(point * vec2(0.12, 0.4));
-    vec3 albedo = mix(vec3(0.42, 0.43, 0.46), vec3(0.43, 0.34, 0.22), smoothstep(0.35, 1.1, 0.6 * mottle.x + 0.5 * ripple.z));
-    albedo = mix(albedo, vec3(0.17, 0.2, 0.29), smoothstep(0.55, 1.0, abs(bead.lateral)) * (0.3 + 0.5 * mottle.y));
+    vec3 albedo = mix(vec3(0.42, 0.43, 0.46), vec3(0.43, 0.34, 0.22),
+      smoothstep(0.35, 1.1, 0.6 * mottle.x + 0.5 * ripple.z));
+    albedo = mix(albedo, vec3(0.17, 0.2, 0.29),
+      smoothstep(0.55, 1.0, abs(bead.lateral)) * (0.3 + 0.5 * mottle.y));
     float occlusion = 1.0 - 0.5 * visibility * ripple.y;
     Surface surface = Surface(albedo, tiltNormal(smoothNormal, slope), 0.3, 0.92, occlusion);
 

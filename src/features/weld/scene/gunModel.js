@@ -60,11 +60,13 @@ function createNeckGeometries({ neckBendDeg, neckLengthIn }) {
 
 /** The gun and its wire. `sceneUniforms` are those of the weld lighting. */
 export function createGunModel(torch, sceneUniforms) {
-  function createPart(bufferGeometry, { color, roughness, metalness }, canFade = true) {
+  function createPart(bufferGeometry, { color, roughness, metalness, isWire = false }) {
     const uniforms = {
       ...sceneUniforms,
       partColor: { value: new Color(color) },
-      partFinish: { value: new Vector3(roughness, metalness, Number(canFade)) },
+      partRoughness: { value: roughness },
+      partMetalness: { value: metalness },
+      wireWeight: { value: Number(isWire) },
     };
     const mesh = createShaderMesh(bufferGeometry, { ...GUN_SHADERS, uniforms, transparent: true });
     mesh.renderOrder = 2;
@@ -73,7 +75,7 @@ export function createGunModel(torch, sceneUniforms) {
 
   const { neck, handle } = createNeckGeometries(torch);
   const unitWire = new CylinderGeometry(WIRE_RADIUS_MM, WIRE_RADIUS_MM, 1, 10).translate(0, -0.5, 0);
-  const wire = createPart(unitWire, FINISHES.copper, false);
+  const wire = createPart(unitWire, { ...FINISHES.copper, isWire: true });
   const object = new Group().add(
     wire,
     createPart(createLathe(CONTACT_TIP_PROFILE), FINISHES.copper),

@@ -27,7 +27,7 @@ export function createTableMesh(geometry, sceneUniforms) {
 }
 
 /**
- * The arc with its glow, and the sparks. Both add light over everything else. With the arc off they shrink
+ * The arc with its glow, and the sparks. Both are drawn over everything else. With the arc off they shrink
  * to nothing but are still drawn, so that their shaders are compiled before the strike.
  */
 export function createArcMeshes(uniforms) {

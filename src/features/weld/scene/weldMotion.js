@@ -36,7 +36,7 @@ function followValue(value, goal, elapsedS, timeConstantS) {
 }
 
 /**
- * Everything in the weld scene that eases over time. It advances on the samples' clock alone.
+ * The gun's pose, the eye's position and the light. They advance on the samples' clock alone.
  * `state` is mutated in place; its `timeS` starts at 0, because a shader's floats cannot hold sensor time.
  */
 export function createWeldMotion(setup, targets, geometry) {
@@ -56,10 +56,9 @@ export function createWeldMotion(setup, targets, geometry) {
     arcLevel: 0,
   };
 
-  /** @param {import('./weldStage.js').WeldFrame} frame Its `torch` must not be null. */
-  function addFrame({ torch, isArcOn, hasStruck }) {
+  function addSample(torch, isArcOn) {
     const elapsedS = Math.max(0, torch.timeS - (sampleTimeS ?? torch.timeS));
-    // The first frame has nothing to ease from.
+    // The first sample has nothing to ease from.
     const easingS = sampleTimeS === null ? Infinity : elapsedS;
     sampleTimeS = torch.timeS;
     state.timeS += elapsedS;
@@ -86,5 +85,5 @@ export function createWeldMotion(setup, targets, geometry) {
     state.arcLevel = arcFader.updateLevel(isArcOn, easingS);
   }
 
-  return { state, addFrame };
+  return { state, addSample };
 }

@@ -33,7 +33,7 @@ function getTipMode(placement, { hasStruck }, { isReviewing }) {
 export function createWeldStage(setup, passRun) {
   const model = createWeldModel(setup, passRun);
   const weldCamera = createWeldCamera(setup);
-  const { state: motion, addFrame } = createWeldMotion(setup, passRun.targets, passRun.simulation.geometry);
+  const { state: motion, addSample } = createWeldMotion(setup, passRun.targets, passRun.simulation.geometry);
   const stage = createStage({ cameraDistanceMm: 300, depthMm: 220, onFrame: pollFrame, onDraw: prepareDraw });
   const projectedTip = new Vector3();
   let options = null;
@@ -42,12 +42,12 @@ export function createWeldStage(setup, passRun) {
 
   function pollFrame(elapsedS) {
     if (!options) return;
-    const frame = options.getFrame();
-    const { torch, isArcOn, hasStruck } = frame;
+    const { torch, isArcOn, hasStruck } = options.getFrame();
     if (weldCamera.advanceZoom({ ...options, hasStruck }, elapsedS)) stage.requestDraw();
     if (!torch || (torch.timeS === lastRead.timeS && isArcOn === lastRead.isArcOn)) return;
     lastRead = { timeS: torch.timeS, isArcOn };
-    addFrame(frame);
+    // Off the coupon, a held trigger makes no arc.
+    addSample(torch, isArcOn && passRun.simulation.puddle.isArcOn);
     model.readSimulation(torch.timeS);
     stage.requestDraw();
   }

@@ -1,6 +1,6 @@
 // The values that the weld scene's shaders share. Each is described where shaders/ declares it.
 
-import { Color, RedFormat, Vector2, Vector3, Vector4 } from 'three';
+import { Color, RedFormat, Vector2, Vector3 } from 'three';
 import { clampValue } from '../../../common/math/scalar.js';
 import { colors } from '../../../common/theme/theme.js';
 import { getSectionIndex, SECTION_COUNT } from '../../../common/welding/beadGeometry.js';
@@ -9,7 +9,7 @@ import { createFloatTexture } from '../../../components/coupon-scene/model/meshe
 /** Any bead has stopped glowing by this age. It stands in for the infinite age of unwelded sections. */
 const COLD_AGE_S = 30;
 
-/** The metal that the arc melts directly, as a fraction of a stringer's half width. */
+/** The metal that the arc melts directly, as a fraction of the puddle's half width. */
 const ARC_SPOT_FRACTION = 0.85;
 
 /** The shaders divide by the puddle's dimensions. */
@@ -29,7 +29,7 @@ export function getArcLengthMm({ voltageRatio, amps }) {
 
 export function createWeldUniforms(targets) {
   const agesS = new Float32Array(SECTION_COUNT).fill(COLD_AGE_S);
-  const { startDistanceMm, endDistanceMm, aimAcrossMm, weaveHalfWidthMm } = targets;
+
   return {
     timeS: { value: 0 },
     lensLevel: { value: 0 },
@@ -38,11 +38,19 @@ export function createWeldUniforms(targets) {
     arcBase: { value: new Vector3() },
     arcTop: { value: new Vector3() },
     puddleCenter: { value: new Vector2() },
-    puddleSize: { value: new Vector4(1, 1, 1, 1) },
+    puddleFrontMm: { value: MIN_PUDDLE_SIZE_MM },
+    puddleTailMm: { value: MIN_PUDDLE_SIZE_MM },
+    puddleHalfWidthMm: { value: MIN_PUDDLE_SIZE_MM },
+    spotRadiusMm: { value: MIN_PUDDLE_SIZE_MM },
     spotAcrossMm: { value: 0 },
-    puddleState: { value: new Vector3() },
+    puddleSag: { value: 0 },
+    puddleShieldingLoss: { value: 0 },
+    spatterRate: { value: 0 },
     ageMap: { value: createFloatTexture(agesS, SECTION_COUNT, 1, RedFormat) },
-    aimLine: { value: new Vector4(startDistanceMm, endDistanceMm, aimAcrossMm, weaveHalfWidthMm) },
+    startDistanceMm: { value: targets.startDistanceMm },
+    endDistanceMm: { value: targets.endDistanceMm },
+    aimAcrossMm: { value: targets.aimAcrossMm },
+    weaveHalfWidthMm: { value: targets.weaveHalfWidthMm },
     aimHeightMm: { value: targets.aimHeightMm },
     aimOpacity: { value: 1 },
     pointMm: { value: 1 },
@@ -64,16 +72,18 @@ function measureArcOffsetMm({ puddle, geometry }) {
 export function updatePuddleUniforms(uniforms, simulation, timeS) {
   const { puddle, lastMoltenTimeS } = simulation;
   uniforms.puddleCenter.value.set(puddle.distanceMm, puddle.acrossMm);
-  const halfWidthMm = puddle.widthMm / 2;
+  const halfWidthMm = Math.max(puddle.widthMm / 2, MIN_PUDDLE_SIZE_MM);
   // In a weave the puddle's front leans toward the arc, and narrows so that it stays between the toes.
   const spotOffsetMm = measureArcOffsetMm(simulation) / 2;
-  const spotRadiusMm =
+  uniforms.spotRadiusMm.value =
     ARC_SPOT_FRACTION * Math.max(halfWidthMm - Math.abs(spotOffsetMm) / 2, halfWidthMm / 2);
   uniforms.spotAcrossMm.value = puddle.acrossMm - spotOffsetMm;
-  uniforms.puddleSize.value
-    .set(puddle.frontLengthMm, puddle.tailLengthMm, halfWidthMm, spotRadiusMm)
-    .clampScalar(MIN_PUDDLE_SIZE_MM, Infinity);
-  uniforms.puddleState.value.set(puddle.sag, puddle.shieldingLoss, puddle.spatterRate);
+  uniforms.puddleFrontMm.value = Math.max(puddle.frontLengthMm, MIN_PUDDLE_SIZE_MM);
+  uniforms.puddleTailMm.value = Math.max(puddle.tailLengthMm, MIN_PUDDLE_SIZE_MM);
+  uniforms.puddleHalfWidthMm.value = halfWidthMm;
+  uniforms.puddleSag.value = puddle.sag;
+  uniforms.puddleShieldingLoss.value = puddle.shieldingLoss;
+  uniforms.spatterRate.value = puddle.spatterRate;
 
   const ageMap = uniforms.ageMap.value;
   const agesS = ageMap.image.data;

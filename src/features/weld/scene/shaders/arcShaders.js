@@ -12,7 +12,7 @@ export const ARC_SHADERS = {
 
     void main() {
       quadPoint = position.xy;
-      offsetMm = position.xy * (16.0 + 3.0 * puddleSize.z) * sign(arcLevel);
+      offsetMm = position.xy * (16.0 + 3.0 * puddleHalfWidthMm) * sign(arcLevel);
       gl_Position = projectionMatrix * vec4(arcBase + vec3(offsetMm, 0.0), 1.0);
     }
   `,
@@ -24,7 +24,7 @@ export const ARC_SHADERS = {
 
     void main() {
       vec2 axisMm = (arcTop - arcBase).xy;
-      float sizeMm = 0.45 * distance(arcTop, arcBase) + 0.1 * puddleSize.z;
+      float sizeMm = 0.45 * distance(arcTop, arcBase) + 0.1 * puddleHalfWidthMm;
       float along = clamp(dot(offsetMm, axisMm) / max(dot(axisMm, axisMm), 1e-4), 0.0, 1.0);
       float bellRadiusMm = mix(sizeMm, 0.35, pow(along, 1.5));
       float bell = computeGaussian(pow(distance(offsetMm, along * axisMm) / bellRadiusMm, 1.4));
@@ -32,10 +32,13 @@ export const ARC_SHADERS = {
 
       float radius = distance(offsetMm, 0.4 * axisMm) / (1.0 + sizeMm);
       float halo = 0.2 / (1.0 + 0.45 * radius * radius);
-      float plume = computeGaussian(offsetMm.x / (4.0 + 0.5 * abs(offsetMm.y))) * smoothstep(0.0, 8.0, offsetMm.y);
-      float fume = plume * smoothstep(0.35, 0.8, sampleFractalNoise(offsetMm * vec2(0.14, 0.08) - vec2(0.0, 1.6 * timeS)).x);
+      float plume = computeGaussian(offsetMm.x / (4.0 + 0.5 * abs(offsetMm.y)))
+        * smoothstep(0.0, 8.0, offsetMm.y);
+      float fume = plume * smoothstep(0.35, 0.8,
+        sampleFractalNoise(offsetMm * vec2(0.14, 0.08) - vec2(0.0, 1.6 * timeS)).x);
 
-      vec3 haze = mix(LENS_GREEN, vec3(1.0), 0.35) * (halo + (0.1 + 0.25 * puddleState.y) * fume) * fadeOut(0.3, 1.0, length(quadPoint));
+      vec3 haze = mix(LENS_GREEN, vec3(1.0), 0.35) * (halo + (0.1 + 0.25 * puddleShieldingLoss) * fume)
+        * fadeOut(0.3, 1.0, length(quadPoint));
       // The core covers the puddle, so that it stays blue-white. The haze has no alpha, and only adds light.
       float core = min(1.25 * bell + droplet, 1.0) * min(lensExposure + 0.4, 1.0);
       vec3 coreColor = mix(vec3(0.45, 0.78, 1.0), vec3(1.0), bell * bell);
@@ -56,7 +59,8 @@ export const SPARK_SHADERS = {
     varying float heat;
 
     vec3 getSparkPosition(vec3 velocity, float ageS) {
-      return arcBase + normalize(velocity) * 0.7 * puddleSize.z + (velocity + 0.5 * GRAVITY_MM_PER_S2 * ageS) * ageS;
+      return arcBase + normalize(velocity) * 0.7 * puddleHalfWidthMm
+        + (velocity + 0.5 * GRAVITY_MM_PER_S2 * ageS) * ageS;
     }
 
     void main() {
@@ -71,9 +75,10 @@ export const SPARK_SHADERS = {
       vec3 head = getSparkPosition(velocity, ageS + 0.001);
       vec3 tail = getSparkPosition(velocity, max(ageS - STREAK_DURATION_S, 0.0));
       vec2 direction = normalize(head.xy - tail.xy);
-      bool isFlying = arcLevel > 0.0 && index < float(${SPARK_COUNT}) * (0.22 + 0.78 * puddleState.z);
-      float halfWidthMm = isFlying ? 0.12 + (0.16 + 0.25 * puddleState.z) * launch.z * launch.z : 0.0;
-      vec3 viewPosition = mix(tail, head, 0.5 + 0.5 * position.x) + vec3(-direction.y, direction.x, 0.0) * halfWidthMm * position.y;
+      bool isFlying = arcLevel > 0.0 && index < float(${SPARK_COUNT}) * (0.22 + 0.78 * spatterRate);
+      float halfWidthMm = isFlying ? 0.12 + (0.16 + 0.25 * spatterRate) * launch.z * launch.z : 0.0;
+      vec3 viewPosition = mix(tail, head, 0.5 + 0.5 * position.x)
+        + vec3(-direction.y, direction.x, 0.0) * halfWidthMm * position.y;
 
       streakPoint = position.xy;
       heat = 1.0 - fract(cycle) * fract(cycle);

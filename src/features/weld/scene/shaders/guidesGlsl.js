@@ -1,6 +1,9 @@
 /** The aim line, a weave's toe lines and the pace marker, drawn onto the face in display colours. */
 export const GUIDES_GLSL = /* glsl */ `
-  uniform vec4 aimLine; // Start distance, end distance, across, and the weave's half width, in millimetres
+  uniform float startDistanceMm;
+  uniform float endDistanceMm;
+  uniform float aimAcrossMm;
+  uniform float weaveHalfWidthMm;
   uniform vec2 paceMarker; // Distance, and 1 when shown
   uniform float pointMm; // The size of one layout point
   uniform float aimHeightMm;
@@ -12,14 +15,15 @@ export const GUIDES_GLSL = /* glsl */ `
     return fadeOut(0.5 * (widthMm - pixelMm), 0.5 * (widthMm + pixelMm), abs(offsetMm));
   }
 
-  float getAimCoverage(vec2 point, float pixelMm) {
-    float offsetMm = point.y - aimLine.z;
-    float widthMm = 1.8 * pointMm;
-    float beyondEndsMm = max(aimLine.x - point.x, point.x - aimLine.y);
-    float dashes = getStrokeCoverage(mod(point.x - aimLine.x, 4.0) - 2.0, 2.4, pixelMm);
+  float getAimCoverage(vec2 point, float widthMm, float pixelMm) {
+    float offsetMm = point.y - aimAcrossMm;
+    float beyondEndsMm = max(startDistanceMm - point.x, point.x - endDistanceMm);
+    float dashes = getStrokeCoverage(mod(point.x - startDistanceMm, 4.0) - 2.0, 2.4, pixelMm);
     float centerLine = getStrokeCoverage(offsetMm, widthMm, pixelMm) * dashes;
-    float toeLines = aimLine.w > 0.0 ? 0.8 * getStrokeCoverage(abs(offsetMm) - aimLine.w, 0.7 * widthMm, pixelMm) : 0.0;
-    float endBars = getStrokeCoverage(beyondEndsMm, widthMm, pixelMm) * getStrokeCoverage(offsetMm, 2.0 * aimLine.w + 8.0, pixelMm);
+    float toeLines = weaveHalfWidthMm > 0.0
+      ? getStrokeCoverage(abs(offsetMm) - weaveHalfWidthMm, widthMm, pixelMm) : 0.0;
+    float endBars = getStrokeCoverage(beyondEndsMm, widthMm, pixelMm)
+      * getStrokeCoverage(offsetMm, 2.0 * weaveHalfWidthMm + 8.0, pixelMm);
     return max(step(beyondEndsMm, 0.0) * max(centerLine, toeLines), endBars);
   }
 
@@ -27,13 +31,18 @@ export const GUIDES_GLSL = /* glsl */ `
   float getPaceMarkerDepthMm(vec3 position) {
     // Sliding each point along the line of sight to the puddle's height keeps sloping plates from skewing them.
     vec3 toEye = transpose(normalMatrix)[2];
-    vec2 point = position.xy - (position.z - aimHeightMm - 0.5 * puddleSize.z) * toEye.xy / toEye.z;
-    float fromApexMm = abs(point.y - aimLine.z) - min(puddleSize.z + 2.0, 30.0 * columnSpacingMm);
+    vec2 point = position.xy - (position.z - aimHeightMm - 0.5 * puddleHalfWidthMm) * toEye.xy / toEye.z;
+    float fromApexMm = abs(point.y - aimAcrossMm) - min(puddleHalfWidthMm + 2.0, 30.0 * columnSpacingMm);
     return min(0.55 * fromApexMm - 0.83 * abs(point.x - paceMarker.x), 14.0 * pointMm - fromApexMm);
   }
 
   vec3 drawGuides(vec3 color, vec3 position, bool isWelded, float pixelMm) {
-    if (!isWelded) color = mix(color, aimColor, getAimCoverage(position.xy, pixelMm) * aimOpacity * mix(0.85, 0.4, lensLevel));
+    if (!isWelded) {
+      // A dark border keeps the lines readable on an earlier pass's bright ripples.
+      color *= 1.0 - 0.6 * aimOpacity * (1.0 - lensLevel) * getAimCoverage(position.xy, 4.0 * pointMm, pixelMm);
+      float coverage = getAimCoverage(position.xy, 1.8 * pointMm, pixelMm);
+      color = mix(color, aimColor, coverage * aimOpacity * mix(1.0, 0.5, lensLevel));
+    }
     float depthMm = getPaceMarkerDepthMm(position);
     color *= 1.0 - 0.7 * paceMarker.y * smoothstep(-2.5 * pointMm, -pointMm, depthMm);
     return mix(color, paceColor, paceMarker.y * smoothstep(-0.5 * pixelMm, 0.5 * pixelMm, depthMm));

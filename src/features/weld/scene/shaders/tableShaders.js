@@ -25,12 +25,15 @@ export const TABLE_SHADERS = {
 
     void main() {
       float pixelMm = getPixelSizeMm(vec3(tablePoint, 0.0));
-      vec2 beyondMm = max(vec2(0.0, footprintMm.x) - tablePoint, tablePoint - vec2(float(${COUPON_LENGTH_MM}), footprintMm.y));
+      vec2 beyondMm = max(vec2(0.0, footprintMm.x) - tablePoint,
+        tablePoint - vec2(float(${COUPON_LENGTH_MM}), footprintMm.y));
       float fromCouponMm = length(max(beyondMm, 0.0));
       float fromHoleMm = length(mod(tablePoint + vec2(0.0, 25.0), 50.0) - 25.0) - 8.0;
 
-      float brightness = 0.8 + 0.3 * sampleFractalNoise(tablePoint * vec2(0.03, 0.08)).x + 0.08 * sampleNoise(tablePoint * vec2(0.05, 2.0)).y;
-      brightness *= mix(0.25, 1.0, smoothstep(0.0, pixelMm, fromHoleMm)) * (1.0 + 0.45 * fadeOut(0.7, 0.7 + pixelMm, fromHoleMm));
+      float brightness = 0.8 + 0.3 * sampleFractalNoise(tablePoint * vec2(0.03, 0.08)).x
+        + 0.08 * sampleNoise(tablePoint * vec2(0.05, 2.0)).y;
+      brightness *= mix(0.25, 1.0, smoothstep(0.0, pixelMm, fromHoleMm))
+        * (1.0 + 0.45 * fadeOut(0.7, 0.7 + pixelMm, fromHoleMm));
       brightness *= 1.0 - 0.75 * exp(-fromCouponMm / 5.0);
 
       vec3 toArc = viewPosition - arcBase;

@@ -11,9 +11,14 @@ export const WELD_UNIFORMS_GLSL = /* glsl */ `
   uniform vec3 arcBase; // Where the arc meets the metal, in view space
   uniform vec3 arcTop; // The wire's end, in view space
   uniform vec2 puddleCenter;
-  uniform vec4 puddleSize; // Front length, tail length, half width and the arc spot's radius, in millimetres
+  uniform float puddleFrontMm;
+  uniform float puddleTailMm;
+  uniform float puddleHalfWidthMm;
+  uniform float spotRadiusMm; // Of the metal that the arc melts directly
   uniform float spotAcrossMm;
-  uniform vec3 puddleState; // Sag, shielding loss and spatter rate, from 0 to 1
+  uniform float puddleSag;
+  uniform float puddleShieldingLoss;
+  uniform float spatterRate;
 
   const vec3 LENS_GREEN = vec3(0.26, 1.0, 0.46);
 `;
@@ -26,20 +31,22 @@ export const WELD_SURFACE_GLSL = /* glsl */ `
   vec3 computeArcRadiance(Surface surface, vec3 normal, vec3 viewPosition) {
     // The light sits above the wire's end, where the lit fume is, so that it does not only graze the plate.
     vec3 toLight = arcTop + vec3(0.0, 0.0, 4.0) - viewPosition;
-    float reachMm = 7.0 + 1.2 * puddleSize.z;
+    float reachMm = 7.0 + 1.2 * puddleHalfWidthMm;
     float irradiance = arcLevel * 3.6 * pow(1.0 + dot(toLight, toLight) / (reachMm * reachMm), -1.5);
     toLight = normalize(toLight);
     float diffuse = 0.14 + 0.86 * max(dot(normal, toLight), 0.0);
     float shininess = 1.5 / (surface.roughness * surface.roughness);
     float highlight = pow(max(dot(normal, normalize(toLight - normalize(viewPosition))), 0.0), shininess);
-    return surface.albedo * surface.occlusion * irradiance * diffuse * (1.0 + 0.2 * shininess * surface.metalness * highlight);
+    return surface.albedo * surface.occlusion * irradiance * diffuse
+      * (1.0 + 0.2 * shininess * surface.metalness * highlight);
   }
 
   vec3 computeWeldRadiance(Surface surface, vec3 position) {
     vec3 viewPosition = (modelViewMatrix * vec4(position, 1.0)).xyz;
     vec3 normal = normalize(normalMatrix * surface.normal);
     vec3 room = computeStudioRadiance(surface, normal, -normalize(viewPosition));
-    vec3 filtered = (computeArcRadiance(surface, normal, viewPosition) + 0.025 * room) * LENS_GREEN * lensExposure;
+    vec3 filtered = (computeArcRadiance(surface, normal, viewPosition) + 0.025 * room) * LENS_GREEN
+      * lensExposure;
     return mix(filtered, room, (1.0 - lensLevel) * (1.0 - lensLevel));
   }
 
