@@ -11,6 +11,9 @@ import {
   weldPass,
 } from './support/welding.js';
 
+/** Lowering the phone, the rest detector's window, and the time that the view takes to catch up with the tip. */
+const SET_DOWN_DURATION_S = 3.5;
+
 /** Measures the middle of the finished pass, in the geometry that the scene draws. */
 function getBeadWidthMm(page) {
   return page.evaluate(
@@ -59,7 +62,7 @@ test('check 4: the tip marker stays still while the phone lies on a table', asyn
   await openWeld(page, { joint: 'bead_on_plate' });
   await weldPass(page, { pauseAtIn: 2 });
   await setPhoneSwitches(page, { isSetDown: true });
-  await advanceClock(page, 1.5);
+  await advanceClock(page, SET_DOWN_DURATION_S);
   const initialTip = await getTipPosition(page);
 
   await advanceClock(page, 5);

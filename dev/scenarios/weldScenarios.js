@@ -88,11 +88,12 @@ export const WELD_SCENARIOS = {
   }),
   'weld-gyro-only': createScenario({ switches: { isCameraDenied: true } }, weldPass({ pauseAtIn: 2 })),
   'weld-too-short': createScenario({}, weldPass({ technique: { lengthRatio: 0.1 } })),
-  'weld-interrupted': createScenario({}, async ({ phone, services, findText }) => {
+  'weld-interrupted': createScenario({}, async ({ phone, services, findText, waitUntil }) => {
     await phone.weldPass({ pauseAtIn: 2 });
     services.appState.switches.setValues({ isActive: false });
     await findText('Weld interrupted');
     services.appState.switches.setValues({ isActive: true });
+    await waitUntil(() => services.camera.switches.getValues().isRunning);
     await phone.advanceClock(4);
   }),
   'weld-leave-confirmation': createScenario({}, async (preview) => {

@@ -18,10 +18,10 @@ function createTrackerStandIn({ position }) {
     source: 'camera',
     isResting: false,
     isScaleMeasured: false,
-    heightMm: 190,
+    workingHeightMm: 190,
     surfaceNormal: position === 'flat' ? new Vector3(0, 0, 1) : new Vector3(0, -1, 0),
   };
-  return { state, restartTouchOff: () => {}, finishTouchOff: () => {} };
+  return { state, restartTouchOff: () => {}, finishTouchOff: () => {}, assumeWorkingHeight: () => {} };
 }
 
 /** Opens a session at the grip guide. The other options are those of createChartSetup. */
@@ -29,8 +29,8 @@ export function openWeldSession({ storedWeld, ...setupOptions } = {}) {
   const setup = createChartSetup({ thicknessIn: 0.1875, ...setupOptions });
   const services = createStandInServices();
   const { store } = createAppStore(services.settingsStorage);
-  const session = createWeldSession({ store, services, setup, storedWeld });
   const tracker = createTrackerStandIn(setup);
+  const session = createWeldSession({ store, services, tracker, setup, storedWeld });
   const getWeld = () => store.getState().weld;
   const getTargetSpeedMmPerS = () => convertIpmToMmPerS(getWeld().targets.speedIpm);
   let distanceMm = 0;
@@ -75,6 +75,6 @@ export function openWeldSession({ storedWeld, ...setupOptions } = {}) {
 export function openReadySession(options) {
   const driver = openWeldSession(options);
   driver.tracker.state.isScaleMeasured = true;
-  driver.session.finishPreparation(driver.tracker);
+  driver.session.finishPreparation();
   return driver;
 }

@@ -55,7 +55,7 @@ export function ActiveWeld({ setup, storedWeld, nextPassIndex }) {
       ) : (
         <HoodView
           session={session}
-          tracking={tracking}
+          cameraStatus={tracking.cameraStatus}
           isActive={isActive}
           topHeightPx={hoodTopPx}
           onTopLayout={handleTopLayout}

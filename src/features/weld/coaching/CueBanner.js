@@ -8,7 +8,8 @@ import { getCueTexts } from './cueTexts.js';
 
 export function CueBanner({ session }) {
   const cueName = useDisplayValue(session, 'cueName');
-  if (!cueName) return null;
+  const isSetDown = useDisplayValue(session, 'isSetDown');
+  if (!cueName || isSetDown) return null;
   const { icon, title, detail, tone = 'warning' } = getCueTexts(session.setup)[cueName];
   return (
     <Row testID="weld-cue" accessible role="alert" style={[styles.banner, { backgroundColor: colors[tone] }]}>

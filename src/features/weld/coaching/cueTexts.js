@@ -13,7 +13,7 @@ const COMMON_CUES = {
   stubbing: { icon: 'tune-variant', title: 'Wire is stubbing', detail: 'More volts or less wire' },
   long_arc: { icon: 'tune-variant', title: 'Arc is too long', detail: 'Fewer volts or more wire' },
   weave: { icon: 'sine-wave', tone: 'info', title: 'Weave toe to toe', detail: 'Pause on each side' },
-  fill_crater: { icon: 'pause', tone: 'info', title: 'Pause to fill the crater' },
+  fill_crater: { icon: 'pause', tone: 'info', title: 'Pause here', detail: 'Fill the crater' },
   release_trigger: { icon: 'check', tone: 'success', title: 'Now lift your thumb' },
 };
 
@@ -30,12 +30,12 @@ function getFlatCues(setup) {
     travel_angle_high: { icon: 'angle-acute', title: 'Less push', detail: `Lower the ${leadingSide} edge` },
     work_angle_low: {
       icon: 'angle-right',
-      title: isFillet ? 'Stand the gun up' : 'Lean the gun away',
+      title: isFillet ? 'Stand the gun up' : 'Lean it away',
       detail: 'Lower the top edge',
     },
     work_angle_high: {
       icon: 'angle-right',
-      title: isFillet ? 'Lay the gun down' : 'Lean the gun toward you',
+      title: isFillet ? 'Lay the gun down' : 'Lean it toward you',
       detail: 'Raise the top edge',
     },
     aim_low: { icon: 'arrow-down', title: 'Aim lower' },

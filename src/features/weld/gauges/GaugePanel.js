@@ -15,10 +15,10 @@ const MIN_INLINE_WIDTH = 384;
 
 /** Fixed proportions keep the columns still while their digits change. */
 const COLUMNS = [
-  { variable: 'speed', label: 'Speed', inlineFlex: 102, stackedFlex: 60 },
-  { variable: 'travel_angle', label: 'Travel', inlineFlex: 70, stackedFlex: 58 },
-  { variable: 'work_angle', label: 'Work', inlineFlex: 54, stackedFlex: 50 },
-  { variable: 'stickout', label: 'Stickout', inlineFlex: 90, stackedFlex: 76 },
+  { variable: 'speed', label: 'Speed', inlineFlex: 105, stackedFlex: 60 },
+  { variable: 'travel_angle', label: 'Travel', inlineFlex: 71, stackedFlex: 58 },
+  { variable: 'work_angle', label: 'Work', inlineFlex: 63, stackedFlex: 50 },
+  { variable: 'stickout', label: 'Stickout', inlineFlex: 95, stackedFlex: 76 },
 ];
 
 function ColumnGauge({ label, gauge, isStacked, flex, children }) {
@@ -73,7 +73,7 @@ export function GaugePanel({ session }) {
 
   return (
     <View style={styles.panel}>
-      <Row gap={isStacked ? 'sm' : 'md'} align="stretch">
+      <Row align="stretch">
         {COLUMNS.map(({ variable, label, inlineFlex, stackedFlex }) => (
           <ColumnGauge
             key={variable}

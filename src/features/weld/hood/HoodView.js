@@ -33,15 +33,20 @@ function TriggerPanel({ session }) {
 }
 
 /** The hint at the top of the scene, beside the camera preview; the cue or the tools at its bottom. */
-function SceneOverlay({ session, tracking, isTipVisible }) {
+function SceneOverlay({ session, cameraStatus, isTipVisible }) {
   const { phase, setup } = useSelector(selectWeld);
   const { coachingOn } = useSettings();
   const isHoodUp = HOOD_UP_PHASES.includes(phase);
   return (
     <>
       <View style={setup.hand === 'left' ? styles.reversedRow : styles.row}>
-        {isHoodUp && !isCameraOff(tracking.cameraStatus) && <View style={styles.cameraSpace} />}
-        <StatusHint session={session} tracking={tracking} isTipVisible={isTipVisible} style={styles.hint} />
+        {isHoodUp && !isCameraOff(cameraStatus) && <View style={styles.cameraSpace} />}
+        <StatusHint
+          session={session}
+          cameraStatus={cameraStatus}
+          isTipVisible={isTipVisible}
+          style={styles.hint}
+        />
       </View>
       {isHoodUp && <PassTools session={session} />}
       {phase === 'arc_on' && coachingOn && <CueBanner session={session} />}
@@ -50,7 +55,7 @@ function SceneOverlay({ session, tracking, isTipVisible }) {
 }
 
 /** The 3D scene with the gauges above it and the trigger below. `topHeightPx` is the gauges' lower edge. */
-export function HoodView({ session, tracking, isActive, topHeightPx, onTopLayout }) {
+export function HoodView({ session, cameraStatus, isActive, topHeightPx, onTopLayout }) {
   const { phase, setup } = useSelector(selectWeld);
   const { coachingOn } = useSettings();
   const safeArea = useSafeAreaInsets();
@@ -77,11 +82,13 @@ export function HoodView({ session, tracking, isActive, topHeightPx, onTopLayout
         style={StyleSheet.absoluteFill}
       />
       <View onLayout={onTopLayout} style={[styles.topPanel, { paddingTop: safeArea.top }]}>
-        <WeldHeader session={session} cameraStatus={tracking.cameraStatus} />
+        <WeldHeader session={session} cameraStatus={cameraStatus} />
         {coachingOn && hasTrigger && <GaugePanel session={session} />}
       </View>
       <View style={styles.overlay}>
-        {hasTrigger && <SceneOverlay session={session} tracking={tracking} isTipVisible={isTipVisible} />}
+        {hasTrigger && (
+          <SceneOverlay session={session} cameraStatus={cameraStatus} isTipVisible={isTipVisible} />
+        )}
       </View>
       <View
         onLayout={handleBottomLayout}

@@ -10,12 +10,12 @@ import { GripGuide } from './GripGuide.js';
 import { SurfaceCard } from './SurfaceCard.js';
 import { TouchOffGuide } from './TouchOffGuide.js';
 
-function GyroOnlyPreparation({ session, tracking: { tracker, cameraStatus, requestCamera } }) {
+function GyroOnlyPreparation({ session, tracking: { cameraStatus, requestCamera } }) {
   const isDenied = cameraStatus === 'denied';
   const buttons = (
     <ButtonRow>
       {isDenied && <Button label="Use camera" onPress={requestCamera} />}
-      <Button variant="primary" label="Start welding" onPress={() => session.finishPreparation(tracker)} />
+      <Button variant="primary" label="Start welding" onPress={session.finishPreparation} />
     </ButtonRow>
   );
   return (
@@ -31,7 +31,7 @@ function GyroOnlyPreparation({ session, tracking: { tracker, cameraStatus, reque
   );
 }
 
-function CameraPreparation({ session, tracking: { tracker, cameraStatus } }) {
+function CameraPreparation({ session, tracking: { cameraStatus } }) {
   const { phase } = useSelector(selectWeld);
   const hasFailed = phase === 'touch_off_failed';
   const header = (
@@ -42,12 +42,12 @@ function CameraPreparation({ session, tracking: { tracker, cameraStatus } }) {
   );
   const buttons = (
     <ButtonRow>
-      <Button label="Skip" onPress={() => session.finishPreparation(tracker)} />
+      <Button label="Skip" onPress={session.finishPreparation} />
       {phase !== 'touch_off' && (
         <Button
           variant="primary"
           label={hasFailed ? 'Try again' : 'Start touch-off'}
-          onPress={() => session.startTouchOff(tracker)}
+          onPress={session.startTouchOff}
         />
       )}
     </ButtonRow>

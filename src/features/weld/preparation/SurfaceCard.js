@@ -8,9 +8,9 @@ import { useDisplayValue } from '../session/useSessionValues.js';
 
 export const CAMERA_PREVIEW_SIZE = { width: 48, height: 64 };
 
-const FULL_FEATURE_COUNT = 40;
+const FULL_FEATURE_COUNT = 30;
 const DETAIL_LEVELS = [
-  { minFeatureCount: 20, tone: 'success', label: 'Good', advice: 'Plenty to track here' },
+  { minFeatureCount: 16, tone: 'success', label: 'Good', advice: 'Plenty to track here' },
   { minFeatureCount: 8, tone: 'warning', label: 'Fair', advice: 'More light would help' },
   { minFeatureCount: 0, tone: 'error', label: 'Low', advice: 'Aim at a printed page' },
 ];

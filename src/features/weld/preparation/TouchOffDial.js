@@ -1,22 +1,14 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 import { colors } from '../../../common/theme/theme.js';
 import { getGripPitchDeg } from '../../../common/tracking/torch/grip.js';
 import { AimedPhone, Surface } from '../../../components/grip-illustration/DiagramParts.js';
 import { TravelArrow } from '../../../components/grip-illustration/Panel.js';
+import { useOscillation } from '../../../hooks/useOscillation.js';
 
-/** Half a dip at 1.3 Hz, the rate that the tracker's scale fit is designed for. */
-const HALF_PERIOD_MS = 385;
+/** The rate that the tracker's scale fit is designed for. */
+const DIP_FREQUENCY_HZ = 1.3;
 const DIP_DEPTH = 14;
 const VIEW_SIZE = 160;
 const RING_WIDTH = 5;
@@ -59,15 +51,7 @@ function ProgressRing({ progress, tone }) {
 }
 
 function useDipStyle(isWall, depthPx) {
-  const dip = useSharedValue(0);
-  const isMotionReduced = useReducedMotion();
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    dip.set(
-      withRepeat(withTiming(1, { duration: HALF_PERIOD_MS, easing: Easing.inOut(Easing.sin) }), -1, true),
-    );
-    return () => cancelAnimation(dip);
-  }, [dip, isMotionReduced]);
+  const dip = useOscillation(DIP_FREQUENCY_HZ);
   return useAnimatedStyle(() => ({
     transform: [isWall ? { translateX: -depthPx * dip.get() } : { translateY: depthPx * dip.get() }],
   }));

@@ -6,7 +6,7 @@ import { createPassAttempt } from './passAttempt.js';
 export const RESUME_WINDOW_S = 2;
 
 /** Takes a weld through its passes. The store decides which transitions are allowed. */
-export function createPassFlow({ store, setup, draft, onArcChange }) {
+export function createPassFlow({ store, tracker, setup, draft, onArcChange }) {
   const { dispatch } = store;
   const getPhase = () => store.getState().weld.phase;
   let passIndex = draft.getPasses().length;
@@ -45,6 +45,12 @@ export function createPassFlow({ store, setup, draft, onArcChange }) {
     onArcChange();
   }
 
+  function pressTrigger() {
+    // At a pass's first strike the phone is certainly in the grip, whatever happened to it before.
+    if (!attempt.frame.hasStruck) tracker.assumeWorkingHeight();
+    dispatchArcAction(weldActions.strikeArc());
+  }
+
   function endPass() {
     if (attempt.passRun.getLengthIn() < MIN_BEAD_LENGTH_IN) {
       replaceAttempt(attempt.machine);
@@ -75,7 +81,7 @@ export function createPassFlow({ store, setup, draft, onArcChange }) {
   }
 
   const commands = {
-    pressTrigger: () => dispatchArcAction(weldActions.strikeArc()),
+    pressTrigger,
     releaseTrigger: () => dispatchArcAction(weldActions.stopArc()),
     interruptPass: () => dispatchArcAction(weldActions.interruptPass()),
     setStart: () => attempt.setStart(),

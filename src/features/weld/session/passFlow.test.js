@@ -19,6 +19,15 @@ test('the trigger switches the arc on before it returns', () => {
   expect(getFrame().isArcOn).toBe(true);
 });
 
+test('only the first strike of a pass tells the tracker that the phone is in the grip', () => {
+  const { session, tracker } = openReadySession();
+  const assumeWorkingHeight = jest.spyOn(tracker, 'assumeWorkingHeight');
+  session.pressTrigger();
+  session.releaseTrigger();
+  session.pressTrigger();
+  expect(assumeWorkingHeight).toHaveBeenCalledTimes(1);
+});
+
 test('a strike within 2 s continues the same pass', () => {
   const { session, advanceTime, weldLength, weldPass } = openReadySession();
   weldLength(0.8);

@@ -4,7 +4,7 @@ import { TOUCH_OFF_TIMEOUT_S } from './preparationFlow.js';
 
 function startTouchOff() {
   const driver = openWeldSession();
-  driver.session.startTouchOff(driver.tracker);
+  driver.session.startTouchOff();
   return driver;
 }
 
@@ -22,19 +22,19 @@ test('a measured scale ends the touch-off', () => {
 test('the measured height is stored for a later skip', () => {
   const driver = startTouchOff();
   measureScale(driver);
-  expect(driver.store.getState().settings.cameraHeightMm).toBe(driver.tracker.state.heightMm);
+  expect(driver.store.getState().settings.cameraHeightMm).toBe(driver.tracker.state.workingHeightMm);
 });
 
 test('a skip keeps the stored height', () => {
-  const { session, store, tracker } = startTouchOff();
+  const { session, store } = startTouchOff();
   store.dispatch(updateSettings({ cameraHeightMm: 240 }));
-  session.finishPreparation(tracker);
+  session.finishPreparation();
   expect(store.getState().settings.cameraHeightMm).toBe(240);
 });
 
 test('after a skip the speed is estimated', () => {
-  const { session, tracker, advanceTime, getFrame } = startTouchOff();
-  session.finishPreparation(tracker);
+  const { session, advanceTime, getFrame } = startTouchOff();
+  session.finishPreparation();
   advanceTime(0.1);
   expect(getFrame().readings.isSpeedEstimated).toBe(true);
 });
@@ -46,9 +46,9 @@ test('the touch-off fails after its timeout', () => {
 });
 
 test('a retry gets the whole timeout again', () => {
-  const { session, tracker, advanceTime, getWeld } = startTouchOff();
+  const { session, advanceTime, getWeld } = startTouchOff();
   advanceTime(TOUCH_OFF_TIMEOUT_S + 0.2);
-  session.startTouchOff(tracker);
+  session.startTouchOff();
   advanceTime(TOUCH_OFF_TIMEOUT_S - 0.2);
   expect(getWeld().phase).toBe('touch_off');
 });

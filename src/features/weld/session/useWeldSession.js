@@ -23,16 +23,13 @@ function useKeepAwake(isActive) {
 export function useWeldSession({ setup, storedWeld, isActive }) {
   const store = useStore();
   const services = useServices();
-  const [session] = useState(() => createWeldSession({ store, services, setup, storedWeld }));
-  useLayoutEffect(() => session.openSession(), [session]);
-
   const isFocusLocked = useSelector(({ weld }) => !['closed', ...PREPARATION_PHASES].includes(weld.phase));
-  const tracking = useTracker({
-    surface: getSurface(setup),
-    isActive,
-    isFocusLocked,
-    onUpdate: session.addTrackerState,
-  });
+  const tracking = useTracker({ surface: getSurface(setup), isActive, isFocusLocked });
+  const { tracker, feed } = tracking;
+
+  const [session] = useState(() => createWeldSession({ store, services, tracker, setup, storedWeld }));
+  useLayoutEffect(() => session.openSession(), [session]);
+  useEffect(() => feed.subscribe(session.addTrackerState), [feed, session]);
   useWeldFeedback(session, isActive);
   useKeepAwake(isActive);
   return { session, tracking };

@@ -8,7 +8,7 @@ import { createWeldDraft } from './weldDraft.js';
  * One visit to the Weld screen, without React: tracker states and button presses go in; phases, frames
  * and stored passes come out. Every command takes effect before it returns, and all timing is sample time.
  */
-export function createWeldSession({ store, services, setup, storedWeld }) {
+export function createWeldSession({ store, services, tracker, setup, storedWeld }) {
   const listeners = new Set();
   const draft = createWeldDraft({
     setup,
@@ -16,8 +16,8 @@ export function createWeldSession({ store, services, setup, storedWeld }) {
     services,
     onWriteSettled: (hasFailed) => store.dispatch(weldActions.setSaveFailed(hasFailed)),
   });
-  const preparationFlow = createPreparationFlow({ store, haptics: services.haptics });
-  const passFlow = createPassFlow({ store, setup, draft, onArcChange: notifyListeners });
+  const preparationFlow = createPreparationFlow({ store, tracker, haptics: services.haptics });
+  const passFlow = createPassFlow({ store, tracker, setup, draft, onArcChange: notifyListeners });
   const displaySampler = createDisplaySampler(passFlow.getAttempt().frame);
 
   function notifyListeners() {
