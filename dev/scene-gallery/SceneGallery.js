@@ -9,7 +9,7 @@ import { Text } from '../../src/components/Text.js';
 import { WeldScene } from '../../src/features/weld/scene/WeldScene.js';
 import { ServicesContext } from '../../src/hooks/useServices.js';
 import { createScriptedWeld } from '../scripted-welder/scriptedWeld.js';
-import { createScriptedPass } from './scriptedPass.js';
+import { createLivePass } from './livePass.js';
 
 const NO_INSETS = { top: 0, bottom: 0 };
 
@@ -22,7 +22,7 @@ export function renderBead(weldOptions) {
 }
 
 export function renderPuddle(weldOptions) {
-  const { setup, passRun, frame, weldUntil } = createScriptedPass(weldOptions);
+  const { setup, passRun, frame, weldUntil } = createLivePass(weldOptions);
   weldUntil(0.5);
   return (
     <WeldScene

@@ -1,4 +1,4 @@
-import { createScriptedPass } from '../../../../dev/scene-gallery/scriptedPass.js';
+import { createLivePass } from '../../../../dev/scene-gallery/livePass.js';
 import { getSectionIndex } from '../../../common/welding/beadGeometry.js';
 import { LAYER_ROWS } from './layerRows.js';
 import { createSectionTable } from './sectionTable.js';
@@ -9,14 +9,14 @@ const RIPPLES_ROW_INDEX = WELD_ROW_COUNT + LAYER_ROWS.ripples;
 
 /** Welds the first third of a pass, and returns a texel from the middle of that bead. */
 function readBeadTexel(weldOptions, rowIndex) {
-  const { passRun, weldUntil } = createScriptedPass(weldOptions);
+  const { passRun, weldUntil } = createLivePass(weldOptions);
   weldUntil(0.35);
   const offset = 4 * getSectionIndex(35);
   return createSectionTable(passRun.simulation.geometry).rows[rowIndex].slice(offset, offset + 4);
 }
 
 test('updating the changed sections gives the same table as building it afterwards', () => {
-  const { passRun, weldUntil } = createScriptedPass({ ...SHEET, technique: { tremorGain: 1 } });
+  const { passRun, weldUntil } = createLivePass({ ...SHEET, technique: { tremorGain: 1 } });
   const { geometry, takeChangedSections } = passRun.simulation;
   const liveTable = createSectionTable(geometry);
 

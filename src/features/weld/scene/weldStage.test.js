@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { createScriptedPass } from '../../../../dev/scene-gallery/scriptedPass.js';
+import { createLivePass } from '../../../../dev/scene-gallery/livePass.js';
 import { createWeldStage } from './weldStage.js';
 import { computeGunDirection, createViewMatrix } from './weldView.js';
 
@@ -7,7 +7,7 @@ const SIZE = { width: 390, height: 844 };
 const INSETS = { top: 200, bottom: 244 };
 
 function openStage(weldOptions, stageOptions) {
-  const pass = createScriptedPass(weldOptions);
+  const pass = createLivePass(weldOptions);
   const { setup, passRun, frame } = pass;
   const stage = createWeldStage(setup, passRun);
   const tip = { placement: null, modes: [] };
@@ -60,7 +60,7 @@ test.each([
   ['vertical_up', 'right', 1],
   ['vertical_up', 'left', -1],
 ])('on a %s weld the gun comes from the %s', (position, hand, expectedSign) => {
-  const { setup, passRun } = createScriptedPass({ position, hand });
+  const { setup, passRun } = createLivePass({ position, hand });
 
   const direction = computeGunDirection(setup, passRun.targets, new Vector3());
 

@@ -1,13 +1,10 @@
 /** The puddle's outline and the relief of its surface, for vertex and fragment shaders. */
 export const PUDDLE_GLSL = /* glsl */ `
-  // 0 under the arc and 1 on the outline. The front and sides are the simulated toes, at a lateral of
+  // 0 under the arc and 1 on the outline. The sides are the simulated toes, at a lateral of
   // -1 and 1, so the liquid wets exactly as far as the bead will reach. The tail closes between them.
   float getPoolRadius(float aheadMm, float lateral) {
     float side = min(abs(lateral), 4.0) + 1e-4;
-    if (aheadMm > 0.0) {
-      float ahead = aheadMm / (puddleFrontMm + SECTION_SPACING_MM);
-      return max(sqrt(mix(side * side, 1.0, min(ahead * ahead, 1.0))), max(side, ahead));
-    }
+    if (aheadMm > 0.0) return length(vec2(aheadMm / puddleFrontMm, side));
     // A long tail is pointed. A sagging one is blunt, because the metal collects there.
     float behind = 1e-4 - aheadMm / puddleTailMm;
     float pointedness = smoothstep(1.5, 5.0, puddleTailMm / puddleHalfWidthMm) * (1.0 - puddleSag);

@@ -6,7 +6,7 @@ import { createScriptedWelder } from '../scripted-welder/scriptedWelder.js';
 const SAMPLE_INTERVAL_S = 1 / 30;
 
 /** A first pass that the scripted welder advances on request. It takes the options of `createChartSetup`. */
-export function createScriptedPass({ technique = {}, seed = 1, ...setupOptions } = {}) {
+export function createLivePass({ technique = {}, seed = 1, ...setupOptions } = {}) {
   const setup = createChartSetup(setupOptions);
   const passRun = createPassRun({
     setup,
