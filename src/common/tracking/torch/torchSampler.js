@@ -6,8 +6,10 @@ import { createRestLatch, createThumbPressFilter } from './joltRejection.js';
 import { createLowPassFilter } from './lowPassFilter.js';
 import { createEstimatedMotion, createMeasuredMotion, createSpeedEstimator } from './tipMotion.js';
 
-/** Each is above twice the fastest weave (0.7 Hz) and below physiological tremor (8 to 12 Hz). */
+/** Each is above deliberate motion and below physiological tremor (8 to 12 Hz). */
 const SMOOTHING_CUTOFFS_HZ = { easy: 1.5, normal: 2.5, hard: 4 };
+/** At every difficulty. A lower cutoff rounds off the pauses at the toes, which would cause undercut. */
+const WEAVE_CUTOFF_HZ = 4;
 
 /** From the contact tip almost touching the work, to far beyond any stable arc. */
 const MIN_STICKOUT_MM = MM_PER_INCH / 16;
@@ -20,7 +22,10 @@ function createReadingsFilter(difficulty, initialReadings) {
   const thumbPressFilter = createThumbPressFilter(initialReadings);
   const lowPassFilters = Object.entries(initialReadings).map(([field, value]) => ({
     field,
-    filter: createLowPassFilter(SMOOTHING_CUTOFFS_HZ[difficulty], value),
+    filter: createLowPassFilter(
+      field === 'weaveMm' ? WEAVE_CUTOFF_HZ : SMOOTHING_CUTOFFS_HZ[difficulty],
+      value,
+    ),
   }));
   const readings = { ...initialReadings };
 
@@ -57,7 +62,8 @@ export function createTorchSampler({ setup, targets, sensitivity = 1, gripOffset
   function getRawReadings(state) {
     return {
       distanceMm: tip.distanceMm,
-      aimOffsetMm: sensitivity * tip.centerMm + tip.weaveMm,
+      centerMm: sensitivity * tip.centerMm,
+      weaveMm: tip.weaveMm,
       stickoutMm: START_STICKOUT_MM + sensitivity * tip.extensionMm,
       ...jointFrame.measureAngles(state),
     };
@@ -99,10 +105,14 @@ export function createTorchSampler({ setup, targets, sensitivity = 1, gripOffset
     const isResting = restLatch.updateRest(state);
     if (stepS > 0 && !isResting) advanceReadings(state, stepS, isArcOn);
     previousTimeS = Math.max(previousTimeS, state.timeS);
+    const { distanceMm, centerMm, weaveMm, stickoutMm, travelDeg, workDeg } = filter.readings;
     return {
       timeS: previousTimeS,
-      ...filter.readings,
-      stickoutMm: clampValue(filter.readings.stickoutMm, MIN_STICKOUT_MM, MAX_STICKOUT_MM),
+      distanceMm,
+      aimOffsetMm: centerMm + weaveMm,
+      stickoutMm: clampValue(stickoutMm, MIN_STICKOUT_MM, MAX_STICKOUT_MM),
+      travelDeg,
+      workDeg,
       trackingSource: state.source,
       isSpeedEstimated: state.source === 'gyro' || !state.isScaleMeasured,
     };

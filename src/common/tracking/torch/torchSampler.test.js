@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { Euler, Quaternion } from 'three';
 import { createTorchRig, LEVEL_GRIP, measureRange, turnDirection } from '../../../../dev/testing/torchRig.js';
+import { clampValue } from '../../math/scalar.js';
 import { START_STICKOUT_MM } from './grip.js';
 
 const TARGET_SPEED_MM_PER_S = 5.08;
@@ -55,6 +56,17 @@ test('each easier level leaves less tremor', () => {
   });
   expect(easyMm).toBeLessThan(0.7 * normalMm);
   expect(normalMm).toBeLessThan(0.7 * hardMm);
+});
+
+test("Easy keeps a weave's pauses at the toes as long as Hard does", () => {
+  const [easyCount, hardCount] = ['easy', 'hard'].map((difficulty) => {
+    const rig = createTorchRig({ setup: { difficulty } });
+    const samples = rig.playMotion(10, (timeS) => ({
+      offsetMm: { back: clampValue(5 * computeSine(0.6, timeS), -3, 3) },
+    }));
+    return samples.slice(-150).filter(({ aimOffsetMm }) => Math.abs(Math.abs(aimOffsetMm) - 3) < 0.2).length;
+  });
+  expect(easyCount).toBe(hardCount);
 });
 
 describe('gyro only', () => {
