@@ -1,20 +1,8 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { runScript } from '../dev/testing/runScript.js';
 
 const FILLET = { joint: 't_joint', position: 'flat', thicknessIn: 0.125 };
 
-function runSimulate(runs) {
-  const directory = mkdtempSync(join(tmpdir(), 'simulate-'));
-  try {
-    const path = join(directory, 'runs.json');
-    writeFileSync(path, JSON.stringify(runs));
-    return spawnSync(process.execPath, ['scripts/simulate.js', path], { encoding: 'utf8' });
-  } finally {
-    rmSync(directory, { recursive: true });
-  }
-}
+const runSimulate = (runs) => runScript('scripts/simulate.js', JSON.stringify(runs));
 
 test('prints one result for each run, filling partial objects from the door chart', () => {
   const { stdout } = runSimulate([

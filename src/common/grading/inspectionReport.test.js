@@ -58,7 +58,7 @@ test.each([
   ['a stop without a pause', { technique: { fillsCrater: false } }, ['crater'], 'Fill the crater'],
   ['running off the coupon', { technique: { lengthRatio: 1.2 } }, ['crater'], 'Stop short of the edge'],
   ['stopping early', { technique: { lengthRatio: 0.6 } }, ['incomplete_length'], 'Weld the whole joint'],
-  ['too few passes', { ...GROOVE, thicknessIn: 0.375, passCount: 1 }, ['underfill'], 'Add a pass'],
+  ['too few passes', { ...GROOVE, thicknessIn: 0.375, passCount: 1 }, ['underfill'], 'Use more passes'],
 ])('%s gives its defects and its focus tip', (_, options, expectedTypes, expectedTitle) => {
   const { rows, focus } = createReport(options);
   expect(rows.map(({ type }) => type)).toEqual(expect.arrayContaining(expectedTypes));

@@ -7,10 +7,11 @@ import { measureSection } from '../sectionMeasurements.js';
 import { getWeldRequirements } from '../weldRequirements.js';
 import { createBodyMask } from './beadExtent.js';
 import { findPassDefects } from './passDefects.js';
+import { createRippleFilter } from './rippleFilter.js';
 import { createSeries, findExtents } from './sectionSeries.js';
 import { createSizeChecks } from './sizeChecks.js';
 
-/** A shorter change of size is a ripple. */
+/** The shortest stretch of wrong size or shallow penetration that counts. */
 const MIN_LENGTH_IN = 1 / 4;
 /** A poor restart leaves a neck that is shorter still. */
 const MIN_LENGTHS_BY_TYPE_IN = { undersize: 1 / 8, underfill: 1 / 8 };
@@ -29,13 +30,22 @@ function measureBodySections(geometry) {
   );
 }
 
-function runChecks(sections, checks) {
+function findSizeDefects(coupon, sections) {
+  const measureSizesMm = createRippleFilter(sections);
   return Object.fromEntries(
-    Object.entries(checks).map(([type, getSizeMm]) => {
-      const sizesMm = sections.map((section) => (section ? getSizeMm(section) : 0));
-      return [type, findExtents(sizesMm, MIN_LENGTHS_BY_TYPE_IN[type] ?? MIN_LENGTH_IN)];
-    }),
+    Object.entries(createSizeChecks(coupon)).map(([type, getSizeMm]) => [
+      type,
+      findExtents(measureSizesMm(getSizeMm), MIN_LENGTHS_BY_TYPE_IN[type] ?? MIN_LENGTH_IN),
+    ]),
   );
+}
+
+function findRootDefects(coupon, sections) {
+  const { minPenetrationMm } = getWeldRequirements(coupon);
+  const shortfallsMm = sections.map((section) =>
+    section ? Math.max(0, minPenetrationMm - section.penetrationMm) : 0,
+  );
+  return { incomplete_pen: findExtents(shortfallsMm, MIN_LENGTH_IN) };
 }
 
 /** Returns the defect types that an inspection of this coupon looks for. */
@@ -51,16 +61,12 @@ export function getCheckedDefectTypes(coupon) {
 /** Returns the Defects of a Weld that has none yet. Size belongs to the last pass, and penetration to the first. */
 export function detectDefects(weld) {
   const { coupon, passes, geometry } = weld;
-  const requirements = getWeldRequirements(coupon);
   const sections = measureBodySections(geometry);
-  const rootChecks = {
-    incomplete_pen: ({ penetrationMm }) => Math.max(0, requirements.minPenetrationMm - penetrationMm),
-  };
   const checkedTypes = getCheckedDefectTypes(coupon);
   return [
     ...getInspectedPasses(weld).flatMap((pass) => createDefects(findPassDefects(geometry, pass), pass.index)),
-    ...createDefects(runChecks(sections, rootChecks), 0),
-    ...createDefects(runChecks(sections, createSizeChecks(coupon)), passes.length - 1),
+    ...createDefects(findRootDefects(coupon, sections), 0),
+    ...createDefects(findSizeDefects(coupon, sections), passes.length - 1),
   ]
     .filter(({ type }) => checkedTypes.includes(type))
     .sort((first, second) => first.startIn - second.startIn);

@@ -7,7 +7,14 @@ import { getDeviationAdvice } from './deviationAdvice.js';
 import { getHabitAdvice } from './habitAdvice.js';
 import { findCertainHabit, findLikelyHabit } from './habits.js';
 
-const TOO_LITTLE_METAL = { speed: [1], wireSpeedIpm: [-2], aim: [-1.3, 1.3], work_angle: [-2, 2] };
+// Uphill, settings that are too hot make the bead sag to its middle and starve its edges.
+const TOO_LITTLE_METAL = {
+  speed: [1],
+  wireSpeedIpm: [-2, 5],
+  volts: [-3, 5],
+  aim: [-1.3, 1.3],
+  work_angle: [-2, 2],
+};
 const TOO_MUCH_METAL = { speed: [-1], wireSpeedIpm: [2.5] };
 
 /**
@@ -33,7 +40,7 @@ const ONSET_DEVIATIONS = {
   },
   overlap: { speed: [-2], volts: [-3], wireSpeedIpm: [3], work_angle: [-4, 4], aim: [-2, 2] },
   porosity: { gasCfh: [-1, 3], stickout: [4], travel_angle: [-6, 3] },
-  undersize: { ...TOO_LITTLE_METAL, volts: [-3], stickout: [6], travel_angle: [-5] },
+  undersize: { ...TOO_LITTLE_METAL, stickout: [6], travel_angle: [-5] },
   oversize: { ...TOO_MUCH_METAL, volts: [2], travel_angle: [3] },
   convexity: { ...TOO_MUCH_METAL, volts: [-2, 3], travel_angle: [-3], stickout: [5], aim: [-2, 2] },
   incomplete_pen: {
@@ -49,7 +56,7 @@ const ONSET_DEVIATIONS = {
   underfill: TOO_LITTLE_METAL,
   excess_reinforcement: {
     ...TOO_MUCH_METAL,
-    volts: [-3],
+    volts: [-3, 3],
     aim: [-1.5, 1.5],
     travel_angle: [-4],
     stickout: [6],

@@ -3,6 +3,7 @@
 import { formatCount, formatDistance } from '../../units/format.js';
 import { COUPON_LENGTH_IN } from '../../welding/beadGeometry.js';
 import { isSheet } from '../../welding/jointProfile.js';
+import { getChartPassCount } from './habits.js';
 
 const RESTART_CORRECTION = 'Restart in the crater, and move on when the puddle is as wide as the bead.';
 
@@ -31,7 +32,7 @@ function adviseOnLength({ defect, units }) {
   };
 }
 
-const formatPassCount = ({ passCount }) => formatCount(passCount, 'pass', 'passes');
+const formatPassCount = (passCount) => formatCount(passCount, 'pass', 'passes');
 
 const ADVISERS = {
   unwelded_stretch: adviseOnLength,
@@ -61,14 +62,14 @@ const ADVISERS = {
     correctionText: 'Hold each toe for about half a second and cross the middle quickly.',
   }),
   too_few_passes: ({ coupon }) => ({
-    title: 'Add a pass',
-    causeText: `${formatPassCount(coupon)} did not put in enough metal for this joint.`,
-    correctionText: "Use the door chart's number of passes.",
+    title: 'Use more passes',
+    causeText: `${formatPassCount(coupon.passCount)} did not put in enough metal for this joint.`,
+    correctionText: `Weld it in ${formatPassCount(getChartPassCount(coupon))}, as the door chart says.`,
   }),
   too_many_passes: ({ coupon }) => ({
     title: 'Use fewer passes',
-    causeText: `${formatPassCount(coupon)} put in more metal than this joint holds.`,
-    correctionText: "Use the door chart's number of passes.",
+    causeText: `${formatPassCount(coupon.passCount)} put in more metal than this joint holds.`,
+    correctionText: `Weld it in ${formatPassCount(getChartPassCount(coupon))}, as the door chart says.`,
   }),
   uneven_hand: () => ({
     title: 'Steady your hand',

@@ -18,9 +18,13 @@ const STOP_ZONE_IN = 0.4;
 /** The run log ends about this far before the arc does. */
 const UNLOGGED_END_IN = 0.1;
 
+export function getChartPassCount(coupon) {
+  return computeSum(getDoorChartRow(coupon).beadsPerLayer);
+}
+
 /** Returns the metal that the chosen pass count deposits, over what the door chart's count would. */
 function computePassCountFillRatio(coupon) {
-  const passCount = computeSum(getDoorChartRow(coupon).beadsPerLayer);
+  const passCount = getChartPassCount(coupon);
   return predictFillFraction(coupon) / predictFillFraction({ ...coupon, passCount });
 }
 
