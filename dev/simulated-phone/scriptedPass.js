@@ -2,6 +2,9 @@ import { MathUtils } from 'three';
 import { START_STICKOUT_MM } from '../../src/common/tracking/torch/grip.js';
 import { createScriptedWelder } from '../scripted-welder/scriptedWelder.js';
 
+/** The Weld screen's phases in which the trigger strikes the arc. */
+export const STRIKE_PHASES = ['ready', 'too_short', 'arc_paused'];
+
 /** Time for the hand to take up the technique's angles before it strikes. */
 const STRIKE_DELAY_S = 1.5;
 /** The app anchors the tip at the strike, so a wrong aim or stickout has to develop afterwards. */
@@ -19,7 +22,7 @@ export function createScriptedPass({ setup, targets, technique, seed, handDistan
 
   /** Returns the Gun after `stepS` in the Weld screen's `phase`. */
   function advanceGun(stepS, { phase }) {
-    waitingS = phase === 'ready' || phase === 'too_short' || phase === 'arc_paused' ? waitingS + stepS : 0;
+    waitingS = STRIKE_PHASES.includes(phase) ? waitingS + stepS : 0;
     if (phase === 'arc_on') current = welder.getSample(current.timeS + stepS);
     const startWeight = 1 - MathUtils.smootherstep(current.timeS, 0, FAULT_ONSET_S);
     return {

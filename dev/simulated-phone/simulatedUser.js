@@ -6,7 +6,7 @@ import { WELDER_PROFILES } from '../scripted-welder/welderProfiles.js';
 import { computeGunPose } from './gunPose.js';
 import { IMU_INTERVAL_S } from './imuSynthesizer.js';
 import { createManualWelder } from './manualWelder.js';
-import { createScriptedPass } from './scriptedPass.js';
+import { createScriptedPass, STRIKE_PHASES } from './scriptedPass.js';
 import { createSimulatedHand } from './simulatedHand.js';
 
 /** Outside the Weld screen the phone is held over the bench, about a degree from level. */
@@ -60,13 +60,14 @@ export function createSimulatedUser({ switches, manualInput, thumb, getWeldState
     const { phase, hasStruck } = getWeld();
     if (!script) {
       const profile = WELDER_PROFILES[switches.getValues().welder];
-      if (profile && phase === 'ready' && !hasStruck) startScript(profile.technique);
+      if (profile && STRIKE_PHASES.includes(phase) && !hasStruck) startScript(profile.technique);
       return;
     }
     craterDistanceMm = script.getJointDistanceMm();
     if (script.isReadyToStrike()) thumb.press();
     else if (script.isFinished() || phase !== 'arc_on') thumb.release();
-    if (script.hasStarted() && (!hasStruck || phase === 'pass_complete')) script = null;
+    const isPassOver = script.hasStarted() && (!hasStruck || phase === 'pass_complete');
+    if (isPassOver || (script.isFinished() && phase === 'ready')) script = null;
   }
 
   function getManualWelder({ setup, targets }) {

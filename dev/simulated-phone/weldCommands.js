@@ -3,11 +3,11 @@
 import { MM_PER_INCH } from '../../src/common/units/conversions.js';
 import { appDriver } from '../preview/appDriver.js';
 import { WELDER_PROFILES } from '../scripted-welder/welderProfiles.js';
+import { STRIKE_PHASES } from './scriptedPass.js';
 import { TRIGGER_SELECTOR } from './simulatedThumb.js';
 
 /** Several times the slowest pass, in simulated time. */
 const COMMAND_TIMEOUT_S = 900;
-const STRIKE_PHASES = ['ready', 'too_short', 'arc_paused'];
 
 function getTechnique(welder, overrides) {
   const profile = WELDER_PROFILES[welder];
