@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCouponSize, formatDateTime, formatJointTitle } from '../common/couponLabels.js';
+import { spacing } from '../common/theme/theme.js';
 import { useUnits } from '../hooks/useUnits.js';
-import { getCouponTags } from './CouponTags.js';
+import { CouponTags, getCouponTags } from './CouponTags.js';
 import { GradeBadge } from './GradeBadge.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
@@ -30,12 +31,13 @@ export function CouponSubtitle({ coupon }) {
 }
 
 /** A coupon's joint, size, date and grade. A draft has no grade yet. `children` is a trailing control. */
-export function CouponCaption({ coupon, style, children }) {
+export function CouponCaption({ coupon, hasTags, style, children }) {
   return (
     <Row gap="md" style={style}>
       <View style={styles.texts}>
         <Text variant="title">{formatJointTitle(coupon)}</Text>
         <CouponSubtitle coupon={coupon} />
+        {hasTags && <CouponTags coupon={coupon} style={styles.tags} />}
       </View>
       {!coupon.isDraft && <GradeBadge grade={coupon.grade} />}
       {children}
@@ -45,4 +47,5 @@ export function CouponCaption({ coupon, style, children }) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
+  tags: { flexWrap: 'wrap', marginTop: spacing.xs },
 });

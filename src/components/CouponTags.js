@@ -10,9 +10,11 @@ export function getCouponTags({ received, isSpeedEstimated }) {
 }
 
 export function CouponTags({ coupon, style }) {
+  const tags = getCouponTags(coupon);
+  if (tags.length === 0) return null;
   return (
     <Row gap="xs" style={[{ pointerEvents: 'none' }, style]}>
-      {getCouponTags(coupon).map((tag) => (
+      {tags.map((tag) => (
         <Tag key={tag.label} {...tag} />
       ))}
     </Row>

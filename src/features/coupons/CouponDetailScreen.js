@@ -28,7 +28,7 @@ function ViewerCard({ weld: { coupon, geometry }, cut, onToggleCut }) {
   return (
     <Card style={styles.viewerCard}>
       <Row style={styles.viewerHeading}>
-        <View style={styles.fill}>
+        <View style={styles.subtitle}>
           <CouponSubtitle coupon={coupon} />
         </View>
         <Button variant="text" label={cut.isOpen ? 'Close cut' : 'Cut open'} onPress={onToggleCut} />
@@ -120,13 +120,14 @@ export function CouponDetailScreen({ route }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   deleteButton: { marginRight: -spacing.md },
-  viewerCard: { flex: 1, minHeight: 244, padding: 0 },
+  viewerCard: { flex: 1, minHeight: 260, padding: 0 },
   viewerHeading: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.surfaceRaised,
   },
+  subtitle: { flex: 1, paddingVertical: spacing.xs },
   tags: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
   details: { flexGrow: 0 },
   detailsContent: { gap: spacing.md },

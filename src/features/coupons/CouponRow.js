@@ -1,12 +1,10 @@
 import { memo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, radii, spacing } from '../../common/theme/theme.js';
 import { CouponCaption, describeCoupon } from '../../components/CouponCaption.js';
-import { CouponTags } from '../../components/CouponTags.js';
 import { Icon } from '../../components/Icon.js';
 import { IconButton } from '../../components/IconButton.js';
-import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { CouponThumbnail } from './CouponThumbnail.js';
@@ -40,7 +38,7 @@ export const CouponRow = memo(function CouponRow({ coupon, isEditing, onOpen, on
   }
 
   return (
-    <Row testID="coupon-row">
+    <View testID="coupon-row">
       <Swipeable
         ref={swipeableRef}
         enabled={!isEditing}
@@ -59,27 +57,26 @@ export const CouponRow = memo(function CouponRow({ coupon, isEditing, onOpen, on
           style={styles.card}
         >
           <CouponThumbnail coupon={coupon} />
-          <CouponTags coupon={coupon} style={styles.tags} />
-          <CouponCaption coupon={coupon} style={styles.caption} />
+          <CouponCaption hasTags coupon={coupon} style={styles.caption} />
         </Touchable>
       </Swipeable>
       {isEditing && (
         <IconButton
-          isFilled
           icon="trash-can-outline"
-          tone="error"
+          tone="onAccent"
+          style={styles.deleteButton}
           label={`Delete ${description}`}
           onPress={requestDeletion}
         />
       )}
-    </Row>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  swipeable: { flex: 1, overflow: 'visible' },
+  swipeable: { overflow: 'visible' },
   card: { backgroundColor: colors.surface, borderRadius: radii.card, overflow: 'hidden' },
-  tags: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  deleteButton: { position: 'absolute', top: spacing.md, right: spacing.lg, backgroundColor: colors.error },
   caption: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   swipeButton: {
     width: 88,

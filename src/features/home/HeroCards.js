@@ -7,7 +7,6 @@ import { Card } from '../../components/Card.js';
 import { CouponScene } from '../../components/coupon-scene/CouponScene.js';
 import { CouponCaption, describeCoupon } from '../../components/CouponCaption.js';
 import { CardPicture, CouponCard } from '../../components/CouponCard.js';
-import { CouponTags } from '../../components/CouponTags.js';
 import { IconButton } from '../../components/IconButton.js';
 import { JointIcon } from '../../components/JointIcon.js';
 import { Row } from '../../components/Row.js';
@@ -49,8 +48,7 @@ export function CompactLastCouponCard({ coupon, onPress }) {
       <Text variant="label" tone="textMuted">
         Last coupon
       </Text>
-      <CouponCaption coupon={coupon} />
-      <CouponTags coupon={coupon} />
+      <CouponCaption hasTags coupon={coupon} />
     </Card>
   );
 }
@@ -89,7 +87,7 @@ export function DraftCard({ draft, onDiscard }) {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: spacing.sm },
   heading: { flexWrap: 'wrap' },
-  image: { position: 'absolute', width: '92%', height: '100%' },
+  image: { position: 'absolute', width: '100%', height: '100%' },
   passSegment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.outline },
   completedSegment: { backgroundColor: colors.accent },
 });

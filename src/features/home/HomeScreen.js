@@ -42,15 +42,15 @@ function HomeContent({ lastCoupon, draft, trend, couponCount, passedJointCount, 
   const [deletionSheetProps, requestDeletion] = useCouponDeletion();
   const navigation = useNavigation();
   const openLastCoupon = () => navigation.navigate('CouponDetail', { couponId: lastCoupon.id });
-  const LastCoupon = draft ? CompactLastCouponCard : LastCouponCard;
   return (
     <>
       {unsavedWelds.length > 0 && <UnsavedNotice welds={unsavedWelds} />}
       {!draft && !lastCoupon && <FirstWeldCard />}
       {draft && <DraftCard draft={draft} onDiscard={() => requestDeletion(draft)} />}
-      {lastCoupon && <LastCoupon coupon={lastCoupon} onPress={openLastCoupon} />}
+      {lastCoupon && !draft && <LastCouponCard coupon={lastCoupon} onPress={openLastCoupon} />}
       {lastCoupon && !draft && <FocusCard coupon={lastCoupon} trend={trend} />}
       <HomeLinks couponCount={couponCount} passedJointCount={passedJointCount} />
+      {lastCoupon && draft && <CompactLastCouponCard coupon={lastCoupon} onPress={openLastCoupon} />}
       <ShortDisclaimer />
       <DeleteCouponSheet {...deletionSheetProps} />
     </>

@@ -69,27 +69,28 @@ function PositionRecord({ joint, position, record }) {
 export function JointCard({ joint, jointRecords }) {
   return (
     <Card style={styles.card}>
-      <Row gap="md">
+      <Row>
         <JointIcon joint={joint} />
         <Text role="heading" variant="title">
           {JOINTS[joint].label}
         </Text>
       </Row>
-      <Row gap="md" align="flex-start" style={styles.positions}>
+      <View style={styles.positions}>
         {Object.keys(POSITIONS).map((position) => {
           const record = jointRecords.find(({ key }) => key === getJointRecordKey({ joint, position }));
           const Position = record ? PositionRecord : UntriedPosition;
           return <Position key={position} joint={joint} position={position} record={record} />;
         })}
-      </Row>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md },
-  positions: { flexWrap: 'wrap', columnGap: 0 },
-  position: { minWidth: '50%', flexDirection: 'row', gap: spacing.sm },
+  positions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', rowGap: spacing.md },
+  // Just under half, so that rounding cannot wrap the second position. Text that needs more room still does.
+  position: { minWidth: '49%', flexDirection: 'row', gap: spacing.sm },
   positionTitle: { gap: 0 },
   texts: { justifyContent: 'center', marginTop: -2 },
 });
