@@ -32,7 +32,7 @@ export function computeSeverity(value, ramp) {
 }
 
 /** Returns 0 to 1: the voltage is too low for the wire speed, so the wire stubs into the plate. */
-export function computeStubbing(voltageRatio, amps = 150) {
+export function computeStubbing(voltageRatio, amps) {
   const minVolts = MIN_STEADY_VOLTS.intercept + MIN_STEADY_VOLTS.perAmp * amps;
   return computeSeverity(voltageRatio / computeVoltageRatio(minVolts, amps), STUBBING_RAMP);
 }

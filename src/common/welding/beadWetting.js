@@ -4,6 +4,7 @@
 
 import { solveIncreasing } from '../math/bisection.js';
 import { clampValue, RADIANS_PER_DEGREE } from '../math/scalar.js';
+import { COLUMN_COUNT } from './beadGeometry.js';
 import { getColumnAtPath, interpolateColumns } from './substrate.js';
 
 /**
@@ -26,8 +27,7 @@ const SQUARE_CORNER_VALLEY_RAD = Math.PI / 4;
 const CORNER_FLATTENING = 0.6;
 /** The pool freezes from its walls inward, which leaves a corner's face convex by this angle. */
 const CORNER_CROWN_RAD = 4 * RADIANS_PER_DEGREE;
-const MAX_HALF_PATH_MM = 64;
-const BISECTION_COUNT = 8;
+const HALF_PATH_SEARCH_MM = { min: 0, max: 64, iterationCount: 8 };
 
 /** Contact angle of a bead of `areaMm2` that is `widthMm` wide on flat plate. */
 export function computeContactAngleRad(areaMm2, widthMm) {
@@ -40,10 +40,7 @@ export function getConfinement(chord) {
   return clampValue(chord.valleyRad / SQUARE_CORNER_VALLEY_RAD, 0, 1);
 }
 
-function createChord(substrate, centerPathMm, halfPathMm) {
-  const { heightsMm, cumulativeAreasMm2, columnSpacingMm } = substrate;
-  const minColumn = getColumnAtPath(substrate, centerPathMm - halfPathMm);
-  const maxColumn = getColumnAtPath(substrate, centerPathMm + halfPathMm);
+function createChord({ heightsMm, cumulativeAreasMm2, columnSpacingMm }, minColumn, maxColumn) {
   const minHeightMm = interpolateColumns(heightsMm, minColumn);
   const riseMm = interpolateColumns(heightsMm, maxColumn) - minHeightMm;
   const spanMm = (maxColumn - minColumn) * columnSpacingMm;
@@ -71,10 +68,14 @@ function computeHeldAreaMm2(chord, contactAngleRad) {
  * @returns {Chord}
  */
 export function findWettedChord(substrate, { centerPathMm, areaMm2, contactAngleRad }) {
-  const halfPathMm = solveIncreasing(
-    (trialMm) => computeHeldAreaMm2(createChord(substrate, centerPathMm, trialMm), contactAngleRad),
-    areaMm2,
-    { min: substrate.columnSpacingMm, max: MAX_HALF_PATH_MM, iterationCount: BISECTION_COUNT },
-  );
-  return createChord(substrate, centerPathMm, halfPathMm);
+  const centerColumn = clampValue(getColumnAtPath(substrate, centerPathMm), 1, COLUMN_COUNT - 2);
+  // Even on a steep wall the toes stay a column from the centre, so that the grid can hold the metal.
+  const spreadLiquid = (halfPathMm) =>
+    createChord(
+      substrate,
+      Math.min(centerColumn - 1, getColumnAtPath(substrate, centerPathMm - halfPathMm)),
+      Math.max(centerColumn + 1, getColumnAtPath(substrate, centerPathMm + halfPathMm)),
+    );
+  const computeAreaMm2 = (halfPathMm) => computeHeldAreaMm2(spreadLiquid(halfPathMm), contactAngleRad);
+  return spreadLiquid(solveIncreasing(computeAreaMm2, areaMm2, HALF_PATH_SEARCH_MM));
 }

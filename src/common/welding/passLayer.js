@@ -17,6 +17,16 @@ import { drawFusion } from './sectionFusion.js';
 import { drawSurface } from './sectionSurface.js';
 import { createSubstrate } from './substrate.js';
 
+/**
+ * @typedef {object} Section
+ * @property {import('./passConditions.js').PassConditions} conditions
+ * @property {object} exposure What the section has received from the arc (sectionExposure.js).
+ * @property {object} substrate The solid that this pass started on (substrate.js).
+ * @property {?object} bead The latest solution (sectionBead.js).
+ * @property {Float32Array} surfaceMm A view of the layer's row, as is `fusionDepthMm`.
+ * @property {Float32Array} undersideMm
+ */
+
 const FAULT_CHANNELS = [
   'undercutMinMm',
   'undercutMaxMm',

@@ -37,7 +37,7 @@ const BEADS_PER_LAYER = [[1], [1, 1], [1, 2], [1, 1, 2], [1, 2, 2], [1, 2, 3], [
 const CAP_OVERHANG_MM = MM_PER_INCH / 16;
 
 /** A layer's middle bead laps the first bead up to this fraction of the layer's half-width. */
-const MIDDLE_BEAD_REACH = { t_joint: 0.5, v_groove: 0.8 };
+const MIDDLE_BEAD_REACH = { t_joint: 0.5, v_groove: 0.9 };
 
 const WEAVE_FREQUENCY_HZ = 0.6;
 const WEAVE_HALF_WIDTH_RANGE_MM = { min: 2, max: 7 };

@@ -11,10 +11,12 @@ export const STEP_S = 1 / 60;
 /** The steady-state equations diverge at rest, so slower travel is sized as this speed. */
 export const MIN_SIZING_SPEED_RATIO = 0.05;
 const HALF_LENGTH_PER_WIDTH = 0.6;
+/** A new pool starts at this fraction of its travelling length, which rounds the start of the bead. */
+const STRIKE_LENGTH_RATIO = 0.75;
 /** The lower bound keeps five sections in the pool. */
 const HALF_LENGTH_RANGE_MM = { min: 2.5, max: 25 };
 /** Distance from the pool's centre to the arc, in pool half-lengths: at the strike, at the target speed and at most. */
-const STRIKE_LAG = 0.15;
+const STRIKE_LAG = 0.12;
 const TARGET_LAG = 0.35;
 const MAX_LAG = 0.75;
 /** An overheated vertical pool swells and slumps back by up to this distance, once in each interval. */
@@ -27,8 +29,8 @@ const TREMOR_RESPONSE_S = 4;
 /** A joint holds the pool through a brief sway; it takes about this long to draw it out. */
 const AIM_RESPONSE_S = 1;
 
-/** Advancing slower than this fraction of the target speed counts as a pause. */
-const PAUSE_SPEED_RATIO = 0.6;
+/** Advancing slower than this fraction of the recent speed counts as a pause, so steady slow travel does not. */
+const PAUSE_SPEED_RATIO = 0.75;
 /** A strike or a crater fill may take this long without overheating or flooding the joint. */
 const GRACE_PERIOD_S = 0.7;
 /** Time constant of the hand's speed, as a fraction of the pause that fills a crater. */
@@ -88,13 +90,15 @@ function followArc(pool, conditions, arc) {
 
 function resizePool(pool, conditions) {
   pool.meanSpeedMmPerS = applyLowPass(pool.meanSpeedMmPerS, pool.speedMmPerS, SIZE_RESPONSE_S);
-  pool.halfLengthMm = computeHalfLengthMm(conditions, getTravelSpeedMmPerS(pool, conditions));
+  const growth = 1 - (1 - STRIKE_LENGTH_RATIO) * Math.exp(-pool.ageS / pool.lagTimeS);
+  const halfLengthMm = growth * computeHalfLengthMm(conditions, getTravelSpeedMmPerS(pool, conditions));
+  pool.halfLengthMm = Math.max(halfLengthMm, HALF_LENGTH_RANGE_MM.min);
 }
 
 /** A pause uses up the grace period, and advancing by half a pool length restores it. */
 function trackGracePeriod(pool, conditions, arc) {
   const advanceMm = Math.max(0, arc.distanceMm - pool.furthestArcMm);
-  const isPausing = advanceMm < PAUSE_SPEED_RATIO * conditions.targetSpeedMmPerS * STEP_S;
+  const isPausing = advanceMm < PAUSE_SPEED_RATIO * getTravelSpeedMmPerS(pool, conditions) * STEP_S;
   const pauseChangeS = isPausing ? STEP_S : (-GRACE_PERIOD_S * advanceMm) / pool.halfLengthMm;
   pool.furthestArcMm = Math.min(pool.furthestArcMm + advanceMm, arc.distanceMm + pool.halfLengthMm);
   pool.pauseS = clampValue(pool.pauseS + pauseChangeS, 0, GRACE_PERIOD_S);

@@ -19,11 +19,12 @@ const OVERHEATING_CONTACT_DEG = { plate: 30, fillet: 90 };
 const POOL_ESCAPE_RAMP_MM = { start: 2.6, end: 6.35 };
 /** The arc stops melting the aim line over this range of aim offsets. */
 const ROOT_MISS_RAMP_MM = { start: 3, end: 3.9 };
-// Sideways shifts of the pool, as fractions of the square root of its area.
-const HELD_SHIFT_PER_AIM_MM = 0.008;
-const SHIFT_PER_WORK_DEG = 0.002;
+// Sideways shifts of the pool, as fractions of the bead's size: the square root of its area.
+const HELD_SHIFT_PER_AIM_MM = 0.005;
+const SHIFT_PER_WORK_DEG = 0.0015;
 const WORK_ANGLE_SHIFT = { start: 6, end: 45, shift: 0.8 };
 const FILLET_SAG_SHIFT = 0.2;
+const EDGE_MARGIN_PER_SIZE = 2;
 // Lean of the crown toward positive `acrossMm`; 1 would flatten the opposite toe completely.
 const LEAN_PER_WORK_DEG = 0.015;
 const FILLET_SAG_LEAN = 0.8;
@@ -58,6 +59,13 @@ function computeFaultContactRad(conditions, faults) {
   return contactDeg * RADIANS_PER_DEGREE;
 }
 
+/** An arc beyond the grid's edge leaves its bead just inside it. */
+function clampPathToGrid({ pathsMm }, pathMm, sizeMm) {
+  const totalPathMm = pathsMm[COLUMN_COUNT - 1];
+  const marginMm = Math.min(EDGE_MARGIN_PER_SIZE * sizeMm, totalPathMm / 2);
+  return clampValue(pathMm, marginMm, totalPathMm - marginMm);
+}
+
 function computeCenterPathMm({ conditions, exposure, substrate }, faults, sizeMm) {
   const { aimOffsetMm, workErrorDeg } = exposure;
   const escape = conditions.isPlate
@@ -74,9 +82,7 @@ function computeCenterPathMm({ conditions, exposure, substrate }, faults, sizeMm
       Math.sign(workErrorDeg) *
       computeSeverity(Math.abs(workErrorDeg), WORK_ANGLE_SHIFT) +
     FILLET_SAG_SHIFT * faults.filletSag;
-  const totalPathMm = substrate.pathsMm[COLUMN_COUNT - 1];
-  const edgeMarginMm = Math.min(2 * sizeMm + 1, totalPathMm / 2);
-  return clampValue(aimedPathMm + shift * sizeMm, edgeMarginMm, totalPathMm - edgeMarginMm);
+  return clampPathToGrid(substrate, aimedPathMm + shift * sizeMm, sizeMm);
 }
 
 function computePenetrationMm(conditions, heatSource, speedMmPerS, chord) {
@@ -86,52 +92,49 @@ function computePenetrationMm(conditions, heatSource, speedMmPerS, chord) {
   return thickPlateMm * (1 + heatBuildup) * (1 - CORNER_PENETRATION_LOSS * getConfinement(chord));
 }
 
+function computeCraterDepthMm({ thicknessMm }, areaMm2) {
+  return Math.min(CRATER_DEPTH_PER_SIZE * Math.sqrt(areaMm2), MAX_CRATER_DEPTH_PER_THICKNESS * thicknessMm);
+}
+
+function computeHoleWidthMm(chord, { burnThroughRatio }) {
+  return chord.spanMm * HOLE_GROWTH.spanFraction * Math.sqrt(computeSeverity(burnThroughRatio, HOLE_GROWTH));
+}
+
 /**
- * @param {object} section `{ conditions, exposure, substrate }`; the exposure's dwell must be positive.
+ * Returns the bead that sectionSurface.js and sectionFusion.js draw.
+ *
+ * @param {import('./passLayer.js').Section} section Its dwell must be positive.
  * @param {number} hollowFraction See craters.js.
- * @returns The bead that sectionSurface.js and sectionFusion.js draw.
  */
 export function solveSectionBead(section, hollowFraction) {
   const { conditions, exposure, substrate } = section;
-  const { volts, depositionMm3PerS, initialTemperatureC, thicknessMm } = conditions;
-  const heatSource = {
-    volts,
-    depositionMm3PerS,
-    initialTemperatureC,
-    amps: exposure.amps,
-    travelDeg: exposure.travelDeg,
-  };
+  const { volts, depositionMm3PerS, initialTemperatureC } = conditions;
+  const { amps, travelDeg, footprint } = exposure;
+  const heatSource = { volts, amps, depositionMm3PerS, initialTemperatureC, travelDeg };
   const faults = estimateFaults(conditions, exposure);
-  const depositedAreaMm2 = depositionMm3PerS * exposure.dwellSPerMm;
-  const sizeMm = Math.sqrt(depositedAreaMm2);
+  const areaMm2 = depositionMm3PerS * exposure.dwellSPerMm;
 
   const speedMmPerS = computeSizingSpeedMmPerS(conditions, exposure);
   const stringerWidthMm = computePlateWidthMm(heatSource, speedMmPerS);
   const widthMm = computeWeaveWidthMm(stringerWidthMm, getWeaveSpreadMm(exposure));
-  const chord = findWettedChord(substrate, {
-    centerPathMm: computeCenterPathMm(section, faults, sizeMm),
-    areaMm2: depositedAreaMm2,
-    contactAngleRad:
-      computeContactAngleRad(depositedAreaMm2, widthMm * exposure.footprint) +
-      computeFaultContactRad(conditions, faults) * exposure.footprint ** 2,
-  });
+  const contactAngleRad =
+    computeContactAngleRad(areaMm2, widthMm * footprint) +
+    computeFaultContactRad(conditions, faults) * footprint ** 2;
+  const centerPathMm = computeCenterPathMm(section, faults, Math.sqrt(areaMm2));
+  const chord = findWettedChord(substrate, { centerPathMm, areaMm2, contactAngleRad });
 
   // A weave spreads the same heat over more width, and the pool is shallow at its ends.
-  const heatConcentration = Math.sqrt(stringerWidthMm / widthMm) * exposure.footprint ** 2;
+  const heatConcentration = Math.sqrt(stringerWidthMm / widthMm) * footprint ** 2;
   return {
     chord,
     faults,
-    depositedAreaMm2,
+    depositedAreaMm2: areaMm2,
     speedMmPerS,
     lean: LEAN_PER_WORK_DEG * exposure.workErrorDeg + FILLET_SAG_LEAN * faults.filletSag,
     penetrationMm: computePenetrationMm(conditions, heatSource, speedMmPerS, chord) * heatConcentration,
     rootMiss: conditions.isPlate ? 0 : computeSeverity(Math.abs(getAimErrorMm(exposure)), ROOT_MISS_RAMP_MM),
     hollowFraction,
-    craterDepthMm:
-      hollowFraction * Math.min(CRATER_DEPTH_PER_SIZE * sizeMm, MAX_CRATER_DEPTH_PER_THICKNESS * thicknessMm),
-    holeWidthMm:
-      chord.spanMm *
-      HOLE_GROWTH.spanFraction *
-      Math.sqrt(computeSeverity(faults.burnThroughRatio, HOLE_GROWTH)),
+    craterDepthMm: hollowFraction * computeCraterDepthMm(conditions, areaMm2),
+    holeWidthMm: computeHoleWidthMm(chord, faults),
   };
 }
