@@ -23,8 +23,12 @@ const SPEED_POINTEDNESS = { startMmPerS: 2.5, endMmPerS: 14, share: 0.3 };
 const OUTRUN_SPEED_MM_PER_S = 4;
 const OUTRUN_UNDERCUT_PER_HALF_WIDTH = 0.1;
 
-function getHalfWidthMm(sections, index) {
-  return (sections.toeMaxMm[index] - sections.toeMinMm[index]) / 2;
+/** At a bead's ends, a trace of metal can wet far across a shallow valley. That film is not drawn as bead. */
+const MAX_HALF_WIDTH_PER_ROOT_AREA = 3.5;
+
+function getHalfWidthMm({ toeMinMm, toeMaxMm, depositedAreaMm2 }, index) {
+  const maxHalfWidthMm = MAX_HALF_WIDTH_PER_ROOT_AREA * Math.sqrt(depositedAreaMm2[index]);
+  return Math.min((toeMaxMm[index] - toeMinMm[index]) / 2, maxHalfWidthMm);
 }
 
 function estimatePointedness(sections, index, halfWidthMm) {
@@ -47,7 +51,7 @@ function writeSection(rows, sections, index) {
   const unfusedMaxMm = Math.max(sections.overlapMaxMm[index], sections.coldLapMaxMm[index]);
 
   const offset = 4 * index;
-  const centerMm = sections.toeMinMm[index] + halfWidthMm;
+  const centerMm = (sections.toeMinMm[index] + sections.toeMaxMm[index]) / 2;
   rows[LAYER_ROWS.outline].set([1, centerMm, halfWidthMm ** 2, weaveAmplitudeMm], offset);
   rows[LAYER_ROWS.toes].set(
     [sections.undercutMinMm[index], sections.undercutMaxMm[index], unfusedMinMm, unfusedMaxMm],
