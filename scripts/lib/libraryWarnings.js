@@ -8,6 +8,7 @@ const LIBRARY_WARNING_PATTERNS = [
   /THREE\.Clock: This module has been deprecated/,
   // Software WebGL
   /GPU stall due to ReadPixels/,
+  /WEBGL_lose_context extension not supported/,
 ];
 
 export function isLibraryWarning(text) {
