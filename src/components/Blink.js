@@ -1,27 +1,12 @@
-import { useEffect } from 'react';
-import Animated, {
-  cancelAnimation,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useOscillation } from '../hooks/useOscillation.js';
 
-const HALF_PERIOD_MS = 500;
-const MIN_OPACITY = 0.3;
+const FREQUENCY_HZ = 1;
+const FADE_DEPTH = 0.7;
 
-/** Fades `children` out and in at 1 Hz. With reduced motion they stay opaque. */
+/** Fades `children` out and in. With reduced motion they stay opaque. */
 export function Blink({ style, children }) {
-  const opacity = useSharedValue(1);
-  const isMotionReduced = useReducedMotion();
-
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    opacity.set(withRepeat(withTiming(MIN_OPACITY, { duration: HALF_PERIOD_MS }), -1, true));
-    return () => cancelAnimation(opacity);
-  }, [isMotionReduced, opacity]);
-
-  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const phase = useOscillation(FREQUENCY_HZ);
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: 1 - FADE_DEPTH * phase.get() }));
   return <Animated.View style={[style, opacityStyle]}>{children}</Animated.View>;
 }
