@@ -20,6 +20,10 @@ const HEIGHT_TIME_CONSTANT_S = 0.15;
 /** A tip this far off the coupon is out of view. Further off, it could pass behind the camera. */
 const MAX_TIP_OFFSET_MM = 150;
 
+/** A shorter step is rest. A longer one than the maximum is a new start, which the eye follows at once. */
+const MIN_STEP_MM = 0.01;
+const MAX_EASED_STEP_MM = 5;
+
 const LENS_FADE = { riseS: 0.15, fallS: 1 };
 const ARC_FADE = { riseS: 0.1, fallS: 0 };
 
@@ -56,6 +60,29 @@ export function createWeldMotion(setup, targets, geometry) {
     arcLevel: 0,
   };
 
+  /** A resting gun holds the picture still: it neither climbs its own pile nor drifts to the view's centre. */
+  function moveTip(torch, elapsedS) {
+    const distanceMm = clampValue(torch.distanceMm, -MAX_TIP_OFFSET_MM, COUPON_LENGTH_MM + MAX_TIP_OFFSET_MM);
+    const acrossMm = clampValue(
+      targets.aimAcrossMm + torch.aimOffsetMm,
+      -MAX_TIP_OFFSET_MM,
+      MAX_TIP_OFFSET_MM,
+    );
+    const stepMm = Math.hypot(distanceMm - state.tip.x, acrossMm - state.tip.y);
+    if (stepMm < MIN_STEP_MM) return;
+
+    const easingS = stepMm > MAX_EASED_STEP_MM ? Infinity : elapsedS;
+    const heightMm = getSurfaceHeightMm(geometry, distanceMm, acrossMm);
+    state.tip.set(distanceMm, acrossMm, followValue(state.tip.z, heightMm, easingS, HEIGHT_TIME_CONSTANT_S));
+    const onCouponMm = clampValue(distanceMm, 0, COUPON_LENGTH_MM);
+    state.followedDistanceMm = followValue(
+      state.followedDistanceMm,
+      onCouponMm,
+      easingS,
+      FOLLOW_TIME_CONSTANT_S,
+    );
+  }
+
   function addSample(torch, isArcOn) {
     const elapsedS = Math.max(0, torch.timeS - (sampleTimeS ?? torch.timeS));
     // The first sample has nothing to ease from.
@@ -63,21 +90,7 @@ export function createWeldMotion(setup, targets, geometry) {
     sampleTimeS = torch.timeS;
     state.timeS += elapsedS;
 
-    const distanceMm = clampValue(torch.distanceMm, -MAX_TIP_OFFSET_MM, COUPON_LENGTH_MM + MAX_TIP_OFFSET_MM);
-    const acrossMm = clampValue(
-      targets.aimAcrossMm + torch.aimOffsetMm,
-      -MAX_TIP_OFFSET_MM,
-      MAX_TIP_OFFSET_MM,
-    );
-    const heightMm = getSurfaceHeightMm(geometry, distanceMm, acrossMm);
-    state.tip.set(distanceMm, acrossMm, followValue(state.tip.z, heightMm, easingS, HEIGHT_TIME_CONSTANT_S));
-    const onCouponMm = clampValue(torch.distanceMm, 0, COUPON_LENGTH_MM);
-    state.followedDistanceMm = followValue(
-      state.followedDistanceMm,
-      onCouponMm,
-      easingS,
-      FOLLOW_TIME_CONSTANT_S,
-    );
+    moveTip(torch, easingS);
     computeGunDirection(setup, torch, state.gunDirection);
     state.stickoutMm = torch.stickoutMm;
 

@@ -48,7 +48,7 @@ test.each([
   const { frame, tip, moveTorch } = openStage({ position, hand });
   const start = tip.placement;
 
-  moveTorch({ distanceMm: frame.torch.distanceMm + 10 });
+  moveTorch({ distanceMm: frame.torch.distanceMm + 2 });
 
   const { x, y } = new Vector3(tip.placement.xPx - start.xPx, tip.placement.yPx - start.yPx).normalize();
   expect([x, y]).toEqual(expectedDirection.map((value) => expect.closeTo(value, 1)));
@@ -90,6 +90,19 @@ test('a tip far off a fillet is still marked on its own side', () => {
   for (let index = 0; index < 30; index++) moveTorch({ aimOffsetMm: 2000 });
 
   expect(tip.placement.yPx).toBeGreaterThan(500);
+});
+
+test('the tip marker holds still from the moment that the gun rests with the arc on', () => {
+  const { frame, passRun, tip, weldUntil, renderFrame, moveTorch } = openStage({ joint: 'bead_on_plate' });
+  weldUntil(0.1, renderFrame);
+  const initialPlacement = tip.placement;
+
+  for (let index = 0; index < 60; index++) {
+    moveTorch({});
+    passRun.addSample(frame.torch, true);
+  }
+
+  expect(tip.placement).toEqual(initialPlacement);
 });
 
 test('welding changes the tip mode once, not on every frame', () => {
