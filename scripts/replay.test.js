@@ -83,3 +83,9 @@ test.each([
     stderr: expect.stringContaining(expectedMessage),
   });
 });
+
+test('frames before the first IMU sample are reported as gyro', () => {
+  const { rows } = runReplay({ imuText: 't_s,gx,gy,gz,ax,ay,az\n1,0,0,0,0,0,9.8' });
+
+  expect(rows[0]).toMatchObject({ x_mm: 0, qw: 1, source: 'gyro' });
+});

@@ -21,12 +21,19 @@ export function createReportedPose() {
   const orientationOffset = new Quaternion();
   const step = new Vector3();
 
-  function followEstimate(estimate, intervalS) {
-    position.add(estimate.position).sub(previousEstimate);
-    previousEstimate.copy(estimate.position);
+  const isCorrectionLarge = () => pendingCorrection.length() > MAX_CORRECTION_MM;
+
+  function applyPendingCorrection(intervalS) {
+    if (isCorrectionLarge()) return;
     step.copy(pendingCorrection).clampLength(0, CORRECTION_RATE_MM_PER_S * intervalS);
     position.add(step);
     pendingCorrection.sub(step);
+  }
+
+  function followEstimate(estimate, intervalS) {
+    position.add(estimate.position).sub(previousEstimate);
+    previousEstimate.copy(estimate.position);
+    applyPendingCorrection(intervalS);
     heldMotion.set(0, 0, 0);
     orientationOffset.slerp(IDENTITY, Math.min(1, intervalS / ORIENTATION_CORRECTION_TIME_S));
     orientation.multiplyQuaternions(orientationOffset, estimate.orientation);
@@ -60,7 +67,7 @@ export function createReportedPose() {
   }
 
   function dropLargeCorrection() {
-    if (pendingCorrection.length() > MAX_CORRECTION_MM) pendingCorrection.set(0, 0, 0);
+    if (isCorrectionLarge()) pendingCorrection.set(0, 0, 0);
   }
 
   /** Call when the estimate has changed without any motion of the phone. */

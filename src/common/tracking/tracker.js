@@ -108,7 +108,7 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     if (![timeS, ...gyro, ...acceleration].every(Number.isFinite) || timeS <= lastSampleTimeS) return;
     attitude.addSample(sample);
     imuHistory.addSample(timeS, attitude);
-    handlingDetector.addSample(timeS, attitude);
+    handlingDetector.addSample(timeS, attitude.specificForce);
     if (lastSampleTimeS === -Infinity) startAt(timeS);
     lastSampleTimeS = timeS;
     if (timeS - FRAME_TIMEOUT_S >= pose.timeS) {
@@ -138,8 +138,9 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
 
   /** Returns the pose when the newest frame was exposed, which is a little before `state.timeS`. */
   function getFramePose() {
+    if (lastSampleTimeS === -Infinity || state.isResting) return reportedPose.convertEstimate(estimate);
     const frameEstimate = { position: new Vector3(), orientation: new Quaternion() };
-    poseFilter.predictPose(state.isResting ? state.timeS : pose.timeS, frameEstimate);
+    poseFilter.predictPose(pose.timeS, frameEstimate);
     return reportedPose.convertEstimate(frameEstimate);
   }
 

@@ -2,20 +2,7 @@
 // measurements, the rows of the Cholesky factor of their normal equations.
 
 import { Vector3 } from 'three';
-import {
-  CONSTRAINT_STATE_COUNT,
-  DISPLACEMENT,
-  DISTORTION,
-  FOCAL_LENGTH,
-  KEYFRAME_ROTATION,
-  MEASURED_STATE_COUNT,
-  READOUT_X,
-  READOUT_Y,
-  ROTATION,
-  STATE_COUNT,
-  SURFACE_ROTATION,
-  TIME_OFFSET,
-} from './errorState.js';
+import { CONSTRAINT_STATE_COUNT, MEASURED_STATE_COUNT, STATE_COUNT, STATE_INDEX } from './errorState.js';
 
 const RESIDUAL_COLUMN = CONSTRAINT_STATE_COUNT;
 const COLUMN_COUNT = CONSTRAINT_STATE_COUNT + 1;
@@ -46,13 +33,13 @@ function accumulateNormalEquations(constraints) {
   for (const row of normalRows) row.fill(0);
   for (const constraint of constraints) {
     if (constraint.weight === 0) continue;
-    constraint.byDisplacement.toArray(equation, DISPLACEMENT);
-    constraint.byRotation.toArray(equation, ROTATION);
-    constraint.bySurfaceRotation.toArray(equation, SURFACE_ROTATION);
-    equation[FOCAL_LENGTH] = constraint.byFocalLength;
-    equation[DISTORTION] = constraint.byDistortion;
-    equation[READOUT_X] = constraint.byReadoutX;
-    equation[READOUT_Y] = constraint.byReadoutY;
+    constraint.byDisplacement.toArray(equation, STATE_INDEX.displacement);
+    constraint.byRotation.toArray(equation, STATE_INDEX.rotation);
+    constraint.bySurfaceRotation.toArray(equation, STATE_INDEX.surfaceRotation);
+    equation[STATE_INDEX.focalLength] = constraint.byFocalLength;
+    equation[STATE_INDEX.distortion] = constraint.byDistortion;
+    equation[STATE_INDEX.readoutX] = constraint.byReadoutX;
+    equation[STATE_INDEX.readoutY] = constraint.byReadoutY;
     equation[RESIDUAL_COLUMN] = constraint.residualPx;
     addOuterProduct(equation, INDEPENDENT_FRACTION * constraint.weight, 0);
   }
@@ -68,13 +55,13 @@ function eliminateRow(rowIndex) {
 
 function completeJacobian({ displacement, velocity, angularVelocity }) {
   jacobian.set(equation);
-  byDisplacement.fromArray(equation, DISPLACEMENT);
-  byRotation.fromArray(equation, ROTATION);
-  bySurfaceRotation.fromArray(equation, SURFACE_ROTATION);
+  byDisplacement.fromArray(equation, STATE_INDEX.displacement);
+  byRotation.fromArray(equation, STATE_INDEX.rotation);
+  bySurfaceRotation.fromArray(equation, STATE_INDEX.surfaceRotation);
   // Rotating both cameras, their displacement and the surface together changes no pixel.
   byKeyframeRotation.crossVectors(byDisplacement, displacement).sub(byRotation).sub(bySurfaceRotation);
-  byKeyframeRotation.toArray(jacobian, KEYFRAME_ROTATION);
-  jacobian[TIME_OFFSET] = byDisplacement.dot(velocity) + byRotation.dot(angularVelocity);
+  byKeyframeRotation.toArray(jacobian, STATE_INDEX.keyframeRotation);
+  jacobian[STATE_INDEX.timeOffset] = byDisplacement.dot(velocity) + byRotation.dot(angularVelocity);
 }
 
 /** Updates `covariance` and returns the estimated error state, which is valid until the next call. */

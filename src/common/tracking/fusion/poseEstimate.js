@@ -3,20 +3,7 @@ import { MM_PER_INCH } from '../../units/conversions.js';
 import { WORLD_UP } from '../attitudeFilter.js';
 import { applyWorldRotation, setFromRotationVector } from '../rotation.js';
 import { ASSUMED_FOCAL_LENGTH_PX } from '../vision/lens.js';
-import {
-  ACCELEROMETER_BIAS,
-  DISPLACEMENT,
-  DISTORTION,
-  FOCAL_LENGTH,
-  GYRO_BIAS,
-  KEYFRAME_ROTATION,
-  READOUT_X,
-  READOUT_Y,
-  ROTATION,
-  SURFACE_ROTATION,
-  TIME_OFFSET,
-  VELOCITY,
-} from './errorState.js';
+import { STATE_INDEX } from './errorState.js';
 
 /**
  * A better estimate of gravity turns the keyframe and the camera together. That is not hand motion, so it
@@ -123,18 +110,20 @@ export function resetCalibration(pose, focalLengthPx) {
 /** Adds the error state `correction` to `pose`. */
 export function applyCorrection(pose, correction) {
   const readVector = (firstIndex) => vector.fromArray(correction, firstIndex);
-  pose.displacement.add(readVector(DISPLACEMENT));
-  pose.velocity.add(readVector(VELOCITY));
-  applyWorldRotation(pose.gyroToWorld, readVector(ROTATION));
-  applyWorldRotation(pose.keyframeOrientation, readVector(KEYFRAME_ROTATION));
+  pose.displacement.add(readVector(STATE_INDEX.displacement));
+  pose.velocity.add(readVector(STATE_INDEX.velocity));
+  applyWorldRotation(pose.gyroToWorld, readVector(STATE_INDEX.rotation));
+  applyWorldRotation(pose.keyframeOrientation, readVector(STATE_INDEX.keyframeRotation));
   const pivot = PIVOT_MM.clone().applyQuaternion(pose.orientation);
-  pose.keyframePosition.sub(readVector(KEYFRAME_ROTATION).cross(pivot));
-  pose.surfaceNormal.applyQuaternion(setFromRotationVector(rotation, readVector(SURFACE_ROTATION)));
-  pose.gyroBias.add(readVector(GYRO_BIAS));
-  pose.accelerometerBias.add(readVector(ACCELEROMETER_BIAS));
-  pose.lens.focalLengthPx *= 1 + correction[FOCAL_LENGTH];
-  pose.lens.distortion += correction[DISTORTION];
-  pose.lens.readoutXS += correction[READOUT_X];
-  pose.lens.readoutYS += correction[READOUT_Y];
-  pose.timeOffsetS += correction[TIME_OFFSET];
+  pose.keyframePosition.sub(readVector(STATE_INDEX.keyframeRotation).cross(pivot));
+  pose.surfaceNormal.applyQuaternion(
+    setFromRotationVector(rotation, readVector(STATE_INDEX.surfaceRotation)),
+  );
+  pose.gyroBias.add(readVector(STATE_INDEX.gyroBias));
+  pose.accelerometerBias.add(readVector(STATE_INDEX.accelerometerBias));
+  pose.lens.focalLengthPx *= 1 + correction[STATE_INDEX.focalLength];
+  pose.lens.distortion += correction[STATE_INDEX.distortion];
+  pose.lens.readoutXS += correction[STATE_INDEX.readoutX];
+  pose.lens.readoutYS += correction[STATE_INDEX.readoutY];
+  pose.timeOffsetS += correction[STATE_INDEX.timeOffset];
 }

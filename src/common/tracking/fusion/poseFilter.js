@@ -3,7 +3,7 @@
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
 import { correctInclination, WORLD_UP } from '../attitudeFilter.js';
 import { createCovariance } from './covariance.js';
-import { FOCAL_LENGTH, STATE_COUNT, TIME_OFFSET } from './errorState.js';
+import { STATE_COUNT, STATE_INDEX } from './errorState.js';
 import { computeCorrection } from './frameUpdate.js';
 import {
   applyCorrection,
@@ -39,7 +39,7 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
 
   /** With a fitted scale, the accelerometer tells translation from rotation, which reveals the focal length. */
   function startEstimatingFocalLength() {
-    if (isFocalLengthAssumed) covariance.resetState(FOCAL_LENGTH, PRIOR.assumedFocalLengthRatio);
+    if (isFocalLengthAssumed) covariance.resetState(STATE_INDEX.focalLength, PRIOR.assumedFocalLengthRatio);
   }
 
   function followAttitude() {
@@ -74,7 +74,7 @@ export function createPoseFilter({ surface, heightMm, attitude, imuHistory }) {
     if (pose.isScaleFitted) return;
     pose.isScaleFitted = true;
     pose.timeOffsetS = timeOffsetS;
-    covariance.resetState(TIME_OFFSET, PRIOR.measuredTimeOffsetS);
+    covariance.resetState(STATE_INDEX.timeOffset, PRIOR.measuredTimeOffsetS);
     startEstimatingFocalLength();
   }
 

@@ -4,21 +4,7 @@
 import { Vector3 } from 'three';
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
 import { computeSum } from '../../math/statistics.js';
-import {
-  ACCELEROMETER_BIAS,
-  AXES,
-  DISPLACEMENT,
-  DISTORTION,
-  FOCAL_LENGTH,
-  GYRO_BIAS,
-  KEYFRAME_ROTATION,
-  READOUT_X,
-  READOUT_Y,
-  ROTATION,
-  SURFACE_ROTATION,
-  TIME_OFFSET,
-  VELOCITY,
-} from './errorState.js';
+import { STATE_INDEX } from './errorState.js';
 
 export const GRAVITY_MM_PER_S2 = 9806.65;
 
@@ -59,6 +45,9 @@ const FITTED_SCALE_ERROR = 0.02;
 /** How far the IMU may be from its nominal position. */
 const LEVER_ARM_ERROR_MM = 20;
 
+const AXES = [0, 1, 2];
+const [X, Y, Z] = AXES;
+
 const column = new Vector3();
 
 function addVectorVariance(covariance, firstIndex, variance) {
@@ -80,80 +69,90 @@ function addToVector(covariance, firstIndex, sourceIndex, factors) {
 const setAxisVector = (axis, length) => column.set(0, 0, 0).setComponent(axis, length);
 
 export function computePositionDeviationPx(covariance, pose) {
-  const varianceMm2 = computeSum(AXES.map((axis) => covariance.getVariance(DISPLACEMENT + axis)));
+  const varianceMm2 = computeSum(AXES.map((axis) => covariance.getVariance(STATE_INDEX.displacement + axis)));
   return (Math.sqrt(varianceMm2) * pose.lens.focalLengthPx) / pose.keyframeHeightMm;
 }
 
 /** Returns how far from its predicted pixel a point on the surface can plausibly be: three deviations. */
 export function computeTolerancePx(covariance, pose) {
-  const timingDeviationPx = Math.sqrt(covariance.getVariance(TIME_OFFSET)) * pose.imageSpeedPxPerS;
+  const timingDeviationPx = Math.sqrt(covariance.getVariance(STATE_INDEX.timeOffset)) * pose.imageSpeedPxPerS;
   return 3 * Math.hypot(computePositionDeviationPx(covariance, pose), timingDeviationPx);
 }
 
 export function resetMotionUncertainty(covariance, wasHandled) {
   const { displacementMm, velocityMmPerS } = wasHandled ? PRIOR.handlingMotion : PRIOR.weldingMotion;
-  resetVector(covariance, DISPLACEMENT, displacementMm);
-  resetVector(covariance, VELOCITY, velocityMmPerS);
+  resetVector(covariance, STATE_INDEX.displacement, displacementMm);
+  resetVector(covariance, STATE_INDEX.velocity, velocityMmPerS);
 }
 
 export function resetGyroBiasUncertainty(covariance) {
-  resetVector(covariance, GYRO_BIAS, PRIOR.measuredGyroBiasRadPerS);
+  resetVector(covariance, STATE_INDEX.gyroBias, PRIOR.measuredGyroBiasRadPerS);
 }
 
 export function resetUncertainty(covariance, surface) {
   resetMotionUncertainty(covariance, true);
-  resetVector(covariance, ROTATION, PRIOR.tiltRad);
+  resetVector(covariance, STATE_INDEX.rotation, PRIOR.tiltRad);
 
-  resetVector(covariance, SURFACE_ROTATION, PRIOR.surfaceTiltRad);
-  if (surface === 'wall') covariance.resetState(SURFACE_ROTATION + 2, PRIOR.wallHeadingRad);
-  resetVector(covariance, KEYFRAME_ROTATION, 0);
-  resetVector(covariance, GYRO_BIAS, PRIOR.gyroBiasRadPerS);
-  resetVector(covariance, ACCELEROMETER_BIAS, PRIOR.accelerometerBiasMmPerS2);
-  covariance.resetState(FOCAL_LENGTH, 0);
-  covariance.resetState(DISTORTION, PRIOR.distortion);
-  covariance.resetState(READOUT_X, PRIOR.readoutS);
-  covariance.resetState(READOUT_Y, PRIOR.readoutS);
-  covariance.resetState(TIME_OFFSET, PRIOR.timeOffsetS);
+  resetVector(covariance, STATE_INDEX.surfaceRotation, PRIOR.surfaceTiltRad);
+  if (surface === 'wall') covariance.resetState(STATE_INDEX.surfaceRotation + Z, PRIOR.wallHeadingRad);
+  resetVector(covariance, STATE_INDEX.keyframeRotation, 0);
+  resetVector(covariance, STATE_INDEX.gyroBias, PRIOR.gyroBiasRadPerS);
+  resetVector(covariance, STATE_INDEX.accelerometerBias, PRIOR.accelerometerBiasMmPerS2);
+  covariance.resetState(STATE_INDEX.focalLength, 0);
+  covariance.resetState(STATE_INDEX.distortion, PRIOR.distortion);
+  covariance.resetState(STATE_INDEX.readoutX, PRIOR.readoutS);
+  covariance.resetState(STATE_INDEX.readoutY, PRIOR.readoutS);
+  covariance.resetState(STATE_INDEX.timeOffset, PRIOR.timeOffsetS);
 }
 
 /** The new keyframe has the current rotation error, and the motion during the time offset's error. */
 export function moveUncertaintyToKeyframe(covariance, { velocity, angularVelocity }) {
   // Nothing measures absolute heading. Declaring it exact here keeps later frames from revising it.
-  covariance.addScaledState(SURFACE_ROTATION + 2, ROTATION + 2, -1);
-  covariance.resetState(ROTATION + 2, 0);
-  resetVector(covariance, DISPLACEMENT, 0);
-  resetVector(covariance, KEYFRAME_ROTATION, 0);
-  for (const axis of AXES) covariance.addScaledState(KEYFRAME_ROTATION + axis, ROTATION + axis, 1);
-  addToVector(covariance, KEYFRAME_ROTATION, TIME_OFFSET, angularVelocity);
-  addToVector(covariance, DISPLACEMENT, TIME_OFFSET, column.copy(velocity).negate());
+  covariance.addScaledState(STATE_INDEX.surfaceRotation + Z, STATE_INDEX.rotation + Z, -1);
+  covariance.resetState(STATE_INDEX.rotation + Z, 0);
+  resetVector(covariance, STATE_INDEX.displacement, 0);
+  resetVector(covariance, STATE_INDEX.keyframeRotation, 0);
+  for (const axis of AXES)
+    covariance.addScaledState(STATE_INDEX.keyframeRotation + axis, STATE_INDEX.rotation + axis, 1);
+  addToVector(covariance, STATE_INDEX.keyframeRotation, STATE_INDEX.timeOffset, angularVelocity);
+  addToVector(covariance, STATE_INDEX.displacement, STATE_INDEX.timeOffset, column.copy(velocity).negate());
 }
 
 export function propagateRotationUncertainty(covariance, pose, { intervalS, hasSamples }) {
   for (const axis of AXES) {
     setAxisVector(axis, -intervalS).applyQuaternion(pose.orientation);
-    addToVector(covariance, ROTATION, GYRO_BIAS + axis, column);
+    addToVector(covariance, STATE_INDEX.rotation, STATE_INDEX.gyroBias + axis, column);
   }
   const density = hasSamples
     ? Math.hypot(NOISE_DENSITY.rotationRad, RELATIVE_ROTATION_NOISE * pose.angularVelocity.length())
     : NOISE_DENSITY.unmeasuredRotationRad;
-  addVectorVariance(covariance, ROTATION, density ** 2 * intervalS);
-  addVectorVariance(covariance, GYRO_BIAS, NOISE_DENSITY.gyroBiasRadPerS ** 2 * intervalS);
-  covariance.addVariance(TIME_OFFSET, NOISE_DENSITY.timeOffsetS ** 2 * intervalS);
+  addVectorVariance(covariance, STATE_INDEX.rotation, density ** 2 * intervalS);
+  addVectorVariance(covariance, STATE_INDEX.gyroBias, NOISE_DENSITY.gyroBiasRadPerS ** 2 * intervalS);
+  covariance.addVariance(STATE_INDEX.timeOffset, NOISE_DENSITY.timeOffsetS ** 2 * intervalS);
 }
 
 function integrateVelocityError(covariance, intervalS) {
-  for (const axis of AXES) covariance.addScaledState(DISPLACEMENT + axis, VELOCITY + axis, intervalS);
+  for (const axis of AXES)
+    covariance.addScaledState(STATE_INDEX.displacement + axis, STATE_INDEX.velocity + axis, intervalS);
 }
 
 export function propagateMotionUncertainty(covariance, pose, step) {
   const { intervalS, hasSamples, accelerationMmPerS2, rateChangeRadPerS } = step;
   integrateVelocityError(covariance, intervalS / 2);
   // A tilt error lets gravity leak into horizontal acceleration.
-  covariance.addScaledState(VELOCITY, ROTATION + 1, GRAVITY_MM_PER_S2 * intervalS);
-  covariance.addScaledState(VELOCITY + 1, ROTATION, -GRAVITY_MM_PER_S2 * intervalS);
+  covariance.addScaledState(
+    STATE_INDEX.velocity + X,
+    STATE_INDEX.rotation + Y,
+    GRAVITY_MM_PER_S2 * intervalS,
+  );
+  covariance.addScaledState(
+    STATE_INDEX.velocity + Y,
+    STATE_INDEX.rotation + X,
+    -GRAVITY_MM_PER_S2 * intervalS,
+  );
   for (const axis of AXES) {
     setAxisVector(axis, -intervalS).applyQuaternion(pose.orientation);
-    addToVector(covariance, VELOCITY, ACCELEROMETER_BIAS + axis, column);
+    addToVector(covariance, STATE_INDEX.velocity, STATE_INDEX.accelerometerBias + axis, column);
   }
   const scaleError = pose.isScaleFitted ? FITTED_SCALE_ERROR : ASSUMED_SCALE_ERROR;
   const density = hasSamples
@@ -161,9 +160,13 @@ export function propagateMotionUncertainty(covariance, pose, step) {
     : NOISE_DENSITY.unmeasuredVelocityMmPerS;
   addVectorVariance(
     covariance,
-    VELOCITY,
+    STATE_INDEX.velocity,
     density ** 2 * intervalS + (LEVER_ARM_ERROR_MM * rateChangeRadPerS) ** 2,
   );
-  addVectorVariance(covariance, ACCELEROMETER_BIAS, NOISE_DENSITY.accelerometerBiasMmPerS2 ** 2 * intervalS);
+  addVectorVariance(
+    covariance,
+    STATE_INDEX.accelerometerBias,
+    NOISE_DENSITY.accelerometerBiasMmPerS2 ** 2 * intervalS,
+  );
   integrateVelocityError(covariance, intervalS / 2);
 }
