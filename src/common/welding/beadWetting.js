@@ -27,7 +27,8 @@ const SQUARE_CORNER_VALLEY_RAD = Math.PI / 4;
 const CORNER_FLATTENING = 0.6;
 /** The pool freezes from its walls inward, which leaves a corner's face convex by this angle. */
 const CORNER_CROWN_RAD = 4 * RADIANS_PER_DEGREE;
-const HALF_PATH_SEARCH_MM = { min: 0, max: 64, iterationCount: 8 };
+const MAX_HALF_PATH_MM = 64;
+const BISECTION_COUNT = 8;
 
 /** Contact angle of a bead of `areaMm2` that is `widthMm` wide on flat plate. */
 export function computeContactAngleRad(areaMm2, widthMm) {
@@ -63,11 +64,15 @@ function computeHeldAreaMm2(chord, contactAngleRad) {
 }
 
 /**
- * Spreads `areaMm2` of liquid equally both ways from `centerPathMm` until it meets `contactAngleRad`.
+ * Spreads `areaMm2` of liquid equally both ways from `centerPathMm` until it meets `contactAngleRad`,
+ * or has run `maxHalfPathMm` along the surface.
  *
  * @returns {Chord}
  */
-export function findWettedChord(substrate, { centerPathMm, areaMm2, contactAngleRad }) {
+export function findWettedChord(
+  substrate,
+  { centerPathMm, areaMm2, contactAngleRad, maxHalfPathMm = MAX_HALF_PATH_MM },
+) {
   const centerColumn = clampValue(getColumnAtPath(substrate, centerPathMm), 1, COLUMN_COUNT - 2);
   // Even on a steep wall the toes stay a column from the centre, so that the grid can hold the metal.
   const spreadLiquid = (halfPathMm) =>
@@ -77,5 +82,6 @@ export function findWettedChord(substrate, { centerPathMm, areaMm2, contactAngle
       Math.max(centerColumn + 1, getColumnAtPath(substrate, centerPathMm + halfPathMm)),
     );
   const computeAreaMm2 = (halfPathMm) => computeHeldAreaMm2(spreadLiquid(halfPathMm), contactAngleRad);
-  return spreadLiquid(solveIncreasing(computeAreaMm2, areaMm2, HALF_PATH_SEARCH_MM));
+  const search = { min: 0, max: maxHalfPathMm, iterationCount: BISECTION_COUNT };
+  return spreadLiquid(solveIncreasing(computeAreaMm2, areaMm2, search));
 }

@@ -34,10 +34,10 @@ const SQUARE_WORK_DEG = { first: 90, center: 90, last: 90 };
 /** Beads in each layer, root first, for 1 to 8 passes. The chart's own sequence takes precedence. */
 const BEADS_PER_LAYER = [[1], [1, 1], [1, 2], [1, 1, 2], [1, 2, 2], [1, 2, 3], [1, 1, 2, 3], [1, 2, 2, 3]];
 /** A groove's cap ties in this far beyond each edge. */
-const CAP_OVERHANG_MM = MM_PER_INCH / 16;
+const CAP_OVERHANG_MM = 2;
 
 /** A layer's middle bead laps the first bead up to this fraction of the layer's half-width. */
-const MIDDLE_BEAD_REACH = { t_joint: 0.5, v_groove: 0.9 };
+const MIDDLE_BEAD_REACH = { t_joint: 0.5, v_groove: 0.75 };
 
 const WEAVE_FREQUENCY_HZ = 0.6;
 const WEAVE_HALF_WIDTH_RANGE_MM = { min: 2, max: 7 };

@@ -25,6 +25,8 @@ const SHIFT_PER_WORK_DEG = 0.0015;
 const WORK_ANGLE_SHIFT = { start: 6, end: 45, shift: 0.8 };
 const FILLET_SAG_SHIFT = 0.2;
 const EDGE_MARGIN_PER_SIZE = 2;
+/** Only deep liquid climbs beyond the melted width; the film at a bead's tip stays inside it. */
+const MAX_SPREAD_PER_SIZE = 2.2;
 // Lean of the crown toward positive `acrossMm`; 1 would flatten the opposite toe completely.
 const LEAN_PER_WORK_DEG = 0.015;
 const FILLET_SAG_LEAN = 0.8;
@@ -121,7 +123,8 @@ export function solveSectionBead(section, hollowFraction) {
     computeContactAngleRad(areaMm2, widthMm * footprint) +
     computeFaultContactRad(conditions, faults) * footprint ** 2;
   const centerPathMm = computeCenterPathMm(section, faults, Math.sqrt(areaMm2));
-  const chord = findWettedChord(substrate, { centerPathMm, areaMm2, contactAngleRad });
+  const maxHalfPathMm = Math.max((widthMm * footprint) / 2, MAX_SPREAD_PER_SIZE * Math.sqrt(areaMm2));
+  const chord = findWettedChord(substrate, { centerPathMm, areaMm2, contactAngleRad, maxHalfPathMm });
 
   // A weave spreads the same heat over more width, and the pool is shallow at its ends.
   const heatConcentration = Math.sqrt(stringerWidthMm / widthMm) * footprint ** 2;
