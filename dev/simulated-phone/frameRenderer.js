@@ -5,7 +5,7 @@ import { Quaternion, Vector3 } from 'three';
 import { createRandom } from '../../src/common/math/random.js';
 import { RADIANS_PER_DEGREE } from '../../src/common/math/scalar.js';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../../src/common/tracking/frameFormat.js';
-import { createSurfaceTexture, sampleTexture } from './surfaceTexture.js';
+import { createSurfaceTexture, sampleLevels, sampleTexture } from './surfaceTexture.js';
 
 /**
  * @typedef {{ position: Vector3, orientation: Quaternion }} Pose The camera's world position in mm, and
@@ -26,33 +26,30 @@ const BLACK_LEVEL = 8;
 const MEAN_LUMINANCE = 125;
 /** Fraction of the light lost 45° off the optical axis. */
 const VIGNETTING = 0.3;
-/** The finest texture level is used up to this pixel footprint; each further level doubles it. */
-const FINEST_FOOTPRINT_MM = 2;
 /** Rays closer to the horizon than this see an untextured background. */
 const MIN_RAY_DESCENT = 0.08;
 const HAND_REFLECTANCE = 1.3;
 const HAND_TEXELS_PER_PIXEL = 1.5;
 
 function drawSurface(reflectance, levels, pose, worldToSurface, focalLengthPx) {
-  const [width, height, sampleLevel] = [FRAME_WIDTH, FRAME_HEIGHT, sampleTexture];
   const rotation = worldToSurface.clone().multiply(pose.orientation);
   const origin = pose.position.clone().applyQuaternion(worldToSurface);
   const columnStep = new Vector3(1 / focalLengthPx, 0, 0).applyQuaternion(rotation);
   const rowStart = new Vector3();
-  for (let row = 0; row < height; row++) {
-    rowStart.set(0.5 - width / 2, height / 2 - row - 0.5, -focalLengthPx);
+  for (let row = 0; row < FRAME_HEIGHT; row++) {
+    rowStart.set(0.5 - FRAME_WIDTH / 2, FRAME_HEIGHT / 2 - row - 0.5, -focalLengthPx);
     rowStart.divideScalar(focalLengthPx).applyQuaternion(rotation);
-    for (let column = 0; column < width; column++) {
+    for (let column = 0; column < FRAME_WIDTH; column++) {
       const descent = -(rowStart.z + column * columnStep.z);
       if (descent < MIN_RAY_DESCENT) continue;
       const depthMm = origin.z / descent;
-      const footprintMm = depthMm / (focalLengthPx * descent);
-      let levelIndex = 0;
-      while (levelIndex < levels.length - 1 && footprintMm > FINEST_FOOTPRINT_MM << levelIndex) levelIndex++;
-      reflectance[row * width + column] = sampleLevel(
-        levels[levelIndex],
-        origin.x + depthMm * (rowStart.x + column * columnStep.x),
-        origin.y + depthMm * (rowStart.y + column * columnStep.y),
+      const xMm = origin.x + depthMm * (rowStart.x + column * columnStep.x);
+      const yMm = origin.y + depthMm * (rowStart.y + column * columnStep.y);
+      reflectance[row * FRAME_WIDTH + column] = sampleLevels(
+        levels,
+        xMm,
+        yMm,
+        depthMm / (focalLengthPx * descent),
       );
     }
   }

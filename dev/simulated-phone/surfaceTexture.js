@@ -3,7 +3,7 @@
 import { createRandom } from '../../src/common/math/random.js';
 
 /** A power of two, so that coordinates wrap with a bit mask. */
-export const TEXTURE_SIZE = 512;
+const TEXTURE_SIZE = 512;
 
 /** Value-noise octaves for each level of detail, finest first. Long cells make the wood grain. */
 const OCTAVES_BY_LEVEL = [
@@ -74,4 +74,17 @@ export function sampleTexture(texels, xMm, yMm) {
   const upper = texels[top + left] + (x - column) * (texels[top + right] - texels[top + left]);
   const lower = texels[bottom + left] + (x - column) * (texels[bottom + right] - texels[bottom + left]);
   return upper + (y - row) * (lower - upper);
+}
+
+/** The finest level is used up to this pixel footprint; each further level doubles it. */
+const FINEST_FOOTPRINT_MM = 2;
+
+/** Blends adjacent levels, because a seam between them would be a feature that moves with the camera. */
+export function sampleLevels(levels, xMm, yMm, footprintMm) {
+  let index = 0;
+  while (index < levels.length - 1 && footprintMm > FINEST_FOOTPRINT_MM << (index + 1)) index++;
+  const fineValue = sampleTexture(levels[index], xMm, yMm);
+  const coarseWeight = footprintMm / (FINEST_FOOTPRINT_MM << index) - 1;
+  if (coarseWeight <= 0 || index === levels.length - 1) return fineValue;
+  return fineValue + coarseWeight * (sampleTexture(levels[index + 1], xMm, yMm) - fineValue);
 }
