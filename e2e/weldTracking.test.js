@@ -11,8 +11,8 @@ import {
   weldPass,
 } from './support/welding.js';
 
-/** Lowering the phone, the rest detector's window, and the time that the view takes to catch up with the tip. */
-const SET_DOWN_DURATION_S = 3.5;
+/** Covers lowering the phone and the rest detector's 0.5 s window. */
+const SET_DOWN_DURATION_S = 1.5;
 
 /** Measures the middle of the finished pass, in the geometry that the scene draws. */
 function getBeadWidthMm(page) {
@@ -36,6 +36,18 @@ async function getTipPosition(page) {
   const distanceLabel = await page.getByLabel(/^Along the joint/).getAttribute('aria-label');
   return { x, y, distanceLabel };
 }
+
+test('the trigger is ready within 6 s of starting the touch-off', async (testContext) => {
+  const { page } = await openHome(testContext);
+  await openWeld(page);
+  await expectText(page, 'Plenty to track here');
+  await setPhoneSwitches(page, { isClockHeld: true });
+  await pressControl(page, 'Start touch-off');
+
+  await advanceClock(page, 6);
+
+  assert.equal(await page.evaluate(() => window.hoodtime.store.getState().weld.phase), 'ready');
+});
 
 test('check 3: twice the target speed gives a thin bead and estimated undercut', async (testContext) => {
   const { page } = await openHome(testContext);

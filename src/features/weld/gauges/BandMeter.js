@@ -10,7 +10,7 @@ const NEEDLE_WIDTH = 4;
 const NEEDLE_HEIGHT = 14;
 
 /** A needle on a track whose middle third is the target band. */
-export function BandMeter({ session, variable, band, tone, style }) {
+export function BandMeter({ session, variable, band, tone }) {
   const reading = useSharedReading(session, RUN_VARIABLES[variable].field);
   const [size, handleLayout] = useLayoutSize();
   const travelPx = size ? size.widthPx - NEEDLE_WIDTH : 0;
@@ -22,7 +22,7 @@ export function BandMeter({ session, variable, band, tone, style }) {
     ],
   }));
   return (
-    <View onLayout={handleLayout} style={[styles.meter, style]}>
+    <View onLayout={handleLayout} style={styles.meter}>
       <View style={styles.track}>
         <View style={styles.band} />
       </View>

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
 import { spacing } from '../../../common/theme/theme.js';
+import { getJointAxes } from '../../../common/tracking/torch/grip.js';
 import { getTargetBands } from '../../../common/welding/run/bands.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
@@ -40,7 +41,9 @@ function ColumnGauge({ label, gauge, isStacked, flex, children }) {
   );
 }
 
-function AimGauge({ gauge, children }) {
+/** On a vertical joint the needle moves the same way as the tip, for either hand. */
+function AimGauge({ setup, gauge, children }) {
+  const isMirrored = getJointAxes(setup).across.x < 0;
   return (
     <Row accessible aria-label={gauge.accessibilityLabel}>
       <Text variant="label" tone="textMuted">
@@ -49,7 +52,7 @@ function AimGauge({ gauge, children }) {
       <Text variant="captionStrong" tone={gauge.tone} numberOfLines={1} style={styles.fill}>
         {gauge.value} {gauge.unit}
       </Text>
-      <View style={styles.aimMeter}>{children}</View>
+      <View style={[styles.aimMeter, isMirrored && styles.mirrored]}>{children}</View>
     </Row>
   );
 }
@@ -84,7 +87,7 @@ export function GaugePanel({ session }) {
           />
         ))}
       </Row>
-      <AimGauge {...getGaugeProps('aim')} />
+      <AimGauge setup={setup} {...getGaugeProps('aim')} />
     </View>
   );
 }
@@ -96,4 +99,5 @@ const styles = StyleSheet.create({
   inlineReading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
   fill: { flex: 1 },
   aimMeter: { width: '45%' },
+  mirrored: { transform: [{ scaleX: -1 }] },
 });
