@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import { createTrackerFeed } from '../common/tracking/torch/trackerFeed.js';
 import { createTracker } from '../common/tracking/tracker.js';
@@ -70,12 +70,11 @@ function getCameraStatus(permissionStatus, streamStatus) {
  * @param {object} options
  * @param {'bench' | 'wall'} options.surface
  * @param {boolean} [options.isFocusLocked] Set it once the phone is at its working distance.
- * @param {(trackerState: object) => void} [options.onUpdate] Called 30 times per second of sample time,
- *   with or without the camera.
  * @returns `tracker`; `cameraStatus` ('starting', 'on', 'denied' or 'error'; the last two mean gyro only);
- *   `requestCamera()`, which prompts for the permission or opens the system settings; and `feed`.
+ *   `requestCamera()`, which prompts for the permission or opens the system settings; and `feed`, whose
+ *   `subscribe(listener)` gives the tracker's state 30 times per second of sample time.
  */
-export function useTracker({ surface, isActive, isFocusLocked = false, onUpdate }) {
+export function useTracker({ surface, isActive, isFocusLocked = false }) {
   const { motionSensors } = useServices();
   const store = useStore();
   // Settings are read once, so that storing a new camera height does not replace the running tracker.
@@ -92,8 +91,6 @@ export function useTracker({ surface, isActive, isFocusLocked = false, onUpdate 
   const { streamStatus, onFrame, onError } = useCameraStream(feed, isCameraActive, refreshPermission);
   const cameraStatus = getCameraStatus(permissionStatus, streamStatus);
 
-  const handleUpdate = useEffectEvent((state) => onUpdate?.(state));
-  useEffect(() => feed.subscribe((state) => handleUpdate(state)), [feed]);
   useEffect(
     () => (isRunning ? motionSensors.subscribe(feed.addImuSample) : undefined),
     [feed, isRunning, motionSensors],

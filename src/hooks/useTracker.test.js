@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { act, render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 import { createSensingStandIns } from '../../dev/stand-ins/sensingStandIns.js';
 import { createSystemStandIns } from '../../dev/stand-ins/systemStandIns.js';
@@ -10,8 +11,9 @@ import { Text } from '../components/Text.js';
 import { ServicesContext } from './useServices.js';
 import { useTracker } from './useTracker.js';
 
-function TrackerStatus(options) {
-  const tracking = useTracker({ surface: 'bench', ...options });
+function TrackerStatus({ isActive, onUpdate }) {
+  const tracking = useTracker({ surface: 'bench', isActive });
+  useEffect(() => tracking.feed.subscribe(onUpdate), [tracking.feed, onUpdate]);
   return (
     <>
       <CameraPreview tracking={tracking} />

@@ -44,8 +44,7 @@ function useSensorReport() {
 
 function SourceTag({ report }) {
   if (report.isResting) return <Tag icon="pause" label="At rest" tone="info" />;
-  if (report.torch.trackingSource === 'gyro')
-    return <Tag icon="rotate-orbit" label="Gyro only" tone="info" />;
+  if (report.torch.trackingSource === 'gyro') return <Tag icon="rotate-orbit" label="Gyro" tone="info" />;
   return <Tag icon="camera-outline" label="Camera" tone="info" />;
 }
 

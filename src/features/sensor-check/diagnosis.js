@@ -2,7 +2,7 @@
 export const SENSOR_CHECKS = {
   sampleRateHz: { label: 'Sample rate', unit: 'Hz', minValue: 50 },
   frameRateHz: { label: 'Frame rate', unit: 'fps', minValue: 20 },
-  featureCount: { label: 'Tracked points', unit: '', minValue: 20 },
+  featureCount: { label: 'Tracked points', unit: '', minValue: 16 },
 };
 
 const DIAGNOSES = {
