@@ -4,9 +4,9 @@ import { computeSum } from '../math/statistics.js';
 import { getSectionSurfaceMm } from '../welding/beadGeometry.js';
 import { computePlateBeadSize } from '../welding/beadSize.js';
 import { computeContactAngleRad, findWettedChord, PARABOLA_FILL_FACTOR } from '../welding/beadWetting.js';
-import { getDoorChartRow } from '../welding/doorChart.js';
+import { getDoorChartMachine, getDoorChartRow } from '../welding/doorChart.js';
 import { computeBeadAreaMm2 } from '../welding/jointFill.js';
-import { createSetupGeometry } from '../welding/passPlan.js';
+import { createSetupGeometry, planPass } from '../welding/passPlan.js';
 import { createSubstrate, getPathMm } from '../welding/substrate.js';
 
 /** Height of a parabolic bead. */
@@ -22,16 +22,17 @@ export function computeChartBead(setup, speedRatio) {
   const { volts, wireSpeedIpm, travelSpeedIpm, beadsPerLayer } = getDoorChartRow(setup);
   const speedIpm = speedRatio * travelSpeedIpm;
   const passAreaMm2 = computeBeadAreaMm2(wireSpeedIpm, speedIpm);
-  const areaMm2 = passAreaMm2 * computeSum(beadsPerLayer);
+  const passCount = computeSum(beadsPerLayer);
+  const areaMm2 = passAreaMm2 * passCount;
   const geometry = createSetupGeometry(setup);
   const substrate = createSubstrate(getSectionSurfaceMm(geometry, 0), geometry.columnSpacingMm);
+  const machine = getDoorChartMachine(setup);
+  const { travelDeg } = planPass({ setup: { ...setup, passCount }, machine, geometry });
+  const plateBead = computePlateBeadSize({ volts, wireSpeedIpm, speedIpm, travelDeg });
   const chord = findWettedChord(substrate, {
     centerPathMm: getPathMm(substrate, 0),
     areaMm2,
-    contactAngleRad: computeContactAngleRad(
-      passAreaMm2,
-      computePlateBeadSize({ volts, wireSpeedIpm, speedIpm }).widthMm,
-    ),
+    contactAngleRad: computeContactAngleRad(passAreaMm2, plateBead.widthMm),
   });
   const widthMm = Math.sqrt(chord.squaredLengthMm2);
   return {

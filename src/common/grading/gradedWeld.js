@@ -19,7 +19,10 @@ function isSpeedEstimated(passes) {
   return estimatedSamples.length > MAX_ESTIMATED_FRACTION * samples.length;
 }
 
-/** `setup` is a WeldSetup or a Coupon. A draft is judged as between passes: its last bead, without size and fill. */
+/**
+ * `setup` is a WeldSetup or a Coupon.
+ * A draft is judged as between passes: its last bead, without size and fill.
+ */
 export function createGradedWeld({ id, createdAt, setup, seed, isDraft = false, ...run }) {
   // Judging the values as they will be stored keeps every verdict the same after saving or sharing.
   const geometry = quantizeGeometry(run.geometry);

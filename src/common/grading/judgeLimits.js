@@ -53,7 +53,7 @@ function getAwsLimits(requirements) {
 
 /** ISO sizes a fillet by its throat. Defects record legs, so the throat limits are converted. */
 function getIsoLimits(requirements) {
-  const { thicknessMm, legMm, widthMm } = requirements;
+  const { thicknessMm, legMm, widthMm, fillsPlateEdge } = requirements;
   const throatMm = THROAT_PER_LEG * legMm;
   return {
     ...LIMITS_OF_ALL_JUDGES,
@@ -62,7 +62,7 @@ function getIsoLimits(requirements) {
     porosity: { maxCountPer100Mm: 3 },
     convexity: { maxSizeMm: Math.min(1 + 0.15 * widthMm, 4) },
     excess_reinforcement: { maxSizeMm: Math.min(1 + 0.15 * widthMm, 7) },
-    oversize: { maxSizeMm: Math.min(1 + 0.2 * throatMm, 4) / THROAT_PER_LEG },
+    oversize: fillsPlateEdge ? NEVER_FAILS : { maxSizeMm: Math.min(1 + 0.2 * throatMm, 4) / THROAT_PER_LEG },
     unequal_legs: { maxSizeMm: 2 + 0.15 * throatMm },
     underfill: { maxSizeMm: Math.min(0.1 * thicknessMm, 1), maxLengthRatio: 0.25 },
     // A weld with no fillet throat uses the plate's thickness.

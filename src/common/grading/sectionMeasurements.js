@@ -43,7 +43,10 @@ export function getColumnRange({ columnSpacingMm }, minMm, maxMm) {
   ];
 }
 
-/** Returns the largest `getValue(columnIndex)` between the toes and its column; 0 at the root if there is none. */
+/**
+ * Returns the largest `getValue(columnIndex)` between the toes and its column; 0
+ * at the root if there is none.
+ */
 function findMaxBetweenToes(geometry, { toeMinMm, toeMaxMm }, getValue) {
   const [firstIndex, lastIndex] = getColumnRange(geometry, toeMinMm, toeMaxMm);
   const max = { value: 0, columnIndex: ROOT_COLUMN_INDEX };

@@ -14,6 +14,7 @@ import { getGrooveOpeningMm } from './sectionMeasurements.js';
  * @property {?number} legMm Of a fillet.
  * @property {number} widthMm Of the face.
  * @property {?number} heightMm Of the chart's bead.
+ * @property {boolean} [fillsPlateEdge] The leg takes a lap's whole top edge, so the throat cannot be too large.
  * @property {number} minPenetrationMm
  */
 
@@ -29,7 +30,8 @@ function getRequiredSize(setup) {
     return { sizeRule: 'chart_bead', legMm: null, widthMm, heightMm };
   }
   const legMm = row.requiredLegIn * MM_PER_INCH;
-  return { sizeRule: 'fillet', legMm, widthMm: Math.SQRT2 * legMm, heightMm: null };
+  const fillsPlateEdge = joint === 'lap' && row.requiredLegIn >= thicknessIn;
+  return { sizeRule: 'fillet', legMm, widthMm: Math.SQRT2 * legMm, heightMm: null, fillsPlateEdge };
 }
 
 /** @returns {WeldRequirements} For a WeldSetup or a Coupon. */

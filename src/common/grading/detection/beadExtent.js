@@ -10,7 +10,7 @@ export const MIN_WELD_LENGTH_IN = 5;
 /** Size is not judged this close to a bead's rounded ends, where the puddle is still settling. */
 const UNJUDGED_END_IN = 1 / 4;
 
-export function getRangeLengthMm({ firstIndex, lastIndex }) {
+function getRangeLengthMm({ firstIndex, lastIndex }) {
   return (lastIndex - firstIndex + 1) * SECTION_SPACING_MM;
 }
 
@@ -34,7 +34,10 @@ export function createBodyMask(layer) {
   );
 }
 
-/** Returns every gap inside the bead and, if the bead is too short, the unwelded ends. The size is their length. */
+/**
+ * Returns every gap inside the bead and, if the bead is too short, the unwelded ends.
+ * The size is their length.
+ */
 export function findUnweldedExtents(layer) {
   const weldedMm = computeSum(findWeldedRanges(layer).map(getRangeLengthMm));
   const isTooShort = weldedMm < MIN_WELD_LENGTH_IN * MM_PER_INCH;

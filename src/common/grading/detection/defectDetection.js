@@ -58,7 +58,10 @@ export function getCheckedDefectTypes(coupon) {
   });
 }
 
-/** Returns the Defects of a Weld that has none yet. Size belongs to the last pass, and penetration to the first. */
+/**
+ * Returns the Defects of a Weld that has none yet.
+ * Size belongs to the last pass, and penetration to the first.
+ */
 export function detectDefects(weld) {
   const { coupon, passes, geometry } = weld;
   const sections = measureBodySections(geometry);

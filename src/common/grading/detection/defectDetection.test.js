@@ -9,7 +9,10 @@ const TWO_PASS_GROOVE = { joint: 'v_groove', thicknessIn: 0.125 };
 
 const getTypes = (weld) => [...new Set(weld.defects.map(({ type }) => type))];
 
-/** Welds one pass of a 1/8 in T-joint as separate arcs, each `[startDistanceMm, endDistanceMm, technique]`. */
+/**
+ * Welds one pass of a 1/8 in T-joint as separate arcs, each `[startDistanceMm,
+ * endDistanceMm, technique]`.
+ */
 function weldArcs(arcs) {
   const setup = createChartSetup({ thicknessIn: 0.125 });
   const passRun = createPassRun({

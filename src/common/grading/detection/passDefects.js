@@ -7,6 +7,8 @@ import {
   getColumnAcrossMm,
   getSectionIndex,
   getSectionRow,
+  getSectionSurfaceMm,
+  ROOT_COLUMN_INDEX,
 } from '../../welding/beadGeometry.js';
 import { hasDeposit } from '../sectionMeasurements.js';
 import { createBodyMask, findUnweldedExtents } from './beadExtent.js';
@@ -22,7 +24,10 @@ import { GAUGE_RESOLUTION_MM } from './sizeChecks.js';
 
 /** An estimate from technique is not reliable over a shorter stretch. */
 const MIN_ESTIMATED_LENGTH_IN = 1 / 4;
-/** The smallest sizes that count. On sheet less matters, so each is also capped at a share of the thickness. */
+/**
+ * The smallest sizes that count.
+ * On sheet less matters, so each is also capped at a share of the thickness.
+ */
 const MIN_TOE_FAULT = { sizeMm: 0.003 * MM_PER_INCH, thicknessRatio: 0.05 };
 const MIN_CRATER = { sizeMm: GAUGE_RESOLUTION_MM, thicknessRatio: 0.2 };
 const MAX_AIM_ERROR_MM = MM_PER_INCH / 4;
@@ -30,8 +35,13 @@ const MIN_MISSED_LENGTH_IN = 1 / 4;
 /** Closer pores are reported as one cluster. */
 const PORE_CLUSTER_GAP_IN = 1 / 2;
 
+const TOES = [
+  { suffix: 'MinMm', inwardSign: 1 },
+  { suffix: 'MaxMm', inwardSign: -1 },
+];
+
 /** A later pass remelts whatever lies on the surface between its toes. */
-export function isCoveredByLaterPass(geometry, passIndex, sectionIndex, acrossMm) {
+function isCoveredByLaterPass(geometry, passIndex, sectionIndex, acrossMm) {
   return geometry.layers.some(
     (layer, layerIndex) =>
       layerIndex > passIndex &&
@@ -41,18 +51,33 @@ export function isCoveredByLaterPass(geometry, passIndex, sectionIndex, acrossMm
   );
 }
 
+/** Whether a later pass melted down to the surface that this pass was laid on. */
+function isRemeltedByLaterPass(geometry, passIndex, sectionIndex, acrossMm) {
+  const columnIndex = ROOT_COLUMN_INDEX + Math.round(acrossMm / geometry.columnSpacingMm);
+  const getStartHeightMm = (layerIndex) =>
+    getSectionSurfaceMm(geometry, sectionIndex, layerIndex)[columnIndex];
+  const unfusedHeightMm = getStartHeightMm(passIndex);
+  return geometry.layers.some((layer, layerIndex) => {
+    if (layerIndex <= passIndex) return false;
+    const depthMm = getSectionRow(layer.fusionDepthMm, sectionIndex)[columnIndex];
+    return depthMm > 0 && getStartHeightMm(layerIndex) - depthMm < unfusedHeightMm;
+  });
+}
+
 function getMinSizeMm({ thicknessIn }, { sizeMm, thicknessRatio }) {
   return Math.min(sizeMm, thicknessRatio * thicknessIn * MM_PER_INCH);
 }
 
-/** `channelName` is a section channel without its toe suffix. `isRepaired` takes a section and an `acrossMm`. */
+/**
+ * `channelName` is a section channel without its toe suffix.
+ * `isRepaired` takes a section, its toe's `acrossMm`, and the size signed toward the bead's centre.
+ */
 function findToeExtents(geometry, { sections }, channelName, isRepaired) {
   const minSizeMm = getMinSizeMm(geometry, MIN_TOE_FAULT);
-  const [minToeSizesMm, maxToeSizesMm] = ['MinMm', 'MaxMm'].map((suffix) => {
-    const sizesMm = sections[channelName + suffix];
+  const [minToeSizesMm, maxToeSizesMm] = TOES.map(({ suffix, inwardSign }) => {
     const toesMm = sections[`toe${suffix}`];
-    return createSeries((index) =>
-      sizesMm[index] > minSizeMm && !isRepaired(index, toesMm[index]) ? sizesMm[index] : 0,
+    return Array.from(sections[channelName + suffix], (sizeMm, index) =>
+      sizeMm > minSizeMm && !isRepaired(index, toesMm[index], inwardSign * sizeMm) ? sizeMm : 0,
     );
   });
   const sizesMm = minToeSizesMm.map((sizeMm, index) => Math.max(sizeMm, maxToeSizesMm[index]));
@@ -104,8 +129,10 @@ export function findPassDefects(geometry, pass) {
     isCoveredByLaterPass(geometry, pass.index, sectionIndex, acrossMm);
   return {
     undercut: findToeExtents(geometry, layer, 'undercut', isCovered),
-    // Cold lap lies under the bead, where a later pass buries it and does not reach it.
-    cold_lap: findToeExtents(geometry, layer, 'coldLap', () => false),
+    // Cold lap lies under the bead, so covering it is not enough.
+    cold_lap: findToeExtents(geometry, layer, 'coldLap', (sectionIndex, toeMm, inwardMm) =>
+      isRemeltedByLaterPass(geometry, pass.index, sectionIndex, toeMm + inwardMm / 2),
+    ),
     overlap: findToeExtents(geometry, layer, 'overlap', isCovered),
     porosity: findPoreExtents(layer),
     crater: findCraterExtents(geometry, layer, isCovered),

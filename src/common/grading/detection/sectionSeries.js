@@ -7,6 +7,7 @@ import { COUPON_LENGTH_IN, SECTION_COUNT, SECTION_SPACING_MM } from '../../weldi
 const SECTION_SPACING_IN = SECTION_SPACING_MM / MM_PER_INCH;
 const POSITION_STEP_IN = 0.01;
 const SIZE_STEP_IN = 0.0001;
+const NEAR_WORST_RATIO = 0.98;
 /** Closer stretches of one defect are reported as one. */
 const MERGE_DISTANCE_IN = 1 / 8;
 
@@ -42,10 +43,13 @@ export function createExtent({ firstIndex, lastIndex }, worstIndex, sizeMm) {
   };
 }
 
-/** Of the sections within 2% of a range's largest size, returns the middle one: an even defect is pinned at its centre. */
+/**
+ * Returns the middle one of the sections near the largest size, so an even defect
+ * is pinned at its centre.
+ */
 export function findWorstIndex(sizesMm, { firstIndex, lastIndex }) {
   const rangeSizesMm = sizesMm.slice(firstIndex, lastIndex + 1);
-  const thresholdMm = 0.98 * Math.max(...rangeSizesMm);
+  const thresholdMm = NEAR_WORST_RATIO * Math.max(...rangeSizesMm);
   const offsets = rangeSizesMm.flatMap((sizeMm, offset) => (sizeMm >= thresholdMm ? [offset] : []));
   return firstIndex + offsets[Math.floor(offsets.length / 2)];
 }

@@ -7,14 +7,17 @@ import { applyThreshold } from './sectionSeries.js';
 
 /** The finest step of a weld gauge. */
 export const GAUGE_RESOLUTION_MM = MM_PER_INCH / 64;
-/** The speed band's edges, widened by what tremor adds to a single section. */
-const SLOWEST_SOUND_SPEED_RATIO = 0.75;
-const FASTEST_SOUND_SPEED_RATIO = 1.3;
+/** The speed band's edges, widened by what the other bands and the chart's ranges add to a bead's size. */
+const SLOWEST_SOUND_SPEED_RATIO = 0.8;
+const FASTEST_SOUND_SPEED_RATIO = 1.25;
+/** A fillet's crown is a small difference between two areas, so it varies more than its legs do. */
+const CROWN_MARGIN_RATIO = 0.5;
 const MAX_SOUND_CAP_MM = (3 / 32) * MM_PER_INCH;
 const MAX_SOUND_LEG_DIFFERENCE_MM = MM_PER_INCH / 16;
 
 function createFilletChecks({ legMm }, setup) {
   const slowBead = computeChartBead(setup, SLOWEST_SOUND_SPEED_RATIO);
+  const crownMarginMm = Math.min(GAUGE_RESOLUTION_MM, CROWN_MARGIN_RATIO * slowBead.crownMm);
   // A lap's second leg cannot outgrow the top plate's edge. The metal then wraps over the corner, and
   // the distance from the root to that toe is what shows whether the weld is too large or lopsided.
   const getWrappedLeg2Mm = ({ toeMinMm }) => Math.max(0, -Math.SQRT2 * toeMinMm);
@@ -22,7 +25,7 @@ function createFilletChecks({ legMm }, setup) {
     undersize: ({ leg1Mm, leg2Mm }) => applyThreshold(legMm - Math.min(leg1Mm, leg2Mm), GAUGE_RESOLUTION_MM),
     oversize: (section) =>
       applyThreshold(Math.min(section.leg1Mm, getWrappedLeg2Mm(section)) - legMm, slowBead.legMm - legMm),
-    convexity: ({ convexityMm }) => applyThreshold(convexityMm, slowBead.crownMm + GAUGE_RESOLUTION_MM),
+    convexity: ({ convexityMm }) => applyThreshold(convexityMm, slowBead.crownMm + crownMarginMm),
     unequal_legs: (section) => {
       const differenceMm = Math.max(
         section.leg1Mm - getWrappedLeg2Mm(section),

@@ -25,7 +25,10 @@ function createCondition(value, band, isEstimated = false) {
   return { value, band, target, deviation: (value - target) / (band.max - target), isEstimated };
 }
 
-/** @returns {Record<string, Condition>} By run variable and machine setting. With no `samples`, the hand is on target. */
+/**
+ * @returns {Record<string, Condition>} By run variable and machine setting.
+ * With no `samples`, the hand is on target.
+ */
 export function summarizeConditions(coupon, pass, samples) {
   const conditions = {};
   const ranges = getDoorChartRanges(coupon);
@@ -64,7 +67,10 @@ function measureLocalSpeedIpm(samples) {
   return durationMs > 0 ? Math.max(0, (travelIn * MS_PER_MINUTE) / durationMs) : null;
 }
 
-/** The logged speed is a long average that hides a brief stall or lunge, so speed is measured locally here. */
+/**
+ * The logged speed is a long average that hides a brief stall or lunge, so speed
+ * is measured locally here.
+ */
 export function getConditionsAt(coupon, pass, distanceIn) {
   const samples = findNearbySamples(pass.samples, distanceIn);
   const conditions = summarizeConditions(coupon, pass, samples);

@@ -81,7 +81,10 @@ const PUDDLE_CUES = {
   unequal_legs: 'The puddle should climb both plates evenly.',
 };
 
-/** Returns the out-of-band condition that is furthest toward causing the defect, or null if all were in band. */
+/**
+ * Returns the out-of-band condition that is furthest toward causing the defect, or
+ * null if all were in band.
+ */
 function findStrongestDeviation(weld, defect) {
   // Every pass adds to the finished size.
   const passes = DEFECT_TYPES[defect.type].isSizeCheck ? weld.passes : [weld.passes[defect.passIndex]];

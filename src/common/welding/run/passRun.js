@@ -1,10 +1,10 @@
 // One pass, from torch samples to its bead and its run log. The Weld screen and every script use it.
 
+import { roundToStep } from '../../math/scalar.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { getSectionIndex, SECTION_COUNT, SECTION_SPACING_MM } from '../beadGeometry.js';
 import { planPass } from '../passPlan.js';
 import { createPassSimulation } from '../passSimulation.js';
-import { roundToStep } from '../../math/scalar.js';
 import { createRunRecorder } from './runRecorder.js';
 
 /** A shorter bead is discarded and not inspected. */
