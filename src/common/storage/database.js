@@ -19,10 +19,8 @@ const modelClasses = Object.keys(TABLES).map(
  */
 function connectDatabase(createAdapter, maySetUp) {
   return new Promise((resolve, reject) => {
-    let isOpen = false;
-
     function guardSetUp(sql) {
-      if (maySetUp || isOpen) return sql;
+      if (maySetUp) return sql;
       const error = new Error(`The existing database cannot be opened with schema version ${schema.version}`);
       reject(error);
       throw error;
@@ -37,10 +35,7 @@ function connectDatabase(createAdapter, maySetUp) {
     adapter.initializingPromise?.catch(reject);
     const database = new Database({ adapter, modelClasses });
     const firstQuery = database.get('joint_records').query().fetchCount();
-    firstQuery.then(() => {
-      isOpen = true;
-      resolve(database);
-    }, reject);
+    firstQuery.then(() => resolve(database), reject);
   });
 }
 

@@ -148,6 +148,12 @@ describe('deleting', () => {
     });
   });
 
+  test('deleteAllCoupons removes more rows than fit in one page', async () => {
+    await repository.saveWeld({ ...weld, defects: Array(450).fill(weld.defects[0]) });
+    await repository.deleteAllCoupons();
+    expect(listAllRows()).toEqual([]);
+  });
+
   test('the next best coupon takes the record', async () => {
     await saveSampleWelds(repository, [{ id: 'b', grade: 'D', passed: false }]);
     await repository.deleteCoupon('a');

@@ -1,12 +1,15 @@
-// Maps a weld to the rows of every table. Each write here is one transaction.
+// Maps a weld to the rows of every table. Each change to a weld is one transaction.
 
 import { Q } from '@nozbe/watermelondb';
 import { getCouponSummaries } from './couponQueries.js';
 import { computeJointRecord, getJointRecordKey } from './jointRecord.js';
-import { getRows, replaceRows } from './rows.js';
+import { getRowCount, getRows, replaceRows } from './rows.js';
 import { RUN_SAMPLE_FIELDS } from './schema.js';
 
 export const WELD_TABLE_NAMES = ['coupons', 'passes', 'run_samples', 'defects'];
+
+/** WatermelonDB reads a row in order to delete it, and all run samples together can be tens of megabytes. */
+const DELETE_PAGE_SIZE = 200;
 
 function createSamplesRow({ index, samples }) {
   const columns = RUN_SAMPLE_FIELDS.map((field) => [field, samples.map((sample) => sample[field])]);
@@ -65,6 +68,17 @@ export async function deleteWeldRows(database, coupon) {
     ...WELD_TABLE_NAMES.map((tableName) => createReplacement(tableName, coupon.id, [])),
     await createJointRecordReplacement(database, coupon, []),
   ]);
+}
+
+/** Coupons and records go in one transaction. The rows that they leave unreachable follow in pages. */
+export async function deleteAllRows(database) {
+  const createDeletion = (tableName, deleteWhere) => ({ tableName, deleteWhere, insertRows: [] });
+  await replaceRows(database, [createDeletion('coupons', []), createDeletion('joint_records', [])]);
+  for (const tableName of WELD_TABLE_NAMES) {
+    while ((await getRowCount(database, tableName, [])) > 0) {
+      await replaceRows(database, [createDeletion(tableName, Q.take(DELETE_PAGE_SIZE))]);
+    }
+  }
 }
 
 export async function getPasses(database, couponId) {

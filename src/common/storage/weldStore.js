@@ -3,7 +3,14 @@
 
 import { decodeGeometryFile, encodeGeometryFile } from '../coupon-file/geometryFile.js';
 import { getCoupon, getCouponSummaries, getReferencedPaths } from './couponQueries.js';
-import { deleteWeldRows, getDefects, getPasses, writeCouponRow, writeWeldRows } from './weldRows.js';
+import {
+  deleteAllRows,
+  deleteWeldRows,
+  getDefects,
+  getPasses,
+  writeCouponRow,
+  writeWeldRows,
+} from './weldRows.js';
 
 /**
  * @typedef {object} FileStore All paths are relative to the store's root.
@@ -91,6 +98,6 @@ export async function deleteOrphanFiles({ database, fileStore }) {
 }
 
 export async function deleteAllWelds(storage) {
-  await storage.database.write(() => storage.database.unsafeResetDatabase());
+  await deleteAllRows(storage.database);
   await deleteOrphanFiles(storage);
 }
