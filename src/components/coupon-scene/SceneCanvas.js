@@ -1,7 +1,9 @@
 import { Canvas, useFrame, useThree } from '@react-three/fiber/native';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
+import { createDrawThrottle } from './drawThrottle.js';
+import { RetryBoundary } from './RetryBoundary.js';
 
 /** The GL surface takes its new size some time after layout, with no event, and that clears it. */
 const SURFACE_RESIZE_DELAY_MS = 200;
@@ -20,11 +22,28 @@ function createCanvasStyle(scale) {
   };
 }
 
+function createThrottledRenderer(renderer) {
+  const throttle = createDrawThrottle({
+    // Only a context that has a GL thread has flushEXP.
+    waitForGlThread: () => renderer.getContext().flushEXP?.(),
+    getTimeMs: () => performance.now(),
+  });
+  return {
+    isDrawAllowed: throttle.isDrawAllowed,
+    render(scene, camera) {
+      throttle.waitForPreviousDraw();
+      renderer.render(scene, camera);
+    },
+  };
+}
+
 function StageRenderer({ stage, scale }) {
   const { appState } = useServices();
   const size = useThree((state) => state.size);
   const invalidate = useThree((state) => state.invalidate);
 
+  const gl = useThree((state) => state.gl);
+  const renderer = useMemo(() => createThrottledRenderer(gl), [gl]);
   const drawnStageRef = useRef(null);
 
   useEffect(() => () => drawnStageRef.current?.freeResources(), []);
@@ -37,8 +56,9 @@ function StageRenderer({ stage, scale }) {
   useEffect(() => appState.subscribe((isActive) => isActive && stage.requestDraw()), [appState, stage]);
 
   // A positive priority turns off fiber's own rendering, so the stage decides which frames are drawn.
-  useFrame(({ gl }, elapsedS) => {
-    if (!stage.renderFrame(gl, elapsedS) || drawnStageRef.current === stage) return;
+  useFrame((_state, elapsedS) => {
+    const hasDrawn = stage.renderFrame(renderer, elapsedS, renderer.isDrawAllowed());
+    if (!hasDrawn || drawnStageRef.current === stage) return;
     // Freeing the previous stage only now lets this one take over its compiled shaders.
     drawnStageRef.current?.freeResources();
     drawnStageRef.current = stage;
@@ -65,15 +85,18 @@ export const SceneCanvas = memo(function SceneCanvas({ stage, isPolling = false,
     contextRef.current = gl.getContext();
   }
 
+  // Android destroys a covered screen's context. If that happens before three has read it, three throws.
   return (
-    <Canvas
-      key={canvasKey}
-      onCreated={handleCreated}
-      frameloop={isPolling ? 'always' : 'demand'}
-      pointerEvents="none"
-      style={createCanvasStyle(scale)}
-    >
-      <StageRenderer stage={stage} scale={scale} />
-    </Canvas>
+    <RetryBoundary>
+      <Canvas
+        key={canvasKey}
+        onCreated={handleCreated}
+        frameloop={isPolling ? 'always' : 'demand'}
+        pointerEvents="none"
+        style={createCanvasStyle(scale)}
+      >
+        <StageRenderer stage={stage} scale={scale} />
+      </Canvas>
+    </RetryBoundary>
   );
 });

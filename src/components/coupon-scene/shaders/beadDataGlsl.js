@@ -94,10 +94,10 @@ export const BEAD_DATA_GLSL = /* glsl */ `
   // Where a point lies relative to one pass.
   struct Bead {
     int layerIndex; // -1 for no pass
-    float lateral; // -1 at the min toe, 1 at the max toe
-    float insideMm; // Distance from the nearer toe, negative outside
-    float halfWidthMm;
-    float weaveAmplitudeMm;
+    highp float lateral; // -1 at the min toe, 1 at the max toe
+    highp float insideMm; // Distance from the nearer toe, negative outside
+    highp float halfWidthMm;
+    highp float weaveAmplitudeMm;
   };
 
   const Bead NO_BEAD = Bead(-1, FAR_MM, -FAR_MM, 1.0, 0.0);
@@ -123,12 +123,12 @@ export const BEAD_DATA_GLSL = /* glsl */ `
 
   // All passes together, as the source of heat tint and soot.
   struct HeatSource {
-    float beyondEndMm;
-    float centerMm;
-    float halfWidthMm;
-    float tintReachMm;
-    float shieldingLoss;
-    float meltThrough;
+    highp float beyondEndMm;
+    highp float centerMm;
+    highp float halfWidthMm;
+    highp float tintReachMm;
+    highp float shieldingLoss;
+    highp float meltThrough;
   };
 
   HeatSource sampleHeatSource(float distanceMm) {

@@ -38,12 +38,13 @@ export const SURFACE_GLSL = /* glsl */ `
   uniform mat4 modelViewMatrix;
   uniform mat3 normalMatrix;
 
+  // Every struct states its members' precision, because Adreno drivers lower it.
   struct Surface {
-    vec3 albedo;
-    vec3 normal;
-    float roughness;
-    float metalness;
-    float occlusion;
+    highp vec3 albedo;
+    highp vec3 normal;
+    highp float roughness;
+    highp float metalness;
+    highp float occlusion;
   };
 
   // Tilts a normal by the slope of a bump, given along the joint and across it.

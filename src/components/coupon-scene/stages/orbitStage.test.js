@@ -113,3 +113,10 @@ test('zoom stops at its limit', () => {
 
   expect(onZoomChange).toHaveBeenLastCalledWith(ZOOM_RANGE.max);
 });
+
+test('a draw that is not allowed moves to the next frame', () => {
+  const stage = createDrawnStage(weldedGeometry);
+  stage.requestDraw();
+  const results = [false, true].map((isDrawAllowed) => stage.renderFrame(RENDERER, 1 / 60, isDrawAllowed));
+  expect(results).toEqual([false, true]);
+});

@@ -59,10 +59,14 @@ export function createStage({ cameraDistanceMm, depthMm, onFrame, onDraw }) {
       camera.setViewOffset(width, height, width / 2 - originXPx, height / 2 - originYPx, width, height);
     },
 
-    /** Returns whether it drew. */
-    renderFrame(renderer, elapsedS) {
+    /** Returns whether it drew. Without `isDrawAllowed`, a needed draw moves to the next frame. */
+    renderFrame(renderer, elapsedS, isDrawAllowed = true) {
       onFrame?.(elapsedS);
       if (!isDrawNeeded || size.width === 0 || size.height === 0) return false;
+      if (!isDrawAllowed) {
+        requestDraw();
+        return false;
+      }
       isDrawNeeded = false;
 
       onDraw(size);
