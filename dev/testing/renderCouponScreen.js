@@ -16,6 +16,6 @@ export function getRouteNames(navigation) {
 
 /** Moves a slider by one step, as a screen reader does. `actionName` is 'increment' or 'decrement'. */
 export async function stepSlider(name, actionName) {
-  const slider = await screen.findByRole('slider', { name });
+  const slider = await screen.findByRole('adjustable', { name });
   await act(async () => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../common/theme/theme.js';
@@ -10,6 +10,11 @@ import { Text } from './Text.js';
  */
 export function Sheet({ isVisible, title, onDismiss, footer, children }) {
   const insets = useSafeAreaInsets();
+  const sizeStyle = {
+    // On iOS, Paper splits the sheet into two views, and flexShrink reaches only the outer one.
+    maxHeight: useWindowDimensions().height - insets.top,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+  };
   return (
     <Portal>
       <Modal
@@ -17,7 +22,7 @@ export function Sheet({ isVisible, title, onDismiss, footer, children }) {
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Dismiss"
         style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+        contentContainerStyle={[styles.sheet, sizeStyle]}
       >
         <Text role="heading" variant="title" style={styles.title}>
           {title}

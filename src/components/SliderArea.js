@@ -41,7 +41,8 @@ export function SliderArea({ label, range, value, valueText, onChange, style, ch
     <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" sets no trait, so VoiceOver could not change the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -17,12 +17,12 @@ function renderRunLog(weld, distanceIn, settings) {
 }
 
 function getGraph(label) {
-  return screen.getByRole('slider', { name: `${label} graph` });
+  return screen.getByRole('adjustable', { name: `${label} graph` });
 }
 
 test('each of the five variables has a graph with its time in band', async () => {
   await renderRunLog(coveredWeld, 4);
-  expect(screen.getAllByRole('slider', { name: / graph$/ })).toHaveLength(5);
+  expect(screen.getAllByRole('adjustable', { name: / graph$/ })).toHaveLength(5);
   expect(screen.getAllByText('100% in band')).toHaveLength(5);
 });
 

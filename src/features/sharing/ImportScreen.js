@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { importFromLink, importPickedFile } from '../../common/sharing/couponTransfer.js';
 import { Button } from '../../components/Button.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
@@ -35,15 +36,22 @@ export function ImportScreen({ navigation, route }) {
       </Screen>
     );
   }
+  // Neither iOS nor an edge-to-edge Android window shrinks for the keyboard.
   return (
-    <Screen title={TITLE}>
-      <ImportForm
-        text={text}
-        error={transfer.error}
-        onChangeText={setText}
-        onOpenLink={() => startTransfer((options) => importFromLink(services, text, options))}
-        onChooseFile={() => startTransfer(() => importPickedFile(services))}
-      />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen title={TITLE}>
+        <ImportForm
+          text={text}
+          error={transfer.error}
+          onChangeText={setText}
+          onOpenLink={() => startTransfer((options) => importFromLink(services, text, options))}
+          onChooseFile={() => startTransfer(() => importPickedFile(services))}
+        />
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
