@@ -45,6 +45,12 @@ export function App({ services, onReady }) {
   const [{ store, persistor }] = useState(() => createAppStore(services.settingsStorage));
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const navigation = useNavigationContainerRef();
+  const [hasCrashed, setHasCrashed] = useState(false);
+
+  function handleError() {
+    services.splashScreen.hide();
+    setHasCrashed(true);
+  }
 
   function handleReady() {
     services.splashScreen.hide();
@@ -54,10 +60,10 @@ export function App({ services, onReady }) {
   if (!areFontsLoaded && !fontError) return null;
   return (
     <DataProviders services={services} store={store} persistor={persistor}>
-      <InterfaceProviders onError={services.splashScreen.hide}>
+      <InterfaceProviders onError={handleError}>
         <NavigationContainer ref={navigation} theme={navigationTheme} onReady={handleReady}>
           <AppNavigator />
-          <IncomingLinkHandler navigation={navigation} />
+          <IncomingLinkHandler navigation={navigation} shouldOpenInitialUrl={!hasCrashed} />
         </NavigationContainer>
       </InterfaceProviders>
     </DataProviders>

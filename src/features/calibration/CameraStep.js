@@ -61,7 +61,8 @@ export function CameraStep({ step, onContinue }) {
   const [isDenied, setIsDenied] = useState(false);
 
   async function requestCamera() {
-    if ((await camera.requestPermission()) === 'granted') onContinue();
+    const permissionStatus = await camera.requestPermission().catch(() => 'denied');
+    if (permissionStatus === 'granted') onContinue();
     else setIsDenied(true);
   }
 

@@ -38,6 +38,12 @@ test('denying the camera warns that speed will be estimated', async () => {
   expect(screen.getByText('Speed will be estimated')).toBeOnTheScreen();
 });
 
+test('a permission request that fails offers gyro only', async () => {
+  jest.spyOn(services.camera, 'requestPermission').mockRejectedValue(new Error('No current activity'));
+  await requestCamera();
+  expect(screen.getByRole('button', { name: 'Use gyro only' })).toBeOnTheScreen();
+});
+
 test('allowing the camera in the system settings continues to calibration', async () => {
   services.camera.switches.setValues({ requestResult: 'denied' });
   await requestCamera();

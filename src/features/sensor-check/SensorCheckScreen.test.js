@@ -3,8 +3,10 @@ import { pressControl, renderScreen } from '../../../dev/testing/renderApp.js';
 import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
 import { createBenchPlayer } from '../../../dev/testing/benchPlayer.js';
 
+let services;
+
 async function openSensorCheck({ permissionStatus = 'granted', isAvailable = true, settings } = {}) {
-  const services = createStandInServices();
+  services = createStandInServices();
   services.camera.switches.setValues({ permissionStatus });
   services.motionSensors.switches.setValues({ isAvailable });
   await renderScreen('SensorCheck', { services, settings });
@@ -31,6 +33,24 @@ test('"Set start" zeroes the distance', async () => {
   await pressControl('Set start');
   await playMotion({ durationS: 0.5 });
   expect(screen.getByLabelText('Distance: ~0.0 in')).toBeOnTheScreen();
+});
+
+test('"Set start" does not read as backward travel', async () => {
+  const playMotion = await openSensorCheck({ settings: { units: 'mm' } });
+  await playMotion({ durationS: 4, leftMmPerS: 5.8 });
+  await pressControl('Set start');
+  await playMotion({ durationS: 1, leftMmPerS: 5.8 });
+  expect(screen.getByLabelText(/^Speed: ~\d+ mm\/min/)).toBeOnTheScreen();
+});
+
+test('time in the background does not lower the sample rate', async () => {
+  const playMotion = await openSensorCheck();
+  await playMotion({ durationS: 1 });
+  await act(async () => services.appState.switches.setValues({ isActive: false }));
+  await playMotion({ durationS: 3 });
+  await act(async () => services.appState.switches.setValues({ isActive: true }));
+  await playMotion({ durationS: 0.5 });
+  expect(screen.getByLabelText('Sample rate: 100 Hz')).toBeOnTheScreen();
 });
 
 test('says what to do when the surface has no detail', async () => {

@@ -48,6 +48,19 @@ test('a link that starts a new install is imported once first launch ends', asyn
   expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
 });
 
+test('"Start again" after a render error does not open the launch link again', async () => {
+  services.linking.switches.setValues({ url });
+  const { store, navigation } = await renderApp(services);
+  await act(async () => store.dispatch(updateSettings({ calibratedAt: WELD.coupon.createdAt })));
+  await screen.findByText(SAVED_TEXT);
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  // Share throws while rendering when it has no route parameters.
+  await act(async () => navigation.navigate('Share'));
+  logError.mockRestore();
+  await pressControl('Start again');
+  expect(navigation.getCurrentRoute().name).toBe('Home');
+});
+
 test('a link does not interrupt a weld', async () => {
   const { navigation } = await renderScreen('Weld', {
     services,

@@ -8,8 +8,11 @@ function isUninterruptible(route) {
   return route.name === 'FirstLaunch' || route.name === 'Weld' || route.params?.isNewWeld;
 }
 
-/** Opens Import for each coupon link that starts or reaches the app. `navigation` is the container's ref. */
-export function IncomingLinkHandler({ navigation }) {
+/**
+ * Opens Import for each coupon link that starts or reaches the app. `navigation` is the container's ref.
+ * `shouldOpenInitialUrl` is false after a render error, which the launch link may have caused.
+ */
+export function IncomingLinkHandler({ navigation, shouldOpenInitialUrl }) {
   const { linking } = useServices();
 
   useEffect(() => {
@@ -26,14 +29,14 @@ export function IncomingLinkHandler({ navigation }) {
       openPendingUrls();
     }
 
-    linking.getInitialUrl().then(handleUrl);
+    if (shouldOpenInitialUrl) linking.getInitialUrl().then(handleUrl);
     const subscriptions = [
       linking.subscribe(handleUrl),
       navigation.addListener('ready', openPendingUrls),
       navigation.addListener('state', openPendingUrls),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [linking, navigation]);
+  }, [linking, navigation, shouldOpenInitialUrl]);
 
   return null;
 }

@@ -61,3 +61,10 @@ test('"Send as file" works in airplane mode', async () => {
   const { bytes } = services.shareSheet.switches.getValues().file;
   expect(decodeCouponFile(bytes).coupon.joint).toBe(WELD.coupon.joint);
 });
+
+test('"Send as file" shows a failure when the weld cannot be encoded', async () => {
+  await services.repository.saveWeld({ ...WELD, coupon: { ...WELD.coupon, focusTip: 'x'.repeat(500) } });
+  await renderShare();
+  await pressControl('Send as file');
+  expect(await screen.findByText("The share sheet didn't open")).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { formatJointTitle } from '../../common/couponLabels.js';
 import { SHORT_DISCLAIMER } from '../../common/disclaimer.js';
 
@@ -5,8 +6,8 @@ export function createShareMessage(coupon, url) {
   return `My Hoodtime weld: ${formatJointTitle(coupon)}, grade ${coupon.grade}.\n${url}\n${SHORT_DISCLAIMER}`;
 }
 
-/** "t-joint-flat-2027-01-09.hoodtime" */
+/** "t-joint-flat-2027-01-09.hoodtime", with the date in the phone's time zone. */
 export function createFileName({ joint, position, createdAt }) {
-  const [date] = createdAt.split('T');
+  const date = moment(createdAt).format('YYYY-MM-DD');
   return `${joint}-${position}-${date}.hoodtime`.replaceAll('_', '-');
 }

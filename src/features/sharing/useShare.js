@@ -5,6 +5,11 @@ import { useServices } from '../../hooks/useServices.js';
 import { createFileName, createShareMessage } from './shareContent.js';
 import { useTransfer } from './useTransfer.js';
 
+/** Also rejects if `weld` cannot be encoded. */
+async function shareCouponFile(shareSheet, weld) {
+  await shareSheet.shareFile({ fileName: createFileName(weld.coupon), bytes: encodeCouponFile(weld) });
+}
+
 /** Uploads `weld` on mount, unless it has a link already, and opens the share sheet with the new link. */
 export function useShare(weld) {
   const services = useServices();
@@ -29,9 +34,7 @@ export function useShare(weld) {
   }
 
   function sendFile() {
-    reportSheetOutcome(
-      services.shareSheet.shareFile({ fileName: createFileName(coupon), bytes: encodeCouponFile(weld) }),
-    );
+    reportSheetOutcome(shareCouponFile(services.shareSheet, weld));
   }
 
   const handleStatusChange = useEffectEvent((status) => {
