@@ -1,5 +1,5 @@
 import { useTransition } from 'react';
-import { saveDemoCoupons } from '../demoCoupons.js';
+import { saveDemoCoupons } from '../scenarios/demoCoupons.js';
 import { CheckboxControl, ControlSection } from './controls.js';
 
 export function StorageControls({ preview }) {

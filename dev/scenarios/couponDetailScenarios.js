@@ -1,4 +1,4 @@
-import { DEMO_COUPONS, saveDamagedCoupon, saveDemoCoupon } from '../demoCoupons.js';
+import { DEMO_COUPONS, saveDamagedCoupon, saveDemoCoupon } from './demoCoupons.js';
 
 const { passingTJoint, groove, verticalPlate } = DEMO_COUPONS;
 

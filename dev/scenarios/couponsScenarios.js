@@ -1,5 +1,5 @@
 import { fireEvent } from '@testing-library/dom';
-import { DEMO_COUPONS, saveDamagedCoupon, saveDemoCoupons } from '../demoCoupons.js';
+import { DEMO_COUPONS, saveDamagedCoupon, saveDemoCoupons } from './demoCoupons.js';
 
 const { passingTJoint, receivedGroove, porousTJoint, verticalPlate, fastLap } = DEMO_COUPONS;
 const BURNED_SHEET = {

@@ -1,4 +1,4 @@
-import { DEMO_COUPONS, saveDemoCoupon, saveDemoCoupons } from '../demoCoupons.js';
+import { DEMO_COUPONS, saveDemoCoupon, saveDemoCoupons } from './demoCoupons.js';
 
 export const HOME_SCENARIOS = {
   'home-empty': { run: (preview) => preview.findText(/No welds yet/) },

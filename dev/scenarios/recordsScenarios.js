@@ -1,4 +1,4 @@
-import { DEMO_COUPONS, saveDemoCoupons } from '../demoCoupons.js';
+import { DEMO_COUPONS, saveDemoCoupons } from './demoCoupons.js';
 
 function createScenario(demoCoupons) {
   return {

@@ -5,7 +5,7 @@ import { spacing } from '../../common/theme/theme.js';
 import { createLevelFilter, limitGripOffset } from '../../common/tracking/calibration/levelFilter.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { GripIllustration } from '../../components/GripIllustration.js';
+import { GripIllustration } from '../../components/grip-illustration/GripIllustration.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Text } from '../../components/Text.js';
 import { useSettings } from '../../hooks/useSettings.js';

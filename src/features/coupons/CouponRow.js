@@ -2,7 +2,7 @@ import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, radii, spacing } from '../../common/theme/theme.js';
-import { CouponCaption, describeCoupon } from '../../components/CouponCaption.js';
+import { CouponCaption, describeCoupon } from '../../components/coupon/CouponCaption.js';
 import { Icon } from '../../components/Icon.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Text } from '../../components/Text.js';

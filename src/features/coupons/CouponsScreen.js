@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { COUPONS_PAGE_SIZE, queryCoupons } from '../../common/storage/screenQueries.js';
 import { spacing } from '../../common/theme/theme.js';
 import { Button } from '../../components/Button.js';
-import { DeleteCouponSheet } from '../../components/DeleteCouponSheet.js';
+import { DeleteCouponSheet } from '../../components/coupon/DeleteCouponSheet.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { ShortDisclaimer } from '../../components/ShortDisclaimer.js';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../common/theme/theme.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
-import { getBeadPercent } from '../../components/BeadTrack.js';
+import { getBeadPercent } from '../../components/bead-slider/BeadTrack.js';
 import { BEAD_Y_FRACTION, BeadScene, getBeadXFraction } from '../../components/coupon-scene/BeadScene.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 

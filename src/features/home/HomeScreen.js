@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { queryHome } from '../../common/storage/screenQueries.js';
 import { sizes, spacing } from '../../common/theme/theme.js';
 import { Card } from '../../components/Card.js';
-import { DeleteCouponSheet } from '../../components/DeleteCouponSheet.js';
+import { DeleteCouponSheet } from '../../components/coupon/DeleteCouponSheet.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';

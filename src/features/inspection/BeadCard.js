@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { getVerdictTone } from '../../common/grading/cut/cutPositions.js';
 import { colors, sizes, spacing } from '../../common/theme/theme.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
-import { BeadAxis, BeadTrack } from '../../components/BeadTrack.js';
+import { BeadAxis, BeadTrack } from '../../components/bead-slider/BeadTrack.js';
 import { Card } from '../../components/Card.js';
 import { BeadScene, getBeadXFraction } from '../../components/coupon-scene/BeadScene.js';
 import { Icon } from '../../components/Icon.js';

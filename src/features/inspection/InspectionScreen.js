@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { createInspectionReport } from '../../common/grading/inspectionReport.js';
-import { CouponGate } from '../../components/CouponGate.js';
+import { CouponGate } from '../../components/coupon/CouponGate.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { ShortDisclaimer } from '../../components/ShortDisclaimer.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../common/theme/theme.js';
-import { BEAD_RANGE_IN } from '../../components/BeadSlider.js';
-import { getBeadPercent } from '../../components/BeadTrack.js';
+import { BEAD_RANGE_IN } from '../../components/bead-slider/BeadSlider.js';
+import { getBeadPercent } from '../../components/bead-slider/BeadTrack.js';
 import { SliderArea } from '../../components/SliderArea.js';
 
 const DOT_SIZE = 12;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectOnePerType } from '../../common/grading/cut/cutPositions.js';
 import { spacing } from '../../common/theme/theme.js';
 import { formatDistance } from '../../common/units/format.js';
-import { BeadTrack } from '../../components/BeadTrack.js';
+import { BeadTrack } from '../../components/bead-slider/BeadTrack.js';
 import { Text } from '../../components/Text.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { CursorArea } from './CursorArea.js';

@@ -1,6 +1,6 @@
 import { Button } from '../../components/Button.js';
-import { CouponCard } from '../../components/CouponCard.js';
-import { CouponGate } from '../../components/CouponGate.js';
+import { CouponCard } from '../../components/coupon/CouponCard.js';
+import { CouponGate } from '../../components/coupon/CouponGate.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { ShortDisclaimer } from '../../components/ShortDisclaimer.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { setupSchema } from '../../common/welding/setupSchema.js';
-import { CouponGate } from '../../components/CouponGate.js';
+import { CouponGate } from '../../components/coupon/CouponGate.js';
 import { NoGyroscopeMessage } from '../../components/NoGyroscopeMessage.js';
 import { Screen } from '../../components/Screen.js';
 import { useCoupon } from '../../hooks/useCoupon.js';

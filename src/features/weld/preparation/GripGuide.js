@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
+import { GripIllustration } from '../../../components/grip-illustration/GripIllustration.js';
 import { getGripInstructions } from '../../../components/grip-illustration/gripInstructions.js';
-import { GripIllustration } from '../../../components/GripIllustration.js';
 import { IconList } from '../../../components/IconList.js';
 import { Text } from '../../../components/Text.js';
 import { useUnits } from '../../../hooks/useUnits.js';

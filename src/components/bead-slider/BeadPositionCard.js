@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../common/theme/theme.js';
-import { Card } from './Card.js';
-import { Row } from './Row.js';
-import { Text } from './Text.js';
+import { spacing } from '../../common/theme/theme.js';
+import { Card } from '../Card.js';
+import { Row } from '../Row.js';
+import { Text } from '../Text.js';
 
 const MAX_SUMMARY_LENGTH = 22;
 

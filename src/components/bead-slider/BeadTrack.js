@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getVerdictTone } from '../common/grading/cut/cutPositions.js';
-import { computeRamp } from '../common/math/scalar.js';
-import { colors } from '../common/theme/theme.js';
-import { MM_PER_INCH } from '../common/units/conversions.js';
-import { COUPON_LENGTH_IN } from '../common/welding/beadGeometry.js';
-import { useUnits } from '../hooks/useUnits.js';
-import { Text } from './Text.js';
+import { getVerdictTone } from '../../common/grading/cut/cutPositions.js';
+import { computeRamp } from '../../common/math/scalar.js';
+import { colors } from '../../common/theme/theme.js';
+import { MM_PER_INCH } from '../../common/units/conversions.js';
+import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
+import { useUnits } from '../../hooks/useUnits.js';
+import { Text } from '../Text.js';
 
 export const TRACK_HEIGHT = 10;
 

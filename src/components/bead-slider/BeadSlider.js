@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../common/theme/theme.js';
-import { formatDistance } from '../common/units/format.js';
-import { COUPON_LENGTH_IN } from '../common/welding/beadGeometry.js';
-import { useUnits } from '../hooks/useUnits.js';
+import { colors, spacing } from '../../common/theme/theme.js';
+import { formatDistance } from '../../common/units/format.js';
+import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
+import { useUnits } from '../../hooks/useUnits.js';
+import { SliderArea } from '../SliderArea.js';
 import { BeadAxis, BeadTrack, getBeadPercent, TRACK_HEIGHT } from './BeadTrack.js';
-import { SliderArea } from './SliderArea.js';
 
 export const BEAD_RANGE_IN = { min: 0, max: COUPON_LENGTH_IN, step: 0.05 };
 

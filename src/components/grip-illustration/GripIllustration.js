@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { useUnits } from '../hooks/useUnits.js';
-import { DIAGRAM_SIZE } from './grip-illustration/DiagramParts.js';
-import { BenchDiagrams, WallDiagrams } from './grip-illustration/GripDiagrams.js';
-import { CAMERA_DISTANCE_TEXTS, getGripInstructions } from './grip-illustration/gripInstructions.js';
-import { WELDER_VIEW_SIZE, WelderView } from './grip-illustration/WelderView.js';
+import { useUnits } from '../../hooks/useUnits.js';
+import { DIAGRAM_SIZE } from './DiagramParts.js';
+import { BenchDiagrams, WallDiagrams } from './GripDiagrams.js';
+import { CAMERA_DISTANCE_TEXTS, getGripInstructions } from './gripInstructions.js';
+import { WELDER_VIEW_SIZE, WelderView } from './WelderView.js';
 
 const PANEL_GAP = 8;
 const DIAGRAM_X = WELDER_VIEW_SIZE.width + PANEL_GAP;

@@ -1,7 +1,7 @@
 // A student's first two weeks, welded by the scripted welder. For the preview's control panel and scenarios.
 
-import { createScriptedWeld } from './scripted-welder/scriptedWeld.js';
-import { WELDER_PROFILES } from './scripted-welder/welderProfiles.js';
+import { createScriptedWeld } from '../scripted-welder/scriptedWeld.js';
+import { WELDER_PROFILES } from '../scripted-welder/welderProfiles.js';
 
 const MS_PER_HOUR = 3_600_000;
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { formatCouponSize, formatDateTime, formatJointTitle } from '../common/couponLabels.js';
-import { spacing } from '../common/theme/theme.js';
-import { useUnits } from '../hooks/useUnits.js';
+import { formatCouponSize, formatDateTime, formatJointTitle } from '../../common/couponLabels.js';
+import { spacing } from '../../common/theme/theme.js';
+import { useUnits } from '../../hooks/useUnits.js';
+import { GradeBadge } from '../GradeBadge.js';
+import { Row } from '../Row.js';
+import { Text } from '../Text.js';
 import { CouponTags, getCouponTags } from './CouponTags.js';
-import { GradeBadge } from './GradeBadge.js';
-import { Row } from './Row.js';
-import { Text } from './Text.js';
 
 const NO_BREAK_SPACE = '\u00A0';
 

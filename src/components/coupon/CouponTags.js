@@ -1,5 +1,5 @@
-import { Row } from './Row.js';
-import { Tag } from './Tag.js';
+import { Row } from '../Row.js';
+import { Tag } from '../Tag.js';
 
 /** Returns the marks that qualify a coupon's grade. */
 export function getCouponTags({ received, isSpeedEstimated }) {

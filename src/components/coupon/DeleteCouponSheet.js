@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { formatDateTime, formatJointTitle } from '../common/couponLabels.js';
-import { formatCount } from '../common/units/format.js';
-import { useServices } from '../hooks/useServices.js';
-import { ConfirmSheet } from './ConfirmSheet.js';
+import { formatDateTime, formatJointTitle } from '../../common/couponLabels.js';
+import { formatCount } from '../../common/units/format.js';
+import { useServices } from '../../hooks/useServices.js';
+import { ConfirmSheet } from '../ConfirmSheet.js';
 
 const FAILURE_TEXTS = {
   title: "Couldn't delete it",

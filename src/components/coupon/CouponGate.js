@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useCoupon } from '../hooks/useCoupon.js';
-import { Button } from './Button.js';
+import { useCoupon } from '../../hooks/useCoupon.js';
+import { Button } from '../Button.js';
+import { Screen } from '../Screen.js';
+import { StateMessage } from '../StateMessage.js';
 import { DeleteCouponSheet } from './DeleteCouponSheet.js';
-import { Screen } from './Screen.js';
-import { StateMessage } from './StateMessage.js';
 
 function MissingCoupon({ title }) {
   const navigation = useNavigation();

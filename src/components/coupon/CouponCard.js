@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../common/theme/theme.js';
-import { Card } from './Card.js';
-import { CouponScene } from './coupon-scene/CouponScene.js';
+import { spacing } from '../../common/theme/theme.js';
+import { Card } from '../Card.js';
+import { CouponScene } from '../coupon-scene/CouponScene.js';
+import { Row } from '../Row.js';
+import { Spotlight } from '../Spotlight.js';
+import { Text } from '../Text.js';
 import { CouponCaption, describeCoupon } from './CouponCaption.js';
 import { CouponTags } from './CouponTags.js';
-import { Row } from './Row.js';
-import { Spotlight } from './Spotlight.js';
-import { Text } from './Text.js';
 
 /** A spotlit area that spans a Card's width and takes its spare height. */
 export function CardPicture({ children }) {
