@@ -1,13 +1,12 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { startDatabaseProxy } from '../dev/testing/databaseProxy.js';
-import { createSampleWeld } from '../dev/testing/sampleWeld.js';
+import { createSampleWeld } from '../dev/testing/sampleWelds.js';
 import { createTestDatabase, startTestServer } from '../dev/testing/shareServerFixtures.js';
 import { encodeCouponFile } from '../src/common/coupon-file/couponFile.js';
 import { createShareClient } from '../src/common/services/shareClient.js';
 
 const CLASS_SIZE = 30;
-const SAMPLE_WELD = createSampleWeld();
 
 let database;
 let openResources;
@@ -25,7 +24,7 @@ afterEach(async () => {
 /** Each `index` gives different bytes. */
 function createCouponFile(index = 0) {
   const createdAt = new Date(Date.UTC(2027, 0, 1 + index)).toISOString();
-  return encodeCouponFile({ ...SAMPLE_WELD, coupon: { ...SAMPLE_WELD.coupon, createdAt } });
+  return encodeCouponFile(createSampleWeld({ createdAt }));
 }
 
 async function startInstance(environment) {

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
-import { createSampleWeld } from '../dev/testing/sampleWeld.js';
+import { createScriptedWeld } from '../dev/scripted-welder/scriptedWeld.js';
 import { testShareClientContract } from '../dev/testing/shareClientContract.js';
 import { createTestDatabase, startTestServer } from '../dev/testing/shareServerFixtures.js';
 import { encodeCouponFile, MAX_COUPON_FILE_BYTES } from '../src/common/coupon-file/couponFile.js';
 import { SHORT_DISCLAIMER } from '../src/common/disclaimer.js';
 import { createShareClient } from '../src/common/services/shareClient.js';
 
-const COUPON_FILE = encodeCouponFile(createSampleWeld());
+const COUPON_FILE = encodeCouponFile(createScriptedWeld({ joint: 'lap', thicknessIn: 0.125 }));
 const APP_LINK_ENVIRONMENT = { IOS_APP_ID: 'TEAM.app.hoodtime', ANDROID_CERT_FINGERPRINTS: 'AA:BB, CC:DD' };
 
 let database;

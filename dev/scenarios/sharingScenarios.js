@@ -5,11 +5,13 @@ import {
   MAX_COUPON_FILE_BYTES,
   packWeld,
 } from '../../src/common/coupon-file/couponFile.js';
-import { createSampleWeld } from '../testing/sampleWeld.js';
+import { createScriptedWeld } from '../scripted-welder/scriptedWeld.js';
 
 const UNKNOWN_SHARE_ID = '0'.repeat(32);
 const SHARE_FAILURE_TEXT = "Can't send offline";
 const IMPORT_FAILURE_TEXT = 'Nothing was imported';
+
+const createSharedWeld = () => createScriptedWeld({ joint: 'lap', thicknessIn: 0.125 });
 
 function setSwitches({ services }, { server = {}, network = {} }) {
   services.shareClient.switches.setValues(server);
@@ -18,7 +20,7 @@ function setSwitches({ services }, { server = {}, network = {} }) {
 
 function createShareScenario(switches, expectedText) {
   async function run(preview) {
-    const weld = createSampleWeld();
+    const weld = createSharedWeld();
     await preview.services.repository.saveWeld(weld);
     setSwitches(preview, switches);
     await preview.openScreen('Share', { couponId: weld.coupon.id });
@@ -30,7 +32,7 @@ function createShareScenario(switches, expectedText) {
 /** Opens `url` in the app, or the link of a newly uploaded coupon. */
 function createLinkScenario({ url, ...switches }, expectedText) {
   async function run(preview) {
-    const upload = await preview.services.shareClient.uploadCoupon(encodeCouponFile(createSampleWeld()));
+    const upload = await preview.services.shareClient.uploadCoupon(encodeCouponFile(createSharedWeld()));
     setSwitches(preview, switches);
     preview.services.linking.switches.setValues({ url: url ?? upload.url });
     await preview.findText(expectedText);
@@ -50,7 +52,7 @@ function createBadFileScenario(createBytes) {
 
 function createNewerFile() {
   const format = { ...COUPON_FILE_FORMAT, version: COUPON_FILE_FORMAT.version + 1 };
-  return encodeContainer(format, packWeld(createSampleWeld()));
+  return encodeContainer(format, packWeld(createSharedWeld()));
 }
 
 export const SHARING_SCENARIOS = {
@@ -81,6 +83,6 @@ export const SHARING_SCENARIOS = {
   ),
   'import-failed-not-a-coupon': createBadFileScenario(() => new Uint8Array(100)),
   'import-failed-too-large': createBadFileScenario(() => new Uint8Array(MAX_COUPON_FILE_BYTES + 1)),
-  'import-failed-damaged': createBadFileScenario(() => encodeCouponFile(createSampleWeld()).subarray(0, -20)),
+  'import-failed-damaged': createBadFileScenario(() => encodeCouponFile(createSharedWeld()).subarray(0, -20)),
   'import-failed-newer-version': createBadFileScenario(createNewerFile),
 };

@@ -20,3 +20,11 @@ export function renderWithUnreadableCoupon(routeName) {
     params: { couponId: 'coupon-0' },
   });
 }
+
+/** Stores `weld` and renders the app with `routeName` open on it. With `isWriteFailing`, the save fails. */
+export async function renderCouponScreen(routeName, weld, { params, settings, isWriteFailing = false } = {}) {
+  const services = createStandInServices();
+  services.fileStore.switches.setValues({ isWriteFailing });
+  await Promise.allSettled([services.repository.saveWeld(weld)]);
+  return renderScreen(routeName, { params: { couponId: weld.coupon.id, ...params }, settings, services });
+}

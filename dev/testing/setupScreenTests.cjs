@@ -1,5 +1,10 @@
 /* global jest */
 const { configure } = require('@testing-library/react-native');
+const { Platform, ReactNativeVersion } = require('react-native');
+
+// Jest's preset reports version 1000, for which React Navigation takes a deprecated code path.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // A cold transform cache makes the first render of a screen slow.
 configure({ asyncUtilTimeout: 30_000 });

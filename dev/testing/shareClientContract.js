@@ -2,7 +2,7 @@
 
 import { encodeCouponFile, MAX_COUPON_FILE_BYTES } from '../../src/common/coupon-file/couponFile.js';
 import { parseShareId } from '../../src/common/sharing/shareLink.js';
-import { createSampleWeld } from './sampleWeld.js';
+import { createSampleWeld } from './sampleWelds.js';
 
 /** Declares the tests that every ShareClient must pass. `getClient` is called inside each test. */
 export function testShareClientContract(getClient) {

@@ -1,5 +1,5 @@
 import { createSharingStandIns } from '../../../dev/stand-ins/sharingStandIns.js';
-import { createSampleWeld } from '../../../dev/testing/sampleWeld.js';
+import { createSampleWeld } from '../../../dev/testing/sampleWelds.js';
 import { importFromLink, uploadWeld } from './couponTransfer.js';
 
 const WELD = createSampleWeld();

@@ -6,6 +6,12 @@ import { weldSlice } from './weldSlice.js';
 
 const SETTINGS_VERSION = 1;
 
+/** The state is small, so a check that takes longer than `warnAfter` would only mean a busy machine. */
+const DEVELOPMENT_CHECKS = {
+  immutableCheck: { warnAfter: Infinity },
+  serializableCheck: { warnAfter: Infinity, ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+};
+
 function createPersistedReducer(slice, schema, storage) {
   const config = {
     key: slice.name,
@@ -26,8 +32,7 @@ export function createAppStore(settingsStorage) {
       setup: createPersistedReducer(setupSlice, storedSetupSchema, settingsStorage),
       weld: weldSlice.reducer,
     },
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware(DEVELOPMENT_CHECKS),
   });
   return { store, persistor: persistStore(store) };
 }

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl } from '../../../dev/testing/renderApp.js';
+import { screen } from '@testing-library/react-native';
+import { pressControl, stepSlider } from '../../../dev/testing/renderApp.js';
 import { renderWithCoupons, renderWithUnreadableCoupon } from '../../../dev/testing/renderWithCoupons.js';
 
 function renderDetail(couponChanges, settings) {
@@ -22,9 +22,7 @@ test.each([
 
 test('moving the slider cuts the coupon open', async () => {
   await renderDetail();
-  fireEvent(await screen.findByLabelText('Cut position'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await stepSlider('Cut position', 'increment');
   expect(await screen.findByLabelText('3D coupon, cut open')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from '../../../dev/testing/renderApp.js';
+import { pressControl, runAction } from '../../../dev/testing/renderApp.js';
 import { renderWithCoupons, renderWithUnreadableCoupon } from '../../../dev/testing/renderWithCoupons.js';
 import { COUPONS_PAGE_SIZE } from '../../common/storage/screenQueries.js';
 
@@ -18,7 +18,7 @@ test('says what will appear in an empty list', async () => {
 test('the first row opens the newest coupon', async () => {
   const { navigation } = await renderWithCoupons('Coupons', [{}, { id: 'newest' }]);
   const [firstRow] = await findRows();
-  await act(async () => fireEvent.press(firstRow));
+  await runAction(() => fireEvent.press(firstRow));
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'CouponDetail',
     params: { couponId: 'newest' },

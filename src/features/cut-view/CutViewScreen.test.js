@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createScriptedWeld } from '../../../dev/scripted-welder/scriptedWeld.js';
-import { pressControl } from '../../../dev/testing/renderApp.js';
-import { getRouteNames, renderCouponScreen, stepSlider } from '../../../dev/testing/renderCouponScreen.js';
+import { getRouteNames, pressControl, stepSlider } from '../../../dev/testing/renderApp.js';
+import { renderCouponScreen } from '../../../dev/testing/renderWithCoupons.js';
 
 const fastFillet = createScriptedWeld({ thicknessIn: 0.125, technique: { speedRatio: 2 } });
 const shortBead = createScriptedWeld({

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createScriptedWeld } from '../../../dev/scripted-welder/scriptedWeld.js';
-import { pressControl } from '../../../dev/testing/renderApp.js';
-import { getRouteNames, renderCouponScreen } from '../../../dev/testing/renderCouponScreen.js';
+import { getRouteNames, pressControl } from '../../../dev/testing/renderApp.js';
+import { renderCouponScreen } from '../../../dev/testing/renderWithCoupons.js';
 import { SHORT_DISCLAIMER } from '../../common/disclaimer.js';
 import { createInspectionReport } from '../../common/grading/inspectionReport.js';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createScriptedWeld } from '../../../dev/scripted-welder/scriptedWeld.js';
-import { pressControl } from '../../../dev/testing/renderApp.js';
-import { renderCouponScreen, stepSlider } from '../../../dev/testing/renderCouponScreen.js';
+import { pressControl, stepSlider } from '../../../dev/testing/renderApp.js';
+import { renderCouponScreen } from '../../../dev/testing/renderWithCoupons.js';
 
 const coveredWeld = createScriptedWeld({
   thicknessIn: 0.125,

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
-import { pressControl, renderScreen } from '../../../dev/testing/renderApp.js';
-import { createSampleWeld } from '../../../dev/testing/sampleWeld.js';
+import { pressControl, renderScreen, stepSlider } from '../../../dev/testing/renderApp.js';
+import { createSampleWeld } from '../../../dev/testing/sampleWelds.js';
 
 async function renderSettings(billingValues = {}) {
   const services = createStandInServices();
@@ -24,9 +24,7 @@ test('the coaching switch turns coaching off', async () => {
 
 test('a screen reader can raise the sensitivity', async () => {
   const { getSettings } = await renderSettings();
-  fireEvent(screen.getByLabelText('Sensitivity'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await stepSlider('Sensitivity', 'increment');
   expect(getSettings().sensitivity).toBe(0.9);
 });
 

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
-import { pressControl, renderApp, renderScreen } from '../../../dev/testing/renderApp.js';
-import { createSampleWeld } from '../../../dev/testing/sampleWeld.js';
+import { pressControl, renderApp, renderScreen, runAction } from '../../../dev/testing/renderApp.js';
+import { createSampleWeld } from '../../../dev/testing/sampleWelds.js';
 import { encodeCouponFile, MAX_COUPON_FILE_BYTES } from '../../common/coupon-file/couponFile.js';
 import { updateSettings } from '../../common/store/settingsSlice.js';
 import { setupSchema } from '../../common/welding/setupSchema.js';
@@ -18,7 +18,7 @@ beforeEach(async () => {
   ({ url } = await services.shareClient.uploadCoupon(COUPON_FILE));
 });
 
-const openLink = () => act(async () => services.linking.switches.setValues({ url }));
+const openLink = () => runAction(() => services.linking.switches.setValues({ url }));
 
 async function chooseFile(bytes) {
   services.documentPicker.switches.setValues({ bytes });
@@ -44,18 +44,18 @@ test('a link that starts a new install is imported once first launch ends', asyn
   services.linking.switches.setValues({ url });
   const { store } = await renderApp(services);
   await pressControl('I understand');
-  await act(async () => store.dispatch(updateSettings({ calibratedAt: WELD.coupon.createdAt })));
+  await runAction(() => store.dispatch(updateSettings({ calibratedAt: WELD.coupon.createdAt })));
   expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
 });
 
 test('"Start again" after a render error does not open the launch link again', async () => {
   services.linking.switches.setValues({ url });
   const { store, navigation } = await renderApp(services);
-  await act(async () => store.dispatch(updateSettings({ calibratedAt: WELD.coupon.createdAt })));
+  await runAction(() => store.dispatch(updateSettings({ calibratedAt: WELD.coupon.createdAt })));
   await screen.findByText(SAVED_TEXT);
   const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   // Share throws while rendering when it has no route parameters.
-  await act(async () => navigation.navigate('Share'));
+  await runAction(() => navigation.navigate('Share'));
   logError.mockRestore();
   await pressControl('Start again');
   expect(navigation.getCurrentRoute().name).toBe('Home');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
 import { pressControl, renderScreen } from '../../../dev/testing/renderApp.js';
-import { createSampleWeld } from '../../../dev/testing/sampleWeld.js';
+import { createSampleWeld } from '../../../dev/testing/sampleWelds.js';
 import { decodeCouponFile } from '../../common/coupon-file/couponFile.js';
 import { SHORT_DISCLAIMER } from '../../common/disclaimer.js';
 

@@ -5,7 +5,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createChartSetup, createScriptedWeld } from '../../../dev/scripted-welder/scriptedWeld.js';
 import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
 import { createConstantSamples } from '../../../dev/testing/imuSamples.js';
-import { pressControl, renderScreen } from '../../../dev/testing/renderApp.js';
+import { getRouteNames, pressControl, renderScreen, runAction } from '../../../dev/testing/renderApp.js';
 
 const HAND_TREMOR = 0.1;
 const TWO_PASSES = { joint: 't_joint', thicknessIn: 0.25, passCount: 2 };
@@ -171,7 +171,7 @@ test.each([
   ['Discard weld', 'Home'],
 ])('going back with a bead asks first, and "%s" ends on %s', async (buttonName, expectedRouteName) => {
   const { navigation, getRoute } = await strikeArc();
-  await act(async () => navigation.goBack());
+  await runAction(() => navigation.goBack());
   await pressControl(buttonName);
   expect(getRoute().name).toBe(expectedRouteName);
 });
@@ -187,7 +187,7 @@ test('"Finish later" returns to Home with the draft stored', async () => {
 test('"Done" replaces the screen with the final inspection', async () => {
   const { navigation, services, getRoute } = await completePass();
   await pressControl('Done');
-  expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual(['Home', 'Inspection']);
+  expect(getRouteNames(navigation)).toEqual(['Home', 'Inspection']);
   expect(services.repository.getCachedWeld(getRoute().params.couponId).coupon.isDraft).toBe(false);
 });
 
