@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { formatCount, formatThickness } from './units/format.js';
+import { formatPassCount, formatShopLength, formatThickness } from './units/format.js';
 import { JOINTS, POSITIONS } from './welding/options.js';
 
 const CALENDAR_FORMATS = {
@@ -18,7 +18,12 @@ export function formatJointTitle({ joint, position }) {
 
 /** "1/4 in · 1 pass" */
 export function formatCouponSize({ thicknessIn, passCount }, units) {
-  return `${formatThickness(thicknessIn, units).text} · ${formatCount(passCount, 'pass', 'passes')}`;
+  return `${formatThickness(thicknessIn, units).text} · ${formatPassCount(passCount)}`;
+}
+
+/** "40° neck · 4 in" */
+export function formatTorch({ neckBendDeg, neckLengthIn }, units) {
+  return `${neckBendDeg}° neck · ${formatShopLength(neckLengthIn, units).text}`;
 }
 
 /** "Today, 4:12 PM" */

@@ -7,6 +7,6 @@ export function useCouponDeletion() {
     (requestedCoupon) => setRequest({ coupon: requestedCoupon, isVisible: true }),
     [],
   );
-  const onClose = () => setRequest({ coupon, isVisible: false });
+  const onClose = () => setRequest((request) => ({ ...request, isVisible: false }));
   return [{ isVisible, couponId: coupon?.id, coupon, onClose }, requestDeletion];
 }

@@ -101,7 +101,11 @@ export function formatPercent(fraction) {
   return `${Math.round(fraction * 100)}%`;
 }
 
-/** "1 pass", "3 passes". */
+/** "1 weld", "3 welds". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPassCount(passCount) {
+  return formatCount(passCount, 'pass', 'passes');
 }

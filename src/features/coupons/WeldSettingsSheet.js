@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { formatTorch } from '../../common/couponLabels.js';
 import { spacing } from '../../common/theme/theme.js';
-import { formatShopLength } from '../../common/units/format.js';
 import { DIFFICULTIES, HANDS, JUDGES } from '../../common/welding/options.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -20,7 +20,7 @@ const MACHINE_FIELDS = Object.keys(MACHINE_SETTINGS);
 function groupPassesByMachine(passes) {
   const groups = [];
   for (const pass of passes) {
-    const group = groups[groups.length - 1];
+    const group = groups.at(-1);
     if (group && MACHINE_FIELDS.every((field) => group[0].machine[field] === pass.machine[field]))
       group.push(pass);
     else groups.push([pass]);
@@ -60,7 +60,6 @@ function MachineCard({ title, machine }) {
 export function WeldSettingsSheet({ weld: { coupon, passes }, isVisible, onClose }) {
   const units = useUnits();
   const groups = groupPassesByMachine(passes);
-  const { neckBendDeg, neckLengthIn } = coupon.torch;
   return (
     <Sheet
       isVisible={isVisible}
@@ -78,10 +77,7 @@ export function WeldSettingsSheet({ weld: { coupon, passes }, isVisible, onClose
       <ListCard>
         <ListRow title="Judge" value={JUDGES[coupon.judge].label} />
         <ListRow title="Difficulty" value={DIFFICULTIES[coupon.difficulty].label} />
-        <ListRow
-          title="Torch"
-          value={`${neckBendDeg}° neck · ${formatShopLength(neckLengthIn, units).text}`}
-        />
+        <ListRow title="Torch" value={formatTorch(coupon.torch, units)} />
         <ListRow title="Hand" value={HANDS[coupon.hand].label} />
       </ListCard>
     </Sheet>

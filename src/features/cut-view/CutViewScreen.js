@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
   findDefectsAt,
@@ -21,15 +21,13 @@ import { Button } from '../../components/Button.js';
 import { CouponGate } from '../../components/coupon/CouponGate.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { BeadCloseUp } from './BeadCloseUp.js';
 import { SectionPicture } from './SectionPicture.js';
 import { SectionReadouts } from './SectionReadouts.js';
 
 const UNIT_OPTIONS = UNITS.map((units) => ({ value: units, label: units }));
-
-/** In a shorter window the section takes the room of the bead picture, and the button scrolls. */
-const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 function UnitSwitch() {
   const dispatch = useDispatch();
@@ -48,7 +46,8 @@ function CutView({ weld, params }) {
   const { geometry, coupon } = weld;
   const navigation = useNavigation();
   const units = useUnits();
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  // In the compact layout the section takes the room of the bead picture, and the button scrolls.
+  const isCompact = useIsShortScreen();
   const judge = params.judge ?? coupon.judge;
   const defects = useMemo(() => listJudgedDefects(weld, judge), [weld, judge]);
   const requirements = useMemo(() => getWeldRequirements(coupon), [coupon]);

@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import etchGrainImage from '../../../assets/etch-grain.png';
 import { ETCH_COLORS } from '../../common/grading/cut/etchColors.js';
 import { createSectionView, measureWeldBounds } from '../../common/grading/cut/sectionView.js';
-import { colors, MAX_FONT_SCALE, radii } from '../../common/theme/theme.js';
+import { colors, radii } from '../../common/theme/theme.js';
 import { EtchedSection } from '../../components/EtchedSection.js';
 import { Text } from '../../components/Text.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { createCutDrawing, PASS_NUMBER_SIZE_PX } from './cutDrawing.js';
@@ -47,7 +48,7 @@ function PictureLabel({ text, tone, style }) {
 
 function SectionDrawing({ size, geometry, ...cut }) {
   const units = useUnits();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const bounds = useMemo(() => measureWeldBounds(geometry), [geometry]);
   const view = createSectionView(bounds, size, getPicturePaddingPx(geometry.joint));
   const drawing = createCutDrawing({ ...cut, geometry, bounds, view, units, fontScale });

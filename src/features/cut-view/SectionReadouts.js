@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_FONT_SCALE, spacing } from '../../common/theme/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../common/theme/theme.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';
 import { formatMeasurement, formatShopLength } from '../../common/units/format.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Readout } from '../../components/Readout.js';
 import { Text } from '../../components/Text.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { listSectionSizes } from './sectionSizes.js';
 
@@ -27,7 +28,7 @@ function SizeStatus({ size: { sizeMm, minMm, defect } }) {
 /** `defects` are those at the cut. The compact form is one row of bare numbers. */
 export function SectionReadouts({ measurements, requirements, defects, isCompact }) {
   const units = useUnits();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const isGrid = measurements.throatMm !== null && !isCompact;
   const minWidth = fontScale * MIN_COLUMN_WIDTH[isCompact ? 'compact' : 'full'];
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../common/theme/theme.js';
-import { formatCount, formatPercent } from '../../common/units/format.js';
+import { formatPassCount, formatPercent } from '../../common/units/format.js';
 import { Card } from '../../components/Card.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Row } from '../../components/Row.js';
@@ -16,7 +16,7 @@ export function FillCard({ coupon: { passCount, completedPassCount }, fillFracti
           {fillFraction < 1 ? `${formatPercent(1 - fillFraction)} left to fill` : 'Already at full size'}
         </Text>
         <Text variant="captionStrong" tone="textMuted">
-          {formatCount(remainingPassCount, 'pass', 'passes')} to go
+          {formatPassCount(remainingPassCount)} to go
         </Text>
       </Row>
       <ProgressBar label="Joint filled" progress={fillFraction} />

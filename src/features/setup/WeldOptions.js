@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { formatTorch } from '../../common/couponLabels.js';
 import { JUDGE_DISCLAIMER } from '../../common/disclaimer.js';
 import { setDifficulty } from '../../common/store/settingsSlice.js';
 import { updateSetup } from '../../common/store/setupSlice.js';
 import { spacing } from '../../common/theme/theme.js';
-import { formatShopLength } from '../../common/units/format.js';
 import { DIFFICULTIES, JOINTS, JUDGES } from '../../common/welding/options.js';
 import { ListCard } from '../../components/ListCard.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -48,7 +48,6 @@ export function WeldOptions({ setup }) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const { judge, difficulty, torch } = setup;
-  const torchText = `${torch.neckBendDeg}° neck · ${formatShopLength(torch.neckLengthIn, units).text}`;
   return (
     <>
       <ListCard>
@@ -59,7 +58,7 @@ export function WeldOptions({ setup }) {
           value={DIFFICULTIES[difficulty].label}
           onPress={() => setOpenSheet('difficulty')}
         />
-        <ListRow title="Torch" value={torchText} onPress={() => setOpenSheet('torch')} />
+        <ListRow title="Torch" value={formatTorch(torch, units)} onPress={() => setOpenSheet('torch')} />
       </ListCard>
       <ChoiceSheet
         isVisible={openSheet === 'judge'}

@@ -1,5 +1,5 @@
 import { computeSum } from '../../common/math/statistics.js';
-import { formatCount } from '../../common/units/format.js';
+import { formatPassCount } from '../../common/units/format.js';
 import { getDoorChartMachine, getDoorChartRow } from '../../common/welding/doorChart.js';
 import { predictFillFraction } from '../../common/welding/jointFill.js';
 import { JOINTS } from '../../common/welding/options.js';
@@ -18,19 +18,16 @@ export function getSuitabilityWarning(setup) {
   };
 }
 
-function formatPassCount({ passCount }) {
-  return formatCount(passCount, 'pass', 'passes');
-}
-
 export function getPassCountWarning(setup) {
   if (JOINTS[setup.joint].maxPassCount === 1) return null;
   const passCount = computeSum(getDoorChartRow(setup).beadsPerLayer);
   const chartSetup = { ...setup, passCount, machine: getDoorChartMachine(setup) };
-  const message = `At its own wire speed, the chart uses ${formatPassCount(chartSetup)}.`;
+  const message = `At its own wire speed, the chart uses ${formatPassCount(chartSetup.passCount)}.`;
   const fillFraction = predictFillFraction(setup);
-  if (fillFraction < 1) return { title: `${formatPassCount(setup)} won't fill this joint`, message };
+  if (fillFraction < 1)
+    return { title: `${formatPassCount(setup.passCount)} won't fill this joint`, message };
   if (fillFraction > OVERFILL_RATIO * predictFillFraction(chartSetup)) {
-    return { title: `${formatPassCount(setup)} will overfill this joint`, message };
+    return { title: `${formatPassCount(setup.passCount)} will overfill this joint`, message };
   }
   return null;
 }

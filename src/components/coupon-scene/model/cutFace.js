@@ -69,10 +69,8 @@ function listRegions(geometry, section) {
  */
 export function createCutFaceGeometry(geometry, distanceMm) {
   const attributes = { position: [], etchColor: [], grain: [] };
-  for (const { corners, color, crownPoint } of listRegions(
-    geometry,
-    createCutSection(geometry, distanceMm),
-  )) {
+  const regions = listRegions(geometry, createCutSection(geometry, distanceMm));
+  for (const { corners, color, crownPoint } of regions) {
     const { r, g, b } = new Color(color);
     const grain = crownPoint ? [...convertPlateToFaceFrame(geometry.joint, crownPoint), 1] : [0, 0, 0];
     for (const corner of corners) {

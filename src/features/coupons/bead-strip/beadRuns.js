@@ -17,7 +17,7 @@ export function findRuns(sections, field) {
   sections.forEach((section, index) => {
     if (section[field] <= 0) return;
     if (index === 0 || sections[index - 1][field] <= 0) runs.push([]);
-    runs[runs.length - 1].push(section);
+    runs.at(-1).push(section);
   });
   return runs;
 }

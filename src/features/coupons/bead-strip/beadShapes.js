@@ -3,6 +3,7 @@
 import { clampValue, computeRamp, interpolateLinear } from '../../../common/math/scalar.js';
 import { formatCircle, formatPoint } from '../../../common/math/svgPath.js';
 import { SECTION_SPACING_MM } from '../../../common/welding/beadGeometry.js';
+import { isPoreOpen } from '../../../components/coupon-scene/model/surfaceMarks.js';
 import { findRuns } from './beadRuns.js';
 import {
   createFilledShape,
@@ -103,7 +104,7 @@ function formatRipples(run, offsetMm) {
   const startMm = run[0].distanceMm;
   const ripples = [];
   let distanceMm = startMm + RIPPLE_SPACING_MM.max;
-  while (distanceMm < run[run.length - 1].distanceMm) {
+  while (distanceMm < run.at(-1).distanceMm) {
     const section = run[Math.round((distanceMm - startMm) / SECTION_SPACING_MM)];
     ripples.push(formatRipple(section, distanceMm + offsetMm));
     distanceMm += clampValue(
@@ -159,7 +160,7 @@ export function createFlawShapes(sections, { pores, spatter }) {
     ...formatToeFlaws(sections, 'toeMaxMm', 1),
     ...formatCenteredBands(sections, 'holeWidthMm', (section) => section.holeWidthMm / 2),
   ];
-  const surfacePores = pores.filter((pore) => pore.depthMm <= pore.diameterMm);
+  const surfacePores = pores.filter(isPoreOpen);
   return [
     createFilledShape(
       formatCenteredBands(sections, 'craterDepthMm', getCraterHalfWidthMm),

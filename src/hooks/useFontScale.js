@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../common/theme/theme.js';
+
+/** Returns the factor by which Text is scaled: the system's, up to MAX_FONT_SCALE. */
+export function useFontScale() {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
