@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { Button as PaperButton, Icon as PaperIcon } from 'react-native-paper';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, textStyles } from '../common/theme/theme.js';
+
+/** Paper would size the icon to the label's font. */
+const ICON_SIZE = 24;
 
 const VARIANTS = {
   primary: { mode: 'contained', buttonColor: colors.accent, textColor: colors.onAccent },
@@ -15,7 +18,7 @@ export function Button({ label, variant = 'secondary', icon, isDisabled, isLoadi
     <PaperButton
       {...VARIANTS[variant]}
       accessibilityLabel={label}
-      icon={icon}
+      icon={icon && (({ color }) => <PaperIcon source={icon} size={ICON_SIZE} color={color} />)}
       disabled={isDisabled}
       loading={isLoading}
       onPress={onPress}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../common/theme/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
+import { ScrollArea } from './ScrollArea.js';
 import { Text } from './Text.js';
 
 function TitleBar({ title, onBack, children }) {
@@ -45,9 +46,9 @@ export function Screen({
         </TitleBar>
       )}
       {isScrollable ? (
-        <ScrollView style={styles.fill} contentContainerStyle={bodyStyle} keyboardShouldPersistTaps="handled">
+        <ScrollArea style={styles.fill} contentStyle={bodyStyle}>
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={[styles.fill, bodyStyle]}>{children}</View>
       )}

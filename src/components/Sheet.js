@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../common/theme/theme.js';
+import { ScrollArea } from './ScrollArea.js';
 import { Text } from './Text.js';
 
 /**
@@ -27,9 +28,7 @@ export function Sheet({ isVisible, title, onDismiss, footer, children }) {
         <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
         <View style={styles.footer}>{footer}</View>
       </Modal>
     </Portal>
