@@ -1,3 +1,4 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.hoodtime';
@@ -6,6 +7,15 @@ const BACKGROUND_COLOR = '#0D1013';
 // The share server's public address. Without it, coupons can be sent only as files.
 const shareServerUrl = process.env.SHARE_SERVER_URL || undefined;
 const appLinkHosts = shareServerUrl?.startsWith('https://') ? [new URL(shareServerUrl).hostname] : [];
+
+/** A right-to-left layout would mirror the gauges, the sliders and the direction of travel. */
+function withLeftToRightLayout(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
 
 module.exports = {
   name: 'Hoodtime',
@@ -20,7 +30,8 @@ module.exports = {
   extra: { shareServerUrl },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    associatedDomains: appLinkHosts.map((host) => `applinks:${host}`),
+    // Even an empty list adds the entitlement, which a free Apple account cannot sign.
+    associatedDomains: appLinkHosts.length > 0 ? appLinkHosts.map((host) => `applinks:${host}`) : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSCameraUsageDescription:
@@ -54,6 +65,7 @@ module.exports = {
     })),
   },
   plugins: [
+    withLeftToRightLayout,
     [
       'expo-sensors',
       { motionPermission: 'Hoodtime reads how you tilt your phone to measure your torch angles.' },
