@@ -21,7 +21,7 @@ function createDocumentPickerStandIn() {
   const switches = createSwitches({ bytes: null });
   async function pickFile() {
     const { bytes } = switches.getValues();
-    return bytes && { sizeBytes: bytes.length, readBytes: async () => bytes };
+    return bytes && { sizeBytes: bytes.length, readBytes: async () => bytes, deleteCopy: async () => {} };
   }
   return { pickFile, switches };
 }

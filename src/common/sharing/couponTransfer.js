@@ -65,6 +65,10 @@ export async function importFromLink(services, text, { signal, onProgress } = {}
 export async function importPickedFile(services) {
   const file = await services.documentPicker.pickFile().catch(rethrowAs('file_unreadable'));
   if (!file) return null;
-  if (file.sizeBytes > MAX_COUPON_FILE_BYTES) throw new ShareError('too_large');
-  return saveCouponFile(services, await file.readBytes().catch(rethrowAs('file_unreadable')));
+  try {
+    if (file.sizeBytes > MAX_COUPON_FILE_BYTES) throw new ShareError('too_large');
+    return saveCouponFile(services, await file.readBytes().catch(rethrowAs('file_unreadable')));
+  } finally {
+    await file.deleteCopy();
+  }
 }
