@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Camera, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { useReducedFrameOutput } from './useReducedFrameOutput.js';
 
@@ -70,6 +70,7 @@ export function createCamera({ getSensorTimeS }) {
   return {
     getPermissionStatus: async () => PERMISSION_STATUSES[VisionCamera.cameraPermissionStatus],
     requestPermission: async () => ((await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied'),
-    CameraView,
+    // Each render sends the native preview new props, and the Weld screen renders on every strike.
+    CameraView: memo(CameraView),
   };
 }
