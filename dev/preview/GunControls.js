@@ -76,7 +76,7 @@ function KeyLegend({ store }) {
   return (
     <dl className="key-legend">
       <LegendEntry keys={['Space']} title="Hold to weld.">
-        At the end, stop for half a second before you let go.
+        At the end, stop travelling, and let go when the app says so.
       </LegendEntry>
       <LegendEntry keys={travelKeys} title="Hold to travel.">
         W, A, S and D work too.

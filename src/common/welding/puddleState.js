@@ -32,6 +32,8 @@ export function createPuddle(conditions) {
     voltageRatio: computeVoltageRatio(conditions.volts, conditions.amps),
     isBurningThrough: false,
     isFormingDefect: false,
+    // Whether the arc could go out now without leaving a crater.
+    isCraterFilled: false,
   };
 }
 
@@ -50,6 +52,7 @@ export function movePuddle(puddle, conditions, pool, arc) {
   puddle.spatterRate = arc.spatterRate;
   puddle.amps = arc.amps;
   puddle.voltageRatio = arc.voltageRatio;
+  puddle.isCraterFilled = pool.craterFill === 1;
 }
 
 function hasToeFault({ undercutMinMm, undercutMaxMm, overlapMaxMm, coldLapMaxMm }) {

@@ -8,18 +8,19 @@ const CRATER_ENTRY_MM = 1.5;
 const CRATER_EXIT_MM = 12;
 
 /** Chooses the one cue to show during one arc. Cue names are the keys of `getCueTexts`. */
-export function createCueSelector({ targets, craterPauseS }) {
+export function createCueSelector({ targets }) {
   const faultDetector = createFaultDetector(targets);
   let arcStartS = null;
-  let craterStartS = null;
+  let craterCueName = null;
   let faultCue = { name: null, startS: -Infinity };
 
-  function selectCraterCue({ timeS, distanceMm }) {
-    const remainingMm = targets.endDistanceMm - distanceMm;
-    if (remainingMm <= CRATER_ENTRY_MM) craterStartS ??= timeS;
-    if (remainingMm > CRATER_EXIT_MM) craterStartS = null;
-    if (craterStartS === null) return null;
-    return timeS - craterStartS < craterPauseS ? 'fill_crater' : 'release_trigger';
+  function selectCraterCue({ torch, puddle }) {
+    const remainingMm = targets.endDistanceMm - torch.distanceMm;
+    if (remainingMm <= CRATER_ENTRY_MM) craterCueName ??= 'fill_crater';
+    if (remainingMm > CRATER_EXIT_MM) craterCueName = null;
+    // Once the wire has run off the coupon, the arc is out and a pause fills nothing.
+    if (craterCueName && (puddle.isCraterFilled || !puddle.isArcOn)) craterCueName = 'release_trigger';
+    return craterCueName;
   }
 
   function selectFaultCue(frame) {
@@ -37,7 +38,7 @@ export function createCueSelector({ targets, craterPauseS }) {
   /** Call it once per WeldFrame. Returns null when there is nothing to correct. */
   function selectCue(frame) {
     arcStartS ??= frame.torch.timeS;
-    return selectCraterCue(frame.torch) ?? selectFaultCue(frame) ?? selectWeaveCue(frame.torch);
+    return selectCraterCue(frame) ?? selectFaultCue(frame) ?? selectWeaveCue(frame.torch);
   }
 
   return { selectCue };

@@ -88,10 +88,23 @@ test('a weave pass starts with a reminder', () => {
   expect(collectCueNames(driver, [3, {}])).toEqual(['weave', null]);
 });
 
-test('the end of the joint cues the crater pause, then the release', () => {
-  const driver = openReadySession();
-  const { startDistanceMm, endDistanceMm, speedIpm } = driver.getWeld().targets;
-  const remainingIn = (endDistanceMm - startDistanceMm) / MM_PER_INCH - 0.1;
-  const cueNames = collectCueNames(driver, [(60 * remainingIn) / speedIpm, {}], [1, { speedRatio: 0 }]);
-  expect(cueNames).toEqual(['fill_crater', 'release_trigger']);
+describe('at the end of the joint', () => {
+  function collectEndCueNames(lastStep) {
+    const driver = openReadySession();
+    const { startDistanceMm, endDistanceMm, speedIpm } = driver.getWeld().targets;
+    const remainingIn = (endDistanceMm - startDistanceMm) / MM_PER_INCH - 0.1;
+    return collectCueNames(driver, [(60 * remainingIn) / speedIpm, {}], lastStep);
+  }
+
+  test('a pause is cued, then the release', () => {
+    expect(collectEndCueNames([1, { speedRatio: 0 }])).toEqual(['fill_crater', 'release_trigger']);
+  });
+
+  test('the release is not cued while the hand keeps moving', () => {
+    expect(collectEndCueNames([0.6, {}])).toEqual(['fill_crater']);
+  });
+
+  test('the release is cued once the wire has run off the coupon', () => {
+    expect(collectEndCueNames([4, {}])).toEqual(['fill_crater', 'release_trigger']);
+  });
 });

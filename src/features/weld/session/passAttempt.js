@@ -1,5 +1,4 @@
 import { createTorchSampler } from '../../../common/tracking/torch/torchSampler.js';
-import { getCraterPauseS } from '../../../common/welding/craters.js';
 import { createPassRun } from '../../../common/welding/run/passRun.js';
 import { createCueSelector } from '../coaching/cueSelector.js';
 import { advancePaceMarker } from '../coaching/paceMarker.js';
@@ -45,7 +44,7 @@ export function createPassAttempt({ setup, machine, geometry, seed, settings }) 
 
   function startArc() {
     tipAnchor.releaseTip({ isFirstStrike: !frame.hasStruck });
-    cueSelector = createCueSelector({ targets, craterPauseS: getCraterPauseS(setup) });
+    cueSelector = createCueSelector({ targets });
     Object.assign(frame, { isArcOn: true, hasStruck: true });
   }
 
