@@ -1,16 +1,15 @@
 import { DEMO_COUPONS, saveDamagedCoupon, saveDemoCoupon } from './demoCoupons.js';
+import { createScreenScenario } from './screenScenario.js';
 
-const { passingTJoint, groove, verticalPlate } = DEMO_COUPONS;
+const { passingTJoint, groove, verticalPlate, slowPlate } = DEMO_COUPONS;
 
-/** Opens `demoCoupon`, then presses the control named `controlName`, if any. */
-function createScenario(demoCoupon, controlName) {
-  return {
-    async run(preview) {
-      const couponId = await saveDemoCoupon(preview.services.repository, demoCoupon);
-      await preview.openScreen('CouponDetail', { couponId });
-      if (controlName) await preview.pressControl(controlName);
-    },
-  };
+function createScenario(demoCoupon, control) {
+  return createScreenScenario('CouponDetail', {
+    prepareRoute: async ({ services }) => ({
+      couponId: await saveDemoCoupon(services.repository, demoCoupon),
+    }),
+    control,
+  });
 }
 
 export const COUPON_DETAIL_SCENARIOS = {
@@ -20,17 +19,12 @@ export const COUPON_DETAIL_SCENARIOS = {
   'coupon-detail-received': createScenario({ ...verticalPlate, isReceived: true }),
   'coupon-detail-settings': createScenario(groove, 'Weld settings'),
   'coupon-detail-delete-confirmation': createScenario(passingTJoint, 'Delete'),
-  'coupon-detail-loading': {
-    async run(preview) {
-      preview.services.database.switches.setValues({ behavior: 'hang' });
-      await preview.openScreen('CouponDetail', { couponId: 'any' });
-    },
-  },
-  'coupon-detail-unreadable': {
-    async run(preview) {
-      const couponId = await saveDamagedCoupon(preview.services, DEMO_COUPONS.slowPlate);
-      await preview.openScreen('CouponDetail', { couponId });
-      await preview.findText("This coupon won't open");
-    },
-  },
+  'coupon-detail-loading': createScreenScenario('CouponDetail', {
+    switches: { database: { behavior: 'hang' } },
+    prepareRoute: () => ({ couponId: 'any' }),
+  }),
+  'coupon-detail-unreadable': createScreenScenario('CouponDetail', {
+    prepareRoute: async ({ services }) => ({ couponId: await saveDamagedCoupon(services, slowPlate) }),
+    expectedText: "This coupon won't open",
+  }),
 };

@@ -1,5 +1,6 @@
 import { fireEvent } from '@testing-library/dom';
 import { DEMO_COUPONS, saveDamagedCoupon, saveDemoCoupons } from './demoCoupons.js';
+import { createScreenScenario } from './screenScenario.js';
 
 const { passingTJoint, receivedGroove, porousTJoint, verticalPlate, fastLap } = DEMO_COUPONS;
 const BURNED_SHEET = {
@@ -33,12 +34,7 @@ async function swipeLeft(element) {
 }
 
 export const COUPONS_SCENARIOS = {
-  'coupons-loading': {
-    async run(preview) {
-      preview.services.database.switches.setValues({ behavior: 'hang' });
-      await preview.openScreen('Coupons');
-    },
-  },
+  'coupons-loading': createScreenScenario('Coupons', { switches: { database: { behavior: 'hang' } } }),
   'coupons-empty': { run: (preview) => openCoupons(preview, []) },
   'coupons-list': { run: (preview) => openCoupons(preview) },
   'coupons-received': {

@@ -1,6 +1,9 @@
-import { createPositionScenario, REPORT_WELDS } from './reportWelds.js';
+import { REPORT_WELDS } from './reportWelds.js';
+import { createStoredWeldScenario } from './screenScenario.js';
 
-const createScenario = (weldOptions, view) => createPositionScenario('CutView', weldOptions, view);
+function createScenario(weldSource, { distanceIn = 3.9, ...steps } = {}) {
+  return createStoredWeldScenario('CutView', weldSource, { ...steps, params: { distanceIn } });
+}
 
 export const CUT_VIEW_SCENARIOS = {
   'cut-t-joint': createScenario(REPORT_WELDS.clean),
@@ -8,7 +11,7 @@ export const CUT_VIEW_SCENARIOS = {
   'cut-lap': createScenario(REPORT_WELDS.lap),
   'cut-groove-8-passes': createScenario(REPORT_WELDS.eightPassGroove),
   'cut-groove-between-passes': createScenario(REPORT_WELDS.grooveDraft),
-  'cut-fillet-3-passes-mm': createScenario(REPORT_WELDS.threePassFillet, { units: 'mm' }),
+  'cut-fillet-3-passes-mm': createScenario(REPORT_WELDS.threePassFillet, { settings: { units: 'mm' } }),
   'cut-sheet': createScenario(REPORT_WELDS.sheetLap),
   'cut-defect-undercut': createScenario(REPORT_WELDS.failed),
   'cut-defect-overlap': createScenario(REPORT_WELDS.slowPlate),

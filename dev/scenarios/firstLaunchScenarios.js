@@ -1,11 +1,11 @@
 const CAMERA_REQUEST_CONTROLS = ['I understand', 'Continue'];
 
-/** Sets the simulated phone's `switches`, presses each of `controls`, then awaits `finish`. */
-function createFirstLaunchScenario({ switches = {}, controls = CAMERA_REQUEST_CONTROLS, finish }) {
+/** Sets the simulated phone's `switches`, presses each of `controls`, then awaits `runActions`. */
+function createFirstLaunchScenario({ switches = {}, controls = CAMERA_REQUEST_CONTROLS, runActions }) {
   async function run(preview) {
     preview.phone.switches.setValues(switches);
     for (const control of controls) await preview.pressControl(control);
-    await finish?.(preview);
+    await runActions?.(preview);
   }
   return { isFirstLaunch: true, run };
 }
@@ -21,15 +21,15 @@ export const FIRST_LAUNCH_SCENARIOS = {
   'first-launch-camera': createFirstLaunchScenario({ controls: ['I understand'] }),
   'first-launch-camera-denied': createFirstLaunchScenario({
     switches: { isCameraDenied: true },
-    finish: (preview) => preview.findText('Use gyro only'),
+    runActions: (preview) => preview.findText('Use gyro only'),
   }),
   'first-launch-lay-flat': createFirstLaunchScenario({
     switches: { isClockHeld: true },
-    finish: startMeasuring,
+    runActions: startMeasuring,
   }),
   'first-launch-moved-too-soon': createFirstLaunchScenario({
     switches: { isClockHeld: true },
-    async finish(preview) {
+    async runActions(preview) {
       await startMeasuring(preview);
       preview.phone.switches.setValues({ isShaking: true });
       await preview.phone.advanceClock(0.6);
@@ -37,10 +37,10 @@ export const FIRST_LAUNCH_SCENARIOS = {
     },
   }),
   'first-launch-torch-position': createFirstLaunchScenario({
-    finish: (preview) => preview.findText('That is square'),
+    runActions: (preview) => preview.findText('That is square'),
   }),
   'first-launch-no-gyroscope': createFirstLaunchScenario({
     switches: { hasGyroscope: false },
-    finish: (preview) => preview.findText('This phone has no gyroscope'),
+    runActions: (preview) => preview.findText('This phone has no gyroscope'),
   }),
 };

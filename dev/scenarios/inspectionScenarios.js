@@ -1,15 +1,11 @@
-import { openScriptedWeld, REPORT_WELDS } from './reportWelds.js';
+import { REPORT_WELDS } from './reportWelds.js';
+import { createStoredWeldScenario } from './screenScenario.js';
 
-function createScenario(weldOptions, { isWriteFailing = false, units = 'in', interact } = {}) {
-  return {
-    async run(preview) {
-      preview.updateSettings({ units });
-      preview.services.fileStore.switches.setValues({ isWriteFailing });
-      const isNewWeld = weldOptions.completedPassCount === undefined;
-      await openScriptedWeld(preview, 'Inspection', weldOptions, { isNewWeld });
-      await interact?.(preview);
-    },
-  };
+const FULL_STORAGE = { fileStore: { isWriteFailing: true } };
+
+function createScenario(weldOptions, steps) {
+  const isNewWeld = weldOptions.completedPassCount === undefined;
+  return createStoredWeldScenario('Inspection', weldOptions, { ...steps, params: { isNewWeld } });
 }
 
 async function switchJudge(preview) {
@@ -23,15 +19,15 @@ export const INSPECTION_SCENARIOS = {
   'inspection-passed': createScenario(REPORT_WELDS.minorDefects),
   'inspection-failed': createScenario(REPORT_WELDS.failed),
   'inspection-failed-defects-mm': createScenario(REPORT_WELDS.failed, {
-    units: 'mm',
-    interact: (preview) => preview.scrollToText('Undercut'),
+    settings: { units: 'mm' },
+    scrollText: 'Undercut',
   }),
-  'inspection-judges': createScenario(REPORT_WELDS.rushedStretch, { interact: switchJudge }),
+  'inspection-judges': createScenario(REPORT_WELDS.rushedStretch, { runActions: switchJudge }),
   'inspection-between-passes': createScenario(REPORT_WELDS.grooveDraft),
   'inspection-speed-estimated': createScenario(REPORT_WELDS.gyroOnly),
-  'inspection-save-failed': createScenario(REPORT_WELDS.slowPlate, { isWriteFailing: true }),
+  'inspection-save-failed': createScenario(REPORT_WELDS.slowPlate, { switches: FULL_STORAGE }),
   'inspection-save-failed-leaving': createScenario(REPORT_WELDS.clean, {
-    isWriteFailing: true,
-    interact: (preview) => preview.pressControl('Run it again'),
+    switches: FULL_STORAGE,
+    control: 'Run it again',
   }),
 };

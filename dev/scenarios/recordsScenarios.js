@@ -1,13 +1,11 @@
 import { DEMO_COUPONS, saveDemoCoupons } from './demoCoupons.js';
+import { createScreenScenario } from './screenScenario.js';
 
 function createScenario(demoCoupons) {
-  return {
-    async run(preview) {
-      await preview.openScreen('Records');
-      await saveDemoCoupons(preview.services.repository, demoCoupons);
-      await preview.findText('Backed V-groove');
-    },
-  };
+  return createScreenScenario('Records', {
+    runActions: ({ services }) => saveDemoCoupons(services.repository, demoCoupons),
+    expectedText: 'Backed V-groove',
+  });
 }
 
 export const RECORDS_SCENARIOS = {

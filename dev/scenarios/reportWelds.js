@@ -3,7 +3,7 @@
 import { createGradedWeld } from '../../src/common/grading/gradedWeld.js';
 import { createSetupGeometry } from '../../src/common/welding/passPlan.js';
 import { createPassRun } from '../../src/common/welding/run/passRun.js';
-import { createChartSetup, createScriptedWeld, runScriptedArc } from '../scripted-welder/scriptedWeld.js';
+import { createChartSetup, runScriptedArc } from '../scripted-welder/scriptedWeld.js';
 
 function createTechnique(faults) {
   return { tremorGain: 1, ...faults };
@@ -71,27 +71,4 @@ export function createBackStepWeld() {
     geometry,
     isDraft: false,
   });
-}
-
-/** Stores a weld and opens `routeName` on it. `weldOptions` may also be a function that returns the weld. */
-export async function openScriptedWeld(preview, routeName, weldOptions, params) {
-  const weld = typeof weldOptions === 'function' ? weldOptions() : createScriptedWeld(weldOptions);
-  // The save-failed scenarios make this reject.
-  await Promise.allSettled([preview.services.repository.saveWeld(weld)]);
-  await preview.openScreen(routeName, { couponId: weld.coupon.id, ...params });
-}
-
-/** Returns a Scenario for Cut View or Run Log, at `distanceIn`. */
-export function createPositionScenario(
-  routeName,
-  weldOptions,
-  { distanceIn = 3.9, units = 'in', scrollText } = {},
-) {
-  return {
-    async run(preview) {
-      preview.updateSettings({ units });
-      await openScriptedWeld(preview, routeName, weldOptions, { distanceIn });
-      if (scrollText) await preview.scrollToText(scrollText);
-    },
-  };
 }

@@ -1,12 +1,12 @@
-async function openSensorCheck(preview, switchValues = {}) {
-  preview.phone.switches.setValues(switchValues);
-  await preview.openScreen('SensorCheck');
+import { createScreenScenario } from './screenScenario.js';
+
+async function waitForReadings(preview) {
   await preview.findLabel(/^Sample rate: \d/);
   await preview.phone.advanceClock(2);
 }
 
 async function completeTouchOff(preview) {
-  await openSensorCheck(preview);
+  await waitForReadings(preview);
   preview.phone.switches.setValues({ isDipping: true });
   await preview.phone.advanceClock(6);
   preview.phone.switches.setValues({ isDipping: false });
@@ -14,23 +14,19 @@ async function completeTouchOff(preview) {
   await preview.findText(/along a ruler/);
 }
 
+function createScenario({ phone = {}, ...steps }) {
+  return createScreenScenario('SensorCheck', { switches: { phone }, runActions: waitForReadings, ...steps });
+}
+
 export const SENSOR_CHECK_SCENARIOS = {
-  'sensor-check-before-touch-off': { run: (preview) => openSensorCheck(preview) },
-  'sensor-check-ready': { run: completeTouchOff },
-  'sensor-check-mm': {
-    run(preview) {
-      preview.updateSettings({ units: 'mm' });
-      return completeTouchOff(preview);
-    },
-  },
-  'sensor-check-low-detail': { run: (preview) => openSensorCheck(preview, { isSurfacePlain: true }) },
-  'sensor-check-camera-denied': { run: (preview) => openSensorCheck(preview, { isCameraDenied: true }) },
-  'sensor-check-camera-error': { run: (preview) => openSensorCheck(preview, { hasCameraError: true }) },
-  'sensor-check-no-gyroscope': {
-    async run(preview) {
-      preview.phone.switches.setValues({ hasGyroscope: false });
-      await preview.openScreen('SensorCheck');
-      await preview.findText(/no gyroscope/);
-    },
-  },
+  'sensor-check-before-touch-off': createScenario({}),
+  'sensor-check-ready': createScenario({ runActions: completeTouchOff }),
+  'sensor-check-mm': createScenario({ settings: { units: 'mm' }, runActions: completeTouchOff }),
+  'sensor-check-low-detail': createScenario({ phone: { isSurfacePlain: true } }),
+  'sensor-check-camera-denied': createScenario({ phone: { isCameraDenied: true } }),
+  'sensor-check-camera-error': createScenario({ phone: { hasCameraError: true } }),
+  'sensor-check-no-gyroscope': createScreenScenario('SensorCheck', {
+    switches: { phone: { hasGyroscope: false } },
+    expectedText: /no gyroscope/,
+  }),
 };

@@ -1,11 +1,7 @@
-function createSettingsScenario({ billing = {}, control, scrollText }) {
-  async function run(preview) {
-    preview.services.billing.switches.setValues(billing);
-    await preview.openScreen('Settings');
-    if (control) await preview.pressControl(control);
-    if (scrollText) await preview.scrollToText(scrollText);
-  }
-  return { run };
+import { createScreenScenario } from './screenScenario.js';
+
+function createSettingsScenario({ billing = {}, ...steps }) {
+  return createScreenScenario('Settings', { ...steps, switches: { billing } });
 }
 
 function createBuyScenario(buyOutcome, scrollText) {

@@ -1,27 +1,27 @@
 import { updateSetup, updateWorkpiece } from '../../src/common/store/setupSlice.js';
+import { createScreenScenario } from './screenScenario.js';
 
 const T_JOINT = { joint: 't_joint', position: 'flat', thicknessIn: 0.25 };
 const THICK_GROOVE = { joint: 'v_groove', position: 'vertical_up', thicknessIn: 0.375 };
 
-function createSetupScenario({ workpiece = T_JOINT, machine, passCount, units = 'in', control, scrollText }) {
-  async function run(preview) {
-    const { dispatch, getState } = preview.store;
-    preview.updateSettings({ units });
+function createSetupScenario({ workpiece = T_JOINT, machine, passCount, ...steps }) {
+  function prepareRoute({ store: { dispatch, getState } }) {
     dispatch(updateWorkpiece(workpiece));
-    if (machine)
+    if (machine) {
       dispatch(updateSetup({ machine: { ...getState().setup.machine, ...machine, fromDoorChart: false } }));
+    }
     if (passCount) dispatch(updateSetup({ passCount }));
-    await preview.openScreen('Setup');
-    if (control) await preview.pressControl(control);
-    if (scrollText) await preview.scrollToText(scrollText);
   }
-  return { run };
+  return createScreenScenario('Setup', { ...steps, prepareRoute });
 }
 
 export const SETUP_SCENARIOS = {
   'setup-from-chart': createSetupScenario({}),
   'setup-options': createSetupScenario({ scrollText: 'Torch' }),
-  'setup-edited-mm': createSetupScenario({ machine: { volts: 22.5, wireSpeedIpm: 430 }, units: 'mm' }),
+  'setup-edited-mm': createSetupScenario({
+    machine: { volts: 22.5, wireSpeedIpm: 430 },
+    settings: { units: 'mm' },
+  }),
   'setup-warnings-low': createSetupScenario({
     machine: { volts: 16, wireSpeedIpm: 200, gasCfh: 10, shade: 9 },
     scrollText: 'Wire speed is low',
@@ -47,7 +47,7 @@ export const SETUP_SCENARIOS = {
   'setup-door-chart': createSetupScenario({ control: 'See the whole door chart' }),
   'setup-door-chart-mm': createSetupScenario({
     workpiece: THICK_GROOVE,
-    units: 'mm',
+    settings: { units: 'mm' },
     control: 'See the whole door chart',
   }),
 };

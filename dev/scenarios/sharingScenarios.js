@@ -6,33 +6,24 @@ import {
   packWeld,
 } from '../../src/common/coupon-file/couponFile.js';
 import { createScriptedWeld } from '../scripted-welder/scriptedWeld.js';
+import { createScreenScenario, createStoredWeldScenario, setSwitches } from './screenScenario.js';
 
 const UNKNOWN_SHARE_ID = '0'.repeat(32);
 const SHARE_FAILURE_TEXT = "Can't send offline";
 const IMPORT_FAILURE_TEXT = 'Nothing was imported';
 
-const createSharedWeld = () => createScriptedWeld({ joint: 'lap', thicknessIn: 0.125 });
-
-function setSwitches({ services }, { server = {}, network = {} }) {
-  services.shareClient.switches.setValues(server);
-  services.networkStatus.switches.setValues(network);
-}
+const SHARED_WELD = { joint: 'lap', thicknessIn: 0.125 };
 
 function createShareScenario(switches, expectedText) {
-  async function run(preview) {
-    const weld = createSharedWeld();
-    await preview.services.repository.saveWeld(weld);
-    setSwitches(preview, switches);
-    await preview.openScreen('Share', { couponId: weld.coupon.id });
-    await preview.findText(expectedText);
-  }
-  return { run };
+  return createStoredWeldScenario('Share', SHARED_WELD, { switches, expectedText });
 }
 
 /** Opens `url` in the app, or the link of a newly uploaded coupon. */
 function createLinkScenario({ url, ...switches }, expectedText) {
   async function run(preview) {
-    const upload = await preview.services.shareClient.uploadCoupon(encodeCouponFile(createSharedWeld()));
+    const upload = await preview.services.shareClient.uploadCoupon(
+      encodeCouponFile(createScriptedWeld(SHARED_WELD)),
+    );
     setSwitches(preview, switches);
     preview.services.linking.switches.setValues({ url: url ?? upload.url });
     await preview.findText(expectedText);
@@ -41,29 +32,30 @@ function createLinkScenario({ url, ...switches }, expectedText) {
 }
 
 function createBadFileScenario(createBytes) {
-  async function run(preview) {
-    preview.services.documentPicker.switches.setValues({ bytes: createBytes() });
-    await preview.openScreen('Import');
-    await preview.pressControl('Choose a file');
-    await preview.findText(IMPORT_FAILURE_TEXT);
-  }
-  return { run };
+  return createScreenScenario('Import', {
+    prepareRoute: ({ services }) => services.documentPicker.switches.setValues({ bytes: createBytes() }),
+    control: 'Choose a file',
+    expectedText: IMPORT_FAILURE_TEXT,
+  });
 }
 
 function createNewerFile() {
   const format = { ...COUPON_FILE_FORMAT, version: COUPON_FILE_FORMAT.version + 1 };
-  return encodeContainer(format, packWeld(createSharedWeld()));
+  return encodeContainer(format, packWeld(createScriptedWeld(SHARED_WELD)));
 }
 
 export const SHARING_SCENARIOS = {
-  'share-progress': createShareScenario({ server: { delayMs: 19_000 } }, /^1\d%$/),
+  'share-progress': createShareScenario({ shareClient: { delayMs: 19_000 } }, /^1\d%$/),
   'share-link-ready': createShareScenario({}, 'Your link is ready'),
-  'share-failed-offline': createShareScenario({ network: { isAirplaneMode: true } }, SHARE_FAILURE_TEXT),
-  'share-failed-unreachable': createShareScenario({ server: { isOffline: true } }, SHARE_FAILURE_TEXT),
-  'share-failed-refused': createShareScenario({ server: { isRefusing: true } }, SHARE_FAILURE_TEXT),
-  'share-failed-timeout': createShareScenario({ server: { delayMs: 60_000 } }, SHARE_FAILURE_TEXT),
-  'import-form': { run: (preview) => preview.openScreen('Import') },
-  'import-progress': createLinkScenario({ server: { delayMs: 19_000 } }, 'Getting the coupon'),
+  'share-failed-offline': createShareScenario(
+    { networkStatus: { isAirplaneMode: true } },
+    SHARE_FAILURE_TEXT,
+  ),
+  'share-failed-unreachable': createShareScenario({ shareClient: { isOffline: true } }, SHARE_FAILURE_TEXT),
+  'share-failed-refused': createShareScenario({ shareClient: { isRefusing: true } }, SHARE_FAILURE_TEXT),
+  'share-failed-timeout': createShareScenario({ shareClient: { delayMs: 60_000 } }, SHARE_FAILURE_TEXT),
+  'import-form': createScreenScenario('Import'),
+  'import-progress': createLinkScenario({ shareClient: { delayMs: 19_000 } }, 'Getting the coupon'),
   'import-saved': createLinkScenario({}, 'Saved to your coupons'),
   'import-already-received': {
     async run(preview) {
@@ -71,7 +63,10 @@ export const SHARING_SCENARIOS = {
       await createLinkScenario({}, 'Already received').run(preview);
     },
   },
-  'import-failed-offline': createLinkScenario({ network: { isAirplaneMode: true } }, IMPORT_FAILURE_TEXT),
+  'import-failed-offline': createLinkScenario(
+    { networkStatus: { isAirplaneMode: true } },
+    IMPORT_FAILURE_TEXT,
+  ),
   'import-failed-not-found': createLinkScenario(
     { url: `hoodtime://c/${UNKNOWN_SHARE_ID}` },
     IMPORT_FAILURE_TEXT,
@@ -83,6 +78,8 @@ export const SHARING_SCENARIOS = {
   ),
   'import-failed-not-a-coupon': createBadFileScenario(() => new Uint8Array(100)),
   'import-failed-too-large': createBadFileScenario(() => new Uint8Array(MAX_COUPON_FILE_BYTES + 1)),
-  'import-failed-damaged': createBadFileScenario(() => encodeCouponFile(createSharedWeld()).subarray(0, -20)),
+  'import-failed-damaged': createBadFileScenario(() =>
+    encodeCouponFile(createScriptedWeld(SHARED_WELD)).subarray(0, -20),
+  ),
   'import-failed-newer-version': createBadFileScenario(createNewerFile),
 };

@@ -1,30 +1,18 @@
-import { createChartSetup, createScriptedWeld } from '../scripted-welder/scriptedWeld.js';
+import { createChartSetup } from '../scripted-welder/scriptedWeld.js';
+import { createScreenScenario, createStoredWeldScenario } from './screenScenario.js';
 
 const VERTICAL_WEAVE = { position: 'vertical_up' };
 const MULTIPASS = { thicknessIn: 0.375, passCount: 3 };
 
-/** `setup` holds options of createChartSetup, whose default is a flat 1/4 in T-joint. */
-function createScenario({ setup, settings = {}, switches = {} }, runSteps) {
-  return {
-    async run(preview) {
-      preview.updateSettings(settings);
-      preview.phone.switches.setValues(switches);
-      await preview.openScreen('Weld', { setup: createChartSetup(setup) });
-      await runSteps(preview);
-    },
-  };
+/** `setup` holds options of createChartSetup, and `switches` those of the simulated phone. */
+function createScenario({ setup, settings, switches = {} }, runActions) {
+  const prepareRoute = () => ({ setup: createChartSetup(setup) });
+  return createScreenScenario('Weld', { settings, switches: { phone: switches }, prepareRoute, runActions });
 }
 
 /** Resumes a three-pass fillet after its root pass. */
-function createMultipassScenario(runSteps) {
-  return {
-    async run(preview) {
-      const draft = createScriptedWeld({ ...MULTIPASS, completedPassCount: 1 });
-      await preview.services.repository.saveWeld(draft);
-      await preview.openScreen('Weld', { couponId: draft.coupon.id });
-      await runSteps(preview);
-    },
-  };
+function createMultipassScenario(runActions) {
+  return createStoredWeldScenario('Weld', { ...MULTIPASS, completedPassCount: 1 }, { runActions });
 }
 
 const waitForText = (text) => (preview) => preview.findText(text);
