@@ -23,6 +23,12 @@ const sharedConfig = {
 
 const nodeConfig = { ...sharedConfig, testEnvironment: 'node' };
 
+const nativeConfig = {
+  ...sharedConfig,
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupScreenTests.cjs'],
+};
+
 module.exports = {
   // A cold transform cache makes the first render of a screen slow.
   testTimeout: 120_000,
@@ -34,13 +40,17 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/src/common/storage/'],
     },
     {
-      ...sharedConfig,
+      ...nativeConfig,
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/src/{components,features,hooks}/**/*.test.js'],
-      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-      setupFilesAfterEnv: ['<rootDir>/dev/testing/setupScreenTests.cjs'],
     },
+    ...['ios', 'android'].map((platform) => ({
+      ...nativeConfig,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/index.test.js'],
+    })),
     { ...nodeConfig, displayName: 'storage', testMatch: ['<rootDir>/src/common/storage/**/*.test.js'] },
     {
       ...nodeConfig,
