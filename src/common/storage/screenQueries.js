@@ -27,7 +27,7 @@ export async function queryHome(repository) {
   return {
     lastCoupon: attempts[0] ?? null,
     repeatableCoupon: attempts[0] ? await getRepeatableCoupon(repository, attempts[0].id) : null,
-    draft: drafts.find((draft) => !isFinishedInMemory(draft)) ?? null,
+    drafts: drafts.filter((draft) => !isFinishedInMemory(draft)),
     trend: getTrend(attempts),
     couponCount,
     passedJointCount: jointRecords.filter((record) => record.passes > 0).length,

@@ -2,7 +2,6 @@
 
 import { Image, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../common/theme/theme.js';
-import { formatCount } from '../../common/units/format.js';
 import { Card } from '../../components/Card.js';
 import { CouponScene } from '../../components/coupon-scene/CouponScene.js';
 import { CouponCaption, describeCoupon } from '../../components/coupon/CouponCaption.js';
@@ -12,6 +11,7 @@ import { JointIcon } from '../../components/JointIcon.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { useCoupon } from '../../hooks/useCoupon.js';
+import { formatDraftProgress, hasPassesLeft } from './draftProgress.js';
 
 const HERO_IMAGE = require('../../../assets/hero-coupon.png');
 
@@ -53,7 +53,7 @@ export function CompactLastCouponCard({ coupon, onPress }) {
   );
 }
 
-export function DraftCard({ draft, onDiscard }) {
+export function DraftCard({ draft, onInspect, onDiscard }) {
   const { passCount, completedPassCount } = draft;
   const { weld } = useCoupon(draft.id);
   return (
@@ -63,7 +63,7 @@ export function DraftCard({ draft, onDiscard }) {
           Unfinished weld
         </Text>
         <Text variant="small" tone="textMuted">
-          {completedPassCount} of {formatCount(passCount, 'pass', 'passes')} done
+          {formatDraftProgress(draft)}
         </Text>
       </Row>
       <Row gap="xs">
@@ -78,7 +78,12 @@ export function DraftCard({ draft, onDiscard }) {
         {weld && <CouponScene geometry={weld.geometry} style={StyleSheet.absoluteFill} />}
       </CardPicture>
       <CouponCaption coupon={draft}>
-        <IconButton isFilled icon="trash-can-outline" label="Discard unfinished weld" onPress={onDiscard} />
+        <Row gap="xs">
+          {hasPassesLeft(draft) && (
+            <IconButton isFilled icon="magnify" label="Inspect last pass" onPress={onInspect} />
+          )}
+          <IconButton isFilled icon="trash-can-outline" label="Discard unfinished weld" onPress={onDiscard} />
+        </Row>
       </CouponCaption>
     </Card>
   );

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Row.js';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useRepeatSetup } from '../../hooks/useRepeatSetup.js';
+import { hasPassesLeft } from './draftProgress.js';
 
 function RepeatButton({ coupon, ...buttonProps }) {
   const navigation = useNavigation();
@@ -38,8 +39,8 @@ export function HomeActions({ repeatableCoupon, draft }) {
       {draft && (
         <Button
           variant="primary"
-          icon="play"
-          label="Resume weld"
+          icon={hasPassesLeft(draft) ? 'play' : 'magnify'}
+          label={hasPassesLeft(draft) ? 'Resume weld' : 'Grade weld'}
           onPress={() => navigation.navigate('Weld', { couponId: draft.id })}
         />
       )}

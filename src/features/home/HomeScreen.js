@@ -16,6 +16,7 @@ import { FocusCard } from './FocusCard.js';
 import { CompactLastCouponCard, DraftCard, FirstWeldCard, LastCouponCard } from './HeroCards.js';
 import { HomeActions } from './HomeActions.js';
 import { HomeLinks } from './HomeLinks.js';
+import { OlderDrafts } from './OlderDrafts.js';
 import { UnsavedNotice } from './UnsavedNotice.js';
 
 function HomeHeader() {
@@ -38,15 +39,18 @@ function HomeHeader() {
   );
 }
 
-function HomeContent({ lastCoupon, draft, trend, couponCount, passedJointCount, unsavedWelds }) {
+function HomeContent({ lastCoupon, drafts, trend, couponCount, passedJointCount, unsavedWelds }) {
   const [deletionSheetProps, requestDeletion] = useCouponDeletion();
   const navigation = useNavigation();
+  const [draft, ...olderDrafts] = drafts;
+  const inspectDraft = () => navigation.navigate('Inspection', { couponId: draft.id });
   const openLastCoupon = () => navigation.navigate('CouponDetail', { couponId: lastCoupon.id });
   return (
     <>
       {unsavedWelds.length > 0 && <UnsavedNotice welds={unsavedWelds} />}
       {!draft && !lastCoupon && <FirstWeldCard />}
-      {draft && <DraftCard draft={draft} onDiscard={() => requestDeletion(draft)} />}
+      {draft && <DraftCard draft={draft} onInspect={inspectDraft} onDiscard={() => requestDeletion(draft)} />}
+      {olderDrafts.length > 0 && <OlderDrafts drafts={olderDrafts} onDiscard={requestDeletion} />}
       {lastCoupon && !draft && <LastCouponCard coupon={lastCoupon} onPress={openLastCoupon} />}
       {lastCoupon && !draft && <FocusCard coupon={lastCoupon} trend={trend} />}
       <HomeLinks couponCount={couponCount} passedJointCount={passedJointCount} />
@@ -62,7 +66,7 @@ export function HomeScreen() {
   return (
     <Screen
       header={<HomeHeader />}
-      footer={<HomeActions repeatableCoupon={data?.repeatableCoupon} draft={data?.draft} />}
+      footer={<HomeActions repeatableCoupon={data?.repeatableCoupon} draft={data?.drafts[0]} />}
     >
       {status === 'loading' && <Card style={styles.placeholder} />}
       {status === 'failed' && <StorageFailureMessage onRetry={reload} />}

@@ -68,6 +68,27 @@ describe('an unfinished weld', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Weld', params: { couponId: 'draft' } });
   });
 
+  test('can have its last pass inspected', async () => {
+    await renderHome();
+    await pressControl('Inspect last pass');
+    expect(await screen.findByText('2 passes to go')).toBeOnTheScreen();
+  });
+
+  test('can still be resumed after a newer weld is left unfinished', async () => {
+    const createdAt = new Date(Date.parse(draft.coupon.createdAt) + 1000).toISOString();
+    await services.repository.saveWeld({ ...draft, coupon: { ...draft.coupon, id: 'newer', createdAt } });
+    const { navigation } = await renderHome();
+    await pressControl('Resume T-joint, flat');
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Weld', params: { couponId: 'draft' } });
+  });
+
+  test('is offered for grading once it has all its passes', async () => {
+    await services.repository.saveWeld(createSampleWeld({ id: 'draft', isDraft: true }));
+    const { navigation } = await renderHome();
+    await pressControl('Grade weld');
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Inspection', params: { isNewWeld: true } });
+  });
+
   test('can be discarded after a confirmation', async () => {
     await renderHome();
     await pressControl('Discard unfinished weld');

@@ -1,0 +1,10 @@
+import { formatCount } from '../../common/units/format.js';
+
+export function hasPassesLeft({ completedPassCount, passCount }) {
+  return completedPassCount < passCount;
+}
+
+/** "1 of 3 passes done" */
+export function formatDraftProgress({ completedPassCount, passCount }) {
+  return `${completedPassCount} of ${formatCount(passCount, 'pass', 'passes')} done`;
+}
