@@ -13,7 +13,7 @@ const MAX_UNDERCUT_UNITS = 2.1;
 const FAST_TRAVEL_UNDERCUT = { start: 1.3, end: 1.93, units: 2.1 }; // Of the target speed; 1 unit at 1.6.
 const WORK_ANGLE_UNDERCUT = { start: 10, end: 35, units: 2 }; // Degrees off target.
 const AIM_UNDERCUT = { start: 3.2, end: 7, units: 1.2 }; // Millimetres off the aim line.
-const UNPAUSED_WEAVE_UNDERCUT = { start: 0.68, end: 0.85, units: 1.5 }; // See computeUnpausedWeave.
+const UNPAUSED_WEAVE_UNDERCUT = { start: 0.75, end: 0.9, units: 1.5 }; // See computeUnpausedWeave.
 const LONG_ARC_UNDERCUT_UNITS = 2;
 const VERTICAL_SAG_UNDERCUT_UNITS = 1.6;
 /** A cause that acts on both toes cuts the better-fed toe to this fraction of the depth. */
