@@ -17,7 +17,14 @@ function createLoop(loopName) {
   // Pitch correction would keep the pulse rate constant when the playback rate changes.
   player.shouldCorrectPitch = false;
   return {
-    play: () => player.play(),
+    play() {
+      // iOS throws if it cannot activate the audio session, as during a call. The weld continues in silence.
+      try {
+        player.play();
+      } catch (error) {
+        console.warn(`Cannot play the ${loopName} loop`, error);
+      }
+    },
     setVolume: (volume) => (player.volume = volume),
     setRate: (rate) => player.setPlaybackRate(rate),
     release() {

@@ -9,6 +9,15 @@ export function createArcSoundPlayer(audio) {
   let mix = { volumes: SILENT_VOLUMES, rate: 1 };
   let wasArcOn = false;
 
+  function startLoops() {
+    loops.forEach((loop) => loop.play());
+  }
+
+  /** Empties `loops`, because any call to a released native player throws. */
+  function releaseLoops() {
+    loops.splice(0).forEach((loop) => loop.release());
+  }
+
   function playFrame({ isArcOn, puddle, torch }) {
     // Off the coupon there is no arc, even with the trigger held.
     const nextMix =
@@ -18,12 +27,12 @@ export function createArcSoundPlayer(audio) {
     for (const loop of loops) {
       if (nextMix.volumes[loop.name] !== mix.volumes[loop.name]) loop.setVolume(nextMix.volumes[loop.name]);
       if (nextMix.rate !== mix.rate) loop.setRate(nextMix.rate);
-      // A phone call pauses the players, so every strike starts them again.
-      if (isArcOn && !wasArcOn) loop.play();
     }
+    // A phone call pauses the players, so every strike starts them again.
+    if (isArcOn && !wasArcOn) startLoops();
     mix = nextMix;
     wasArcOn = isArcOn;
   }
 
-  return { playFrame, releaseLoops: () => loops.forEach((loop) => loop.release()) };
+  return { startLoops, playFrame, releaseLoops };
 }

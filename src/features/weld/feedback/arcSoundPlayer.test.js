@@ -35,3 +35,11 @@ test('a steady arc makes no calls to the players', () => {
   weldLength(0.3);
   expect(playerMethod).not.toHaveBeenCalled();
 });
+
+test('released loops are not started', () => {
+  const play = jest.fn();
+  const player = createArcSoundPlayer({ createLoop: () => ({ play, release: () => {} }) });
+  player.releaseLoops();
+  player.startLoops();
+  expect(play).not.toHaveBeenCalled();
+});

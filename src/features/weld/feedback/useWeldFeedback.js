@@ -11,8 +11,12 @@ export function useWeldFeedback(session, isActive) {
 
   useEffect(() => {
     if (!isActive || !soundOn) return undefined;
-    audio.configureSession().catch((error) => console.warn('Cannot configure the audio session', error));
     const player = createArcSoundPlayer(audio);
+    // On iOS the first `play` activates the audio session on this thread, which would stall the first strike.
+    audio
+      .configureSession()
+      .then(player.startLoops)
+      .catch((error) => console.warn('Cannot start the audio session', error));
     const unsubscribe = session.subscribe(player.playFrame);
     return () => {
       unsubscribe();
