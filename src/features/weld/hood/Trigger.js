@@ -46,6 +46,7 @@ export function Trigger({ session }) {
   const { title, detail } = getTriggerTexts(weld, useUnits());
   const { height } = useWindowDimensions();
   const isArcOn = weld.phase === 'arc_on';
+  const toggleArc = isArcOn ? session.releaseTrigger : session.pressTrigger;
   const holdGesture = useMemo(() => createHoldGesture(session), [session]);
 
   return (
@@ -57,7 +58,9 @@ export function Trigger({ session }) {
         aria-label={title}
         accessibilityHint={detail}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={isArcOn ? session.releaseTrigger : session.pressTrigger}
+        onAccessibilityAction={toggleArc}
+        // iOS sends VoiceOver's double tap here, not as the `activate` action.
+        onAccessibilityTap={toggleArc}
         style={[styles.trigger, isArcOn && styles.pressed, { minHeight: HEIGHT_FRACTION * height }]}
       >
         <Row gap="xs">
