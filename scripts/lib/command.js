@@ -10,7 +10,7 @@ export class InputError extends Error {}
 
 /** A CSV cell that holds a finite decimal number. An empty cell is an error, not zero. */
 export const numericCellSchema = z
-  .string('Missing column')
+  .string('The first line must be a header that names this column')
   .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, 'Expected a number such as 12.5')
   .transform(Number)
   .pipe(z.number());
@@ -51,6 +51,8 @@ export function readCsvFile(path, rowSchema) {
   const rows = parseInputFile(path, (text) =>
     parse(text, {
       columns: (names) => names.map((name) => name.toLowerCase()),
+      delimiter: [',', ';', '\t'],
+      record_delimiter: ['\r\n', '\n', '\r'],
       info: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
