@@ -1,5 +1,6 @@
 // A seeded, tileable texture that resembles a worn wooden bench. One texel is one millimetre.
 
+import { MathUtils } from 'three';
 import { createRandom } from '../../src/common/math/random.js';
 
 /** A power of two, so that coordinates wrap with a bit mask. */
@@ -16,10 +17,6 @@ const OCTAVES_BY_LEVEL = [
   [{ cellWidth: 64, cellHeight: 32, amplitude: 0.16 }],
 ];
 
-function applySmoothStep(fraction) {
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
 function addOctave(texels, { cellWidth, cellHeight, amplitude }, random) {
   const columnCount = TEXTURE_SIZE / cellWidth;
   const rowCount = TEXTURE_SIZE / cellHeight;
@@ -31,11 +28,11 @@ function addOctave(texels, { cellWidth, cellHeight, amplitude }, random) {
     const row = (y / cellHeight) | 0;
     const top = row * columnCount;
     const bottom = ((row + 1) % rowCount) * columnCount;
-    const yWeight = applySmoothStep(y / cellHeight - row);
+    const yWeight = MathUtils.smoothstep(y / cellHeight - row, 0, 1);
     for (let x = 0; x < TEXTURE_SIZE; x++) {
       const left = (x / cellWidth) | 0;
       const right = (left + 1) % columnCount;
-      const xWeight = applySmoothStep(x / cellWidth - left);
+      const xWeight = MathUtils.smoothstep(x / cellWidth - left, 0, 1);
       const upper = lattice[top + left] + xWeight * (lattice[top + right] - lattice[top + left]);
       const lower = lattice[bottom + left] + xWeight * (lattice[bottom + right] - lattice[bottom + left]);
       texels[y * TEXTURE_SIZE + x] += upper + yWeight * (lower - upper);

@@ -1,4 +1,4 @@
-import { computeQuantile } from '../../src/common/math/statistics.js';
+import { computeMedian } from '../../src/common/math/statistics.js';
 
 export function measureDurationMs(operation) {
   const startMs = performance.now();
@@ -14,5 +14,5 @@ export async function measureMedianMs(operation, runCount = 5) {
     await operation(runIndex);
     durationsMs.push(performance.now() - startMs);
   }
-  return computeQuantile(durationsMs, 0.5);
+  return computeMedian(durationsMs);
 }

@@ -7,8 +7,13 @@ export function computeMean(values) {
   return computeSum(values) / values.length;
 }
 
-/** Nearest-rank quantile; `fraction` 0.5 gives the median. `values` must not be empty. */
+/** Nearest-rank quantile, with `fraction` from 0 to 1. `values` must not be empty. */
 export function computeQuantile(values, fraction) {
   const sortedValues = Float64Array.from(values).sort();
   return sortedValues[Math.round(fraction * (sortedValues.length - 1))];
+}
+
+/** `values` must not be empty. Of an even count, it returns the upper middle value. */
+export function computeMedian(values) {
+  return computeQuantile(values, 0.5);
 }

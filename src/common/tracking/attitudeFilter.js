@@ -7,6 +7,7 @@ import { applyDeviceRotation } from './rotation.js';
 export const MAX_SAMPLE_INTERVAL_S = 0.25;
 export const WORLD_UP = Object.freeze(new Vector3(0, 0, 1));
 
+/** Long enough for hand acceleration to average out, and short enough to follow the gyro's drift. */
 const GRAVITY_TIME_CONSTANT_S = 3;
 const CUTOFF_RAD_PER_S = Math.SQRT2 / GRAVITY_TIME_CONSTANT_S;
 

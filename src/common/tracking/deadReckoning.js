@@ -3,10 +3,10 @@
 import { Vector3 } from 'three';
 import { FAST_MOVE_MM_PER_S } from './travelHistory.js';
 
-// How long acceleration is integrated without a camera fix. In a fast move it beats coasting for longer.
+// How long acceleration is integrated without a camera fix. Coasting is least accurate in a fast move.
 const INERTIAL_TIMEOUT_S = 0.4;
 const FAST_MOVE_INERTIAL_TIMEOUT_S = 1.5;
-/** After a longer pause in all input, the app was suspended and the old velocity means nothing. */
+/** After a longer pause in all input, the app was suspended and the old velocity is invalid. */
 const MAX_COASTING_STEP_S = 2;
 // An arm cannot hold this speed for this long without accelerating. If the pose does, it follows noise.
 const IMPLAUSIBLE_SPEED_MM_PER_S = 200;

@@ -4,6 +4,7 @@ import { Vector3 } from 'three';
 const LEAK_TIME_CONSTANT_S = 0.5;
 /** Shorter than the attitude filter's, whose lag behind a drifting gyro would look like acceleration. */
 const GRAVITY_TIME_CONSTANT_S = 0.7;
+/** Several times the fastest welding speed. */
 const MIN_HANDLING_SPEED_M_PER_S = 0.06;
 /** In a longer gap between samples, the phone may have gone anywhere. */
 const MAX_GAP_S = 2;

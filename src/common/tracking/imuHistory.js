@@ -1,8 +1,8 @@
 import { Quaternion, Vector3 } from 'three';
+import { MM_PER_M } from '../units/conversions.js';
 import { MAX_SAMPLE_INTERVAL_S } from './attitudeFilter.js';
 import { applyDeviceRotation } from './rotation.js';
 
-export const MM_PER_M = 1000;
 /** No platform reports this. A rear camera is near a top corner, and the IMU is on the board below it. */
 const NOMINAL_IMU_TO_CAMERA_MM = new Vector3(10, 30, 0);
 /** 1 s at 500 Hz, which is more than any frame is late by. */

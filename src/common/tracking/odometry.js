@@ -73,7 +73,7 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
   }
 
   function relocateCamera(frame) {
-    // While the IMU knows where the camera is, a search could only find a lookalike, such as the next tile.
+    // While the IMU knows where the camera is, a search could only find a false match, such as the next tile.
     if (!keyframe || poseFilter.isPositionKnown()) return false;
     if (!searchKeyframe(frame.pixels, keyframe, pose)) return false;
     const wasHandled = handlingDetector.wasHandledSince(lastMatch.timeS);
@@ -85,7 +85,7 @@ export function createOdometry({ poseFilter, scaleEstimator, travelHistory, hand
     return true;
   }
 
-  /** Gives up the old keyframe. If dead reckoning has expired too, height and velocity are assumed. */
+  /** Replaces a keyframe that was not found. If dead reckoning has expired too, height and velocity are assumed. */
   function restartFromFrame(frame, candidate) {
     const isMotionKnown = deadReckoning.isMotionKnownSince(lastMatch.timeS);
     const isScaleLost = !isMotionKnown && handlingDetector.wasHandledSince(lastMatch.timeS);

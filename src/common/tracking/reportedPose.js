@@ -3,9 +3,11 @@
 import { Quaternion, Vector3 } from 'three';
 import { RADIANS_PER_DEGREE } from '../math/scalar.js';
 
+/** About a welding speed, so that a correction looks like ordinary hand motion. */
 const CORRECTION_RATE_MM_PER_S = 4;
 /** Making up a larger error would look like drift. The user's "Set start" deals with it. */
 const MAX_CORRECTION_MM = 10;
+/** Time constant with which the orientation rejoins the estimate after a rest or a jump. */
 const ORIENTATION_CORRECTION_TIME_S = 0.15;
 /** A very slow rotation passes the rest rule, so a frozen orientation follows at this distance. */
 const MAX_FROZEN_ANGLE_RAD = 1 * RADIANS_PER_DEGREE;

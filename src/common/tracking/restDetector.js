@@ -1,5 +1,5 @@
-import { MAX_SAMPLE_INTERVAL_S } from './attitudeFilter.js';
 import { RADIANS_PER_DEGREE } from '../math/scalar.js';
+import { MAX_SAMPLE_INTERVAL_S } from './attitudeFilter.js';
 
 export const REST_WINDOW_S = 0.5;
 

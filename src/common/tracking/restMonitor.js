@@ -15,7 +15,6 @@ const MAX_GRAVITY_CHANGE_M_PER_S2 = 0.017;
 /** Applies the rest rule, and calls `onBiasMeasured(Vector3)` with the gyro's bias during a rest. */
 export function createRestMonitor({ travelHistory, onBiasMeasured }) {
   const detector = createRestDetector();
-
   const windows = [];
   let isResting = false;
   let entryWindowS = REST_WINDOW_S;

@@ -10,6 +10,7 @@ const SETTLING_TIME_S = 0.5;
 const MAX_SETTLED_EXCURSION_RATIO = 0.06;
 /** Averages the dips out over about 1.3 s at 30 frames a second. */
 const MEAN_HEIGHT_FRAME_WEIGHT = 0.025;
+/** Outside this range the phone is not in the grip, so its height is not remembered. */
 const WORKING_HEIGHT_RANGE_MM = { min: 80, max: 500 };
 
 export function createScaleEstimator({ poseFilter, imuHistory, travelHistory }) {

@@ -6,14 +6,17 @@ import { createSegment, fitScale, MAX_TIME_OFFSET_S, TIME_OFFSETS_S } from './sc
 
 /** Half the span of the second difference. It passes dips of up to 2.5 Hz and suppresses tremor. */
 const DIFFERENCE_STEP_S = 0.16;
+/** About one stroke of a dip, and short enough for gravity and bias to be constant. */
 const SEGMENT_DURATION_S = 0.45;
 /** RMS. A dip of 10 mm from top to bottom at 0.7 Hz has 68 mm/s²; a hand held still has about 15. */
 const MIN_DIP_ACCELERATION_MM_PER_S2 = 45;
+// Agreeing segments: enough to apply a first scale, and enough to complete the touch-off.
 const PROVISIONAL_SEGMENT_COUNT = 3;
 const REQUIRED_SEGMENT_COUNT = 7;
+/** Older segments are dropped, so that a bad start does not decide the median scale. */
 const MAX_SEGMENT_COUNT = 16;
 
-const curvature = new Vector3();
+const secondDifference = new Vector3();
 
 /** Returns the acceleration along the surface normal across three samples, by camera and by IMU. */
 function computeAccelerations(first, middle, last, { gyroToWorld, surfaceNormal }) {
@@ -23,9 +26,12 @@ function computeAccelerations(first, middle, last, { gyroToWorld, surfaceNormal 
   const middleWeight = -firstWeight - lastWeight;
   return {
     timeS: last.timeS,
-    visual: firstWeight * first.height + middleWeight * middle.height + lastWeight * last.height,
+    visual:
+      firstWeight * first.unscaledHeightMm +
+      middleWeight * middle.unscaledHeightMm +
+      lastWeight * last.unscaledHeightMm,
     inertial: TIME_OFFSETS_S.map((_, index) =>
-      curvature
+      secondDifference
         .copy(first.imuPositions[index])
         .multiplyScalar(firstWeight)
         .addScaledVector(middle.imuPositions[index], middleWeight)
@@ -51,17 +57,18 @@ export function createTouchOff(imuHistory) {
     accelerations.length = 0;
   }
 
-  function differentiateSample({ timeS, height }, pose) {
+  function differentiateSample({ timeS, unscaledHeightMm }, pose) {
     const isAfterGap = samples.length > 0 && timeS - samples[samples.length - 1].timeS > DIFFERENCE_STEP_S;
     if (isAfterGap || !imuHistory.hasSampleNear(timeS)) discardPartialSegment();
     const imuPositions = TIME_OFFSETS_S.map((offsetS) =>
       imuHistory.getPosition(timeS + offsetS, new Vector3()),
     );
-    const sample = { timeS, height, imuPositions };
+    const sample = { timeS, unscaledHeightMm, imuPositions };
     samples.push(sample);
     if (timeS - samples[0].timeS < 2 * DIFFERENCE_STEP_S) return;
     while (timeS - samples[1].timeS >= 2 * DIFFERENCE_STEP_S) samples.shift();
-    accelerations.push(computeAccelerations(samples[0], samples[samples.length >> 1], sample, pose));
+    const middleSample = samples[Math.floor(samples.length / 2)];
+    accelerations.push(computeAccelerations(samples[0], middleSample, sample, pose));
   }
 
   function getPartialSegmentFraction() {
@@ -90,7 +97,7 @@ export function createTouchOff(imuHistory) {
    * `{ scaleFactor, timeOffsetS }`, after which the caller must multiply its heights by `scaleFactor`.
    */
   function addHeight(frameTimeS, heightMm, pose) {
-    pendingSamples.push({ timeS: frameTimeS, height: heightMm / appliedScale });
+    pendingSamples.push({ timeS: frameTimeS, unscaledHeightMm: heightMm / appliedScale });
     while (frameTimeS - pendingSamples[0].timeS > MAX_TIME_OFFSET_S) {
       differentiateSample(pendingSamples.shift(), pose);
     }

@@ -90,13 +90,13 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     state.timeS = timeS;
   }
 
-  /** Keeps a change of the estimate that no frame-to-frame match vouches for out of the reported pose. */
+  /** Keeps a change of the estimate that no frame-to-frame match confirms out of the reported pose. */
   function absorbJump() {
     poseFilter.predictPose(state.timeS, estimate);
     reportedPose.absorbJump(estimate, travelHistory.getMeanVelocity());
   }
 
-  function startAt(timeS) {
+  function initializePose(timeS) {
     state.timeS = timeS;
     reportedPose.orientation.copy(attitude.orientation);
     pose.timeS = timeS - FRAME_TIMEOUT_S;
@@ -109,7 +109,7 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     attitude.addSample(sample);
     imuHistory.addSample(timeS, attitude);
     handlingDetector.addSample(timeS, attitude.specificForce);
-    if (lastSampleTimeS === -Infinity) startAt(timeS);
+    if (lastSampleTimeS === -Infinity) initializePose(timeS);
     lastSampleTimeS = timeS;
     if (timeS - FRAME_TIMEOUT_S >= pose.timeS) {
       odometry.advanceWithoutFrame(timeS - FRAME_TIMEOUT_S, timeS);

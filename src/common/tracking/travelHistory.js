@@ -9,6 +9,7 @@ const HISTORY_S = Math.max(...EARLIER_WINDOW_AGES_S) + WINDOW_S;
 
 /** Above any welding or weaving speed: the hand is repositioning. */
 export const FAST_MOVE_MM_PER_S = 50;
+/** The hand is still decelerating for this long after a fast move. */
 const BRAKING_TIME_S = 0.3;
 
 /** The camera's recent frame-to-frame steps. */
@@ -48,7 +49,8 @@ export function createTravelHistory() {
     for (const ageS of EARLIER_WINDOW_AGES_S) {
       const velocity = computeWindowVelocity(ageS);
       if (velocity.distanceTo(mean) > MAX_PACE_CHANGE_RATIO * mean.length()) break;
-      mean.lerp(velocity, 1 / ++windowCount);
+      windowCount++;
+      mean.lerp(velocity, 1 / windowCount);
     }
     return mean;
   }

@@ -1,7 +1,7 @@
 // Turns one pass's RunSamples into the shapes of a graph against distance.
 
 import { computeRamp, interpolateLinear } from '../../common/math/scalar.js';
-import { computeQuantile } from '../../common/math/statistics.js';
+import { computeMedian, computeQuantile } from '../../common/math/statistics.js';
 import { formatPoint } from '../../common/math/svgPath.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
 import { getBandSide, isReadingEstimated, RUN_VARIABLES } from '../../common/welding/run/bands.js';
@@ -54,7 +54,7 @@ export function getReadingState(sample, variable, bands) {
  */
 export function createTracePaths(samples, { variable, bands, range, size }) {
   const intervalsMs = samples.map(({ tMs }, index) => tMs - samples[Math.max(0, index - 1)].tMs);
-  const maxIntervalMs = RESTART_INTERVAL_RATIO * computeQuantile(intervalsMs, 0.5);
+  const maxIntervalMs = RESTART_INTERVAL_RATIO * computeMedian(intervalsMs);
   const paths = { inBand: '', outOfBand: '', estimated: '' };
   let last = null;
   samples.forEach((sample, index) => {

@@ -1,6 +1,6 @@
 // Positions along the bead: where it ends, and which defects lie at a cut.
 
-import { computeQuantile, computeSum } from '../../math/statistics.js';
+import { computeMedian, computeSum } from '../../math/statistics.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
 import { DEFECT_TYPES } from '../defectTypes.js';
@@ -54,7 +54,7 @@ export function listWeldedDistancesIn(geometry) {
   const areasMm2 = createSeries((index) =>
     computeSum(geometry.layers.map(({ sections }) => sections.depositedAreaMm2[index])),
   );
-  const minAreaMm2 = MIN_AREA_RATIO * computeQuantile([0, ...areasMm2.filter(Boolean)], 0.5);
+  const minAreaMm2 = MIN_AREA_RATIO * computeMedian([0, ...areasMm2.filter(Boolean)]);
   return areasMm2.flatMap((areaMm2, index) => (areaMm2 > minAreaMm2 ? index * SECTION_SPACING_IN : []));
 }
 

@@ -1,6 +1,6 @@
 // Where along the coupon a pass left weld, and which parts it left unwelded.
 
-import { computeQuantile, computeSum } from '../../math/statistics.js';
+import { computeMedian, computeSum } from '../../math/statistics.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { SECTION_COUNT, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
 import { hasDeposit } from '../sectionMeasurements.js';
@@ -21,7 +21,7 @@ export function findWeldedRanges(layer) {
 /** A bead rounds off over about its own width at each end. */
 function trimEnds({ sections }, { firstIndex, lastIndex }) {
   const widthsMm = sections.toeMaxMm.map((toeMaxMm, index) => toeMaxMm - sections.toeMinMm[index]);
-  const medianWidthMm = computeQuantile(widthsMm.subarray(firstIndex, lastIndex + 1), 0.5);
+  const medianWidthMm = computeMedian(widthsMm.subarray(firstIndex, lastIndex + 1));
   const endCount = countSections(UNJUDGED_END_IN + medianWidthMm / MM_PER_INCH);
   return { firstIndex: firstIndex + endCount, lastIndex: lastIndex - endCount };
 }

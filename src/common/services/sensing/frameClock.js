@@ -1,5 +1,5 @@
 import { isInRange } from '../../math/scalar.js';
-import { computeQuantile } from '../../math/statistics.js';
+import { computeMedian } from '../../math/statistics.js';
 
 /** These first frames are dropped. The camera is still setting its exposure during them. */
 const MEASURED_FRAME_COUNT = 7;
@@ -23,7 +23,7 @@ export function createFrameClock(platform) {
   function measureOffset(lagS) {
     lagsS.push(lagS);
     if (lagsS.length < MEASURED_FRAME_COUNT) return;
-    const medianLagS = computeQuantile(lagsS, 0.5);
+    const medianLagS = computeMedian(lagsS);
     offsetS = isInRange(medianLagS, SHARED_CLOCK_LAG_S) ? 0 : medianLagS - TYPICAL_LATENCY_S;
   }
 

@@ -1,4 +1,4 @@
-const STANDARD_GRAVITY_M_PER_S2 = 9.80665;
+import { STANDARD_GRAVITY_M_PER_S2 } from '../../units/conversions.js';
 
 /** Face up, Core Motion reports z = -1 g and Android +1 g. An ImuSample has Android's sign. */
 const ACCELERATION_SIGNS = { ios: -1, android: 1 };

@@ -2,6 +2,7 @@ import { computeMean } from '../../math/statistics.js';
 import { createRestDetector } from '../restDetector.js';
 import { createLevelFilter } from './levelFilter.js';
 
+/** Long enough for the gyroscope's noise to average far below its bias. */
 const MEASUREMENT_DURATION_S = 2;
 
 /** Leaves room for a camera bump, a case and a bench that is out of level. */

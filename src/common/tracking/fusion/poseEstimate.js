@@ -62,7 +62,7 @@ export function refreshDerivedFields(pose, imuHistory) {
 }
 
 /** A match suffers from the motion in its frame and in the keyframe. */
-export function getCombinedImageSpeed(pose) {
+export function getCombinedImageSpeedPxPerS(pose) {
   return Math.hypot(pose.imageSpeedPxPerS, pose.keyframeImageSpeedPxPerS);
 }
 

@@ -25,7 +25,7 @@ import {
   resetUncertainty,
 } from './uncertainty.js';
 
-/** About as far as patch alignment converges from. */
+/** With a larger standard deviation, the prediction may be beyond patch alignment's range. */
 const MAX_KNOWN_POSITION_DEVIATION_PX = 2.5;
 /** No accelerometer bias explains a larger difference from the attitude filter. */
 const MAX_TILT_DIFFERENCE_RAD = 5 * RADIANS_PER_DEGREE;

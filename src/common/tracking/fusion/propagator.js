@@ -1,8 +1,8 @@
 // The pose filter's prediction step: carries the estimate and its covariance forward with the IMU.
 
 import { Vector3 } from 'three';
+import { MM_PER_M } from '../../units/conversions.js';
 import { correctInclination } from '../attitudeFilter.js';
-import { MM_PER_M } from '../imuHistory.js';
 import { applyWorldRotation } from '../rotation.js';
 import { refreshDerivedFields } from './poseEstimate.js';
 import {

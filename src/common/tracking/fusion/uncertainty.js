@@ -4,9 +4,10 @@
 import { Vector3 } from 'three';
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
 import { computeSum } from '../../math/statistics.js';
+import { MM_PER_M, STANDARD_GRAVITY_M_PER_S2 } from '../../units/conversions.js';
 import { STATE_INDEX } from './errorState.js';
 
-export const GRAVITY_MM_PER_S2 = 9806.65;
+export const GRAVITY_MM_PER_S2 = STANDARD_GRAVITY_M_PER_S2 * MM_PER_M;
 
 export const PRIOR = {
   weldingMotion: { displacementMm: 3, velocityMmPerS: 12 },
@@ -45,10 +46,13 @@ const FITTED_SCALE_ERROR = 0.02;
 /** How far the IMU may be from its nominal position. */
 const LEVER_ARM_ERROR_MM = 20;
 
+/** A prediction is taken to be wrong by at most this many standard deviations. */
+const TOLERANCE_DEVIATIONS = 3;
+
 const AXES = [0, 1, 2];
 const [X, Y, Z] = AXES;
 
-const column = new Vector3();
+const transitionColumn = new Vector3();
 
 function addVectorVariance(covariance, firstIndex, variance) {
   for (const axis of AXES) covariance.addVariance(firstIndex + axis, variance);
@@ -66,17 +70,17 @@ function addToVector(covariance, firstIndex, sourceIndex, factors) {
   }
 }
 
-const setAxisVector = (axis, length) => column.set(0, 0, 0).setComponent(axis, length);
+const setAxisVector = (axis, length) => transitionColumn.set(0, 0, 0).setComponent(axis, length);
 
 export function computePositionDeviationPx(covariance, pose) {
   const varianceMm2 = computeSum(AXES.map((axis) => covariance.getVariance(STATE_INDEX.displacement + axis)));
   return (Math.sqrt(varianceMm2) * pose.lens.focalLengthPx) / pose.keyframeHeightMm;
 }
 
-/** Returns how far from its predicted pixel a point on the surface can plausibly be: three deviations. */
+/** Returns how far from its predicted pixel a point on the surface can be. */
 export function computeTolerancePx(covariance, pose) {
   const timingDeviationPx = Math.sqrt(covariance.getVariance(STATE_INDEX.timeOffset)) * pose.imageSpeedPxPerS;
-  return 3 * Math.hypot(computePositionDeviationPx(covariance, pose), timingDeviationPx);
+  return TOLERANCE_DEVIATIONS * Math.hypot(computePositionDeviationPx(covariance, pose), timingDeviationPx);
 }
 
 export function resetMotionUncertainty(covariance, wasHandled) {
@@ -92,7 +96,6 @@ export function resetGyroBiasUncertainty(covariance) {
 export function resetUncertainty(covariance, surface) {
   resetMotionUncertainty(covariance, true);
   resetVector(covariance, STATE_INDEX.rotation, PRIOR.tiltRad);
-
   resetVector(covariance, STATE_INDEX.surfaceRotation, PRIOR.surfaceTiltRad);
   if (surface === 'wall') covariance.resetState(STATE_INDEX.surfaceRotation + Z, PRIOR.wallHeadingRad);
   resetVector(covariance, STATE_INDEX.keyframeRotation, 0);
@@ -115,13 +118,18 @@ export function moveUncertaintyToKeyframe(covariance, { velocity, angularVelocit
   for (const axis of AXES)
     covariance.addScaledState(STATE_INDEX.keyframeRotation + axis, STATE_INDEX.rotation + axis, 1);
   addToVector(covariance, STATE_INDEX.keyframeRotation, STATE_INDEX.timeOffset, angularVelocity);
-  addToVector(covariance, STATE_INDEX.displacement, STATE_INDEX.timeOffset, column.copy(velocity).negate());
+  addToVector(
+    covariance,
+    STATE_INDEX.displacement,
+    STATE_INDEX.timeOffset,
+    transitionColumn.copy(velocity).negate(),
+  );
 }
 
 export function propagateRotationUncertainty(covariance, pose, { intervalS, hasSamples }) {
   for (const axis of AXES) {
     setAxisVector(axis, -intervalS).applyQuaternion(pose.orientation);
-    addToVector(covariance, STATE_INDEX.rotation, STATE_INDEX.gyroBias + axis, column);
+    addToVector(covariance, STATE_INDEX.rotation, STATE_INDEX.gyroBias + axis, transitionColumn);
   }
   const density = hasSamples
     ? Math.hypot(NOISE_DENSITY.rotationRad, RELATIVE_ROTATION_NOISE * pose.angularVelocity.length())
@@ -152,7 +160,7 @@ export function propagateMotionUncertainty(covariance, pose, step) {
   );
   for (const axis of AXES) {
     setAxisVector(axis, -intervalS).applyQuaternion(pose.orientation);
-    addToVector(covariance, STATE_INDEX.velocity, STATE_INDEX.accelerometerBias + axis, column);
+    addToVector(covariance, STATE_INDEX.velocity, STATE_INDEX.accelerometerBias + axis, transitionColumn);
   }
   const scaleError = pose.isScaleFitted ? FITTED_SCALE_ERROR : ASSUMED_SCALE_ERROR;
   const density = hasSamples

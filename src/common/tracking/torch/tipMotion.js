@@ -15,6 +15,7 @@ import { createWeaveCenter } from './weaveCenter.js';
 
 /** Long enough to average out a hand's slow sway. */
 const SPEED_TIME_CONSTANT_S = 3;
+/** A shorter measurement is mostly tremor. */
 const MIN_SPEED_MEASUREMENT_S = 1;
 /** Clipping a sine at 1/√2 holds each toe for a quarter of the cycle. */
 const WEAVE_OVERDRIVE = Math.SQRT2;

@@ -8,8 +8,8 @@ const MAX_STROKE_S = 2;
 const MAX_CENTER_STEP_RATIO = 2;
 
 /**
- * Separates sideways motion into a weave and its centre line. The centre is a backlash operator: it stays
- * put while the tip is within half the last stroke of it, and follows the tip when there is no weave.
+ * Separates sideways motion into a weave and its centre line. The centre is a backlash operator: it does
+ * not move while the tip is within half the last stroke of it, and follows the tip when there is no weave.
  */
 export function createWeaveCenter({ startTimeS, startMm, expectedHalfWidthMm }) {
   let centerMm = startMm;

@@ -1,11 +1,12 @@
 // Finds the keyframe in a frame when the predicted pose is too far off for patch alignment.
 
 import { Vector2, Vector3 } from 'three';
+import { interpolatePeak } from '../../math/peak.js';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../frameFormat.js';
-import { interpolatePeak } from '../peak.js';
 import { isPixelOnSurface } from './keyframe.js';
 import { createPlaneProjector } from './planeProjector.js';
 
+/** A cell is one pixel of the coarse image. `createCoarseImage` is unrolled for this size. */
 const CELL_SIZE_PX = 4;
 const CELL_CENTER_PX = (CELL_SIZE_PX - 1) / 2;
 const COLUMN_COUNT = FRAME_WIDTH / CELL_SIZE_PX;
@@ -15,7 +16,9 @@ const SEARCH_WIDTH = 2 * SEARCH_RADIUS_CELLS + 1;
 /** Coarse images have a border of zeros, so that a shifted probe needs no bounds check. */
 const STRIDE = COLUMN_COUNT + 2 * SEARCH_RADIUS_CELLS;
 const CELL_COUNT = STRIDE * (ROW_COUNT + 2 * SEARCH_RADIUS_CELLS);
+/** A probe is the keyframe's strongest cell in a square of this size. */
 const PROBE_SPACING_CELLS = 3;
+// With fewer probes in view, or a lower correlation, the best shift may be a chance match.
 const MIN_PROBE_COUNT = 20;
 const MIN_CORRELATION = 0.3;
 /** On a repeating pattern, the match nearest to the prediction wins. */
@@ -108,14 +111,15 @@ function findBestShift(projectedProbes, image) {
       scores.push(correlation - PENALTY_PER_CELL * Math.hypot(x, y));
     }
   }
-  const best = scores.indexOf(Math.max(...scores));
-  if (!(scores[best] > MIN_CORRELATION)) return null;
-  const x = (best % SEARCH_WIDTH) - SEARCH_RADIUS_CELLS;
-  const y = Math.floor(best / SEARCH_WIDTH) - SEARCH_RADIUS_CELLS;
+  const bestIndex = scores.indexOf(Math.max(...scores));
+  if (!(scores[bestIndex] > MIN_CORRELATION)) return null;
+  const x = (bestIndex % SEARCH_WIDTH) - SEARCH_RADIUS_CELLS;
+  const y = Math.floor(bestIndex / SEARCH_WIDTH) - SEARCH_RADIUS_CELLS;
   if (Math.max(Math.abs(x), Math.abs(y)) === SEARCH_RADIUS_CELLS) return null;
   return new Vector2(
-    x + interpolatePeak(scores[best - 1], scores[best], scores[best + 1]),
-    y + interpolatePeak(scores[best - SEARCH_WIDTH], scores[best], scores[best + SEARCH_WIDTH]),
+    x + interpolatePeak(scores[bestIndex - 1], scores[bestIndex], scores[bestIndex + 1]),
+    y +
+      interpolatePeak(scores[bestIndex - SEARCH_WIDTH], scores[bestIndex], scores[bestIndex + SEARCH_WIDTH]),
   ).multiplyScalar(CELL_SIZE_PX);
 }
 

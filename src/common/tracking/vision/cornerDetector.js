@@ -3,15 +3,18 @@ import { PATCH_SIZE_PX } from './patchTemplate.js';
 
 // A candidate patch is 2 x 2 blocks, so neighbouring candidates share their gradient sums.
 const BLOCK_SIZE_PX = PATCH_SIZE_PX / 2;
+/** Keeps each patch's gradients inside the frame, and leaves a whole number of blocks. */
 const MARGIN_PX = 4;
 const COLUMN_COUNT = (FRAME_WIDTH - 2 * MARGIN_PX) / BLOCK_SIZE_PX;
 const ROW_COUNT = (FRAME_HEIGHT - 2 * MARGIN_PX) / BLOCK_SIZE_PX;
 const BLOCK_COUNT = COLUMN_COUNT * ROW_COUNT;
 const PATCH_BLOCK_OFFSETS = [0, 1, COLUMN_COUNT, COLUMN_COUNT + 1];
 
+// One patch is taken from each cell of this grid, which spreads the features over the frame.
 const CELL_COLUMN_COUNT = 5;
 const CELL_ROW_COUNT = 8;
 export const MAX_FEATURE_COUNT = CELL_COLUMN_COUNT * CELL_ROW_COUNT;
+/** With no more patches than this from the grid, textured cells supply further ones. */
 const SUFFICIENT_PATCH_COUNT = 30;
 
 /** One pixel in each row and each column of a block: a quarter of the work, and no thin line is missed. */
@@ -23,6 +26,7 @@ export const DENSE_SAMPLING = Array.from(
 
 /** Lets an edge win where there is no corner. */
 const EDGE_SCORE_WEIGHT = 0.05;
+/** A first, permissive test against sensor noise. patchTemplate.js applies the exact one. */
 const MIN_SCORE_TO_NOISE_RATIO = 1.3;
 
 const [sumsX, sumsY, sumsXX, sumsXY, sumsYY] = Array.from({ length: 5 }, () => new Int32Array(BLOCK_COUNT));
@@ -99,7 +103,7 @@ function selectPatches(minScore) {
   const selected = [];
   isBlockUsed.fill(0);
 
-  function selectIfFree(patch) {
+  function selectFreePatch(patch) {
     if (selected.length === MAX_FEATURE_COUNT || scores[patch] < minScore) return;
     if (PATCH_BLOCK_OFFSETS.some((offset) => isBlockUsed[patch + offset])) return;
     for (const offset of PATCH_BLOCK_OFFSETS) isBlockUsed[patch + offset] = 1;
@@ -107,12 +111,12 @@ function selectPatches(minScore) {
   }
 
   for (const patches of PATCHES_BY_CELL) {
-    selectIfFree(patches.reduce((best, patch) => (scores[patch] > scores[best] ? patch : best)));
+    selectFreePatch(patches.reduce((best, patch) => (scores[patch] > scores[best] ? patch : best)));
   }
   if (selected.length > SUFFICIENT_PATCH_COUNT) return selected;
   ALL_PATCHES.filter((patch) => scores[patch] >= minScore)
     .sort((first, second) => scores[second] - scores[first])
-    .forEach(selectIfFree);
+    .forEach(selectFreePatch);
   return selected;
 }
 

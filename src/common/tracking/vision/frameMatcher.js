@@ -1,11 +1,12 @@
 import { Vector2, Vector3 } from 'three';
-import { getCombinedImageSpeed } from '../fusion/poseEstimate.js';
+import { getCombinedImageSpeedPxPerS } from '../fusion/poseEstimate.js';
 import { createConstraint, setConstraintDerivatives } from './constraint.js';
 import { MAX_FEATURE_COUNT } from './cornerDetector.js';
 import { alignPatch, isPatchInFrame } from './patchAlignment.js';
 import { createPlaneProjector } from './planeProjector.js';
 import { fitTranslation } from './translationFit.js';
 
+/** Well above the translation's three unknowns, so that a chance agreement is unlikely. */
 export const MIN_INLIER_COUNT = 8;
 
 /** Interpolation, aliasing and surface relief, which do not shrink with contrast. */
@@ -71,7 +72,8 @@ export function createFrameMatcher() {
     match.inlierCornerCount = 0;
     for (const { pixel, isCorner, isInlier } of patches.slice(0, patchCount)) {
       if (!isInlier) continue;
-      pixel.toArray(match.inlierPointsPx, 2 * match.inlierCount++);
+      pixel.toArray(match.inlierPointsPx, 2 * match.inlierCount);
+      match.inlierCount++;
       if (isCorner) match.inlierCornerCount++;
     }
   }
@@ -82,7 +84,7 @@ export function createFrameMatcher() {
     match.visibleCornerCount = 0;
     match.constraints.length = 0;
     projector.setPose(pose);
-    const motionErrorPx = TIMING_ERROR_S * getCombinedImageSpeed(pose);
+    const motionErrorPx = TIMING_ERROR_S * getCombinedImageSpeedPxPerS(pose);
     const frameVariancePx2 = MODEL_ERROR_PX ** 2 + motionErrorPx ** 2;
     for (const feature of keyframe.features) matchFeature(pixels, feature, pose, frameVariancePx2);
 

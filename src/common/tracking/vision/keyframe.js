@@ -6,11 +6,13 @@ import { unprojectPixel } from './lens.js';
 import { createPatchTemplate, PATCH_RADIUS_PX } from './patchTemplate.js';
 import { estimatePixelNoise } from './pixelNoise.js';
 
+/** Leaves room for two outliers. */
 export const MIN_KEYFRAME_FEATURE_COUNT = MIN_INLIER_COUNT + 2;
 
 /** A ray further from the surface normal is strongly foreshortened, and often passes the bench's edge. */
 const MIN_INCIDENCE_COSINE = Math.cos(60 * RADIANS_PER_DEGREE);
 
+/** A frame with fewer features that sensor noise cannot explain counts as blank. */
 const MIN_DISTINCT_FEATURE_COUNT = 3;
 /** A surface with fewer corners gets a second, slower search. */
 const WELL_TEXTURED_CORNER_COUNT = 14;
@@ -48,7 +50,6 @@ export function createKeyframe(pixels, pose) {
     pixels: new Uint8Array(pixels),
     features,
     isWellTextured,
-
     /** Selected by the first coarse search. */
     probes: null,
   };

@@ -1,7 +1,7 @@
 import { searchTranslation, selectProbes } from './coarseSearch.js';
 import { createFrameMatcher } from './frameMatcher.js';
 
-/** Of the features in view, where the IMU vouches for the pose. */
+/** Of the features in view, where the IMU predicts the pose. */
 const MIN_INLIER_FRACTION = 0.25;
 // Without that, only corners count, because edges also match anywhere along themselves.
 const MIN_CORNER_INLIER_FRACTION = 0.55;

@@ -1,9 +1,11 @@
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
-import { getCombinedImageSpeed } from '../fusion/poseEstimate.js';
+import { getCombinedImageSpeedPxPerS } from '../fusion/poseEstimate.js';
 import { MIN_KEYFRAME_FEATURE_COUNT } from './keyframe.js';
 
+// A keyframe is replaced when less of it is in view, or when the zoom has changed by more than this.
 const MIN_VISIBLE_FRACTION = 0.7;
 const MAX_HEIGHT_RATIO = 1.4;
+// A keyframe with fewer matching features is weak. Detection is slow, so its replacement is rate-limited.
 const MIN_INLIER_FRACTION = 0.4;
 const WEAK_KEYFRAME_RETRY_INTERVAL_S = 0.5;
 /** Above this image speed, blur spoils the templates. */
@@ -20,7 +22,7 @@ const getVisibleFraction = (keyframe, match) => match.visibleCount / keyframe.fe
 function isOccluded(keyframe, match, pose) {
   return (
     keyframe.isWellTextured &&
-    getCombinedImageSpeed(pose) < SHARP_IMAGE_SPEED_PX_PER_S &&
+    getCombinedImageSpeedPxPerS(pose) < SHARP_IMAGE_SPEED_PX_PER_S &&
     match.inlierCount < MAX_OCCLUDED_INLIER_FRACTION * match.visibleCount
   );
 }

@@ -10,8 +10,8 @@ const ASSUMED_FIELD_OF_VIEW_RAD = 67 * RADIANS_PER_DEGREE;
 const UNDISTORT_ITERATION_COUNT = 3;
 
 export const ASSUMED_FOCAL_LENGTH_PX = FRAME_HEIGHT / 2 / Math.tan(ASSUMED_FIELD_OF_VIEW_RAD / 2);
-export const CENTER_X_PX = (FRAME_WIDTH - 1) / 2;
-export const CENTER_Y_PX = (FRAME_HEIGHT - 1) / 2;
+const CENTER_X_PX = (FRAME_WIDTH - 1) / 2;
+const CENTER_Y_PX = (FRAME_HEIGHT - 1) / 2;
 
 /** Returns how long after the frame's centre the shutter exposes `point`. */
 export function getReadoutDelayS(lens, point) {

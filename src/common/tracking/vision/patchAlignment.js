@@ -8,6 +8,7 @@ import { PATCH_PIXEL_COUNT, PATCH_RADIUS_PX, PATCH_SIZE_PX } from './patchTempla
 const MAX_ITERATION_COUNT = 4;
 /** A smaller step is within the range where one linear step is accurate. */
 const CONVERGED_STEP_PX = 0.35;
+/** Half a patch. An alignment that moves further has diverged. */
 const MAX_SHIFT_PX = 4;
 /** Of the correlation that the template's noise allows. */
 const MIN_CORRELATION_RATIO = 0.6;

@@ -43,6 +43,7 @@ export function fitTranslation(constraints, tolerancePx, translation) {
     assignWeights(constraints, translation, factor * tolerancePx);
     solveWeightedLeastSquares(constraints, translation);
   }
+  // The covariance's trace. three's `invert` gives a zero matrix for a singular one.
   const varianceMm2 = covariance.elements[0] + covariance.elements[4] + covariance.elements[8];
   return varianceMm2 > 0 ? Math.sqrt(varianceMm2) : Infinity;
 }

@@ -1,5 +1,0 @@
-/** Returns the offset from `middle`, in samples, of the maximum of the parabola through three values. */
-export function interpolatePeak(before, middle, after) {
-  const curvature = before - 2 * middle + after;
-  return curvature < 0 ? (before - after) / (2 * curvature) : 0;
-}
