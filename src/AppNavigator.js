@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { TouchGuard } from './components/TouchGuard.js';
 import { FirstLaunchScreen } from './features/calibration/FirstLaunchScreen.js';
 import { RecalibrateScreen } from './features/calibration/RecalibrateScreen.js';
 import { CouponDetailScreen } from './features/coupons/CouponDetailScreen.js';
@@ -29,12 +31,24 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 /** For screens whose own horizontal drags would otherwise trigger iOS's swipe-back. */
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
+/** Every screen has its main button at the same position, so a double tap would press two of them. */
+function GuardedScreen({ children }) {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {children}
+      <TouchGuard key={isFocused} />
+    </>
+  );
+}
+
 export function AppNavigator() {
   const isCalibrated = useSelector((state) => state.settings.calibratedAt !== null);
   const isMotionReduced = useReducedMotion();
   usePendingPurchaseCheck();
   return (
     <Stack.Navigator
+      screenLayout={({ children }) => <GuardedScreen>{children}</GuardedScreen>}
       screenOptions={isMotionReduced ? { ...SCREEN_OPTIONS, animation: 'none' } : SCREEN_OPTIONS}
     >
       {isCalibrated ? (

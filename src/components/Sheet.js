@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../common/theme/theme.js';
 import { ScrollArea } from './ScrollArea.js';
 import { Text } from './Text.js';
+import { TouchGuard } from './TouchGuard.js';
 
 /**
  * A modal panel at the bottom of the screen. The backdrop and Android's back button call `onDismiss`.
@@ -11,6 +13,8 @@ import { Text } from './Text.js';
  */
 export function Sheet({ isVisible, title, onDismiss, footer, children }) {
   const insets = useSafeAreaInsets();
+  const [hasOpened, setHasOpened] = useState(false);
+  if (isVisible && !hasOpened) setHasOpened(true);
   const sizeStyle = {
     // On iOS, Paper splits the sheet into two views, and flexShrink reaches only the outer one.
     maxHeight: useWindowDimensions().height - insets.top,
@@ -31,6 +35,7 @@ export function Sheet({ isVisible, title, onDismiss, footer, children }) {
         <ScrollArea contentStyle={styles.content}>{children}</ScrollArea>
         <View style={styles.footer}>{footer}</View>
       </Modal>
+      {hasOpened && <TouchGuard key={isVisible} />}
     </Portal>
   );
 }

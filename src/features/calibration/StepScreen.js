@@ -5,6 +5,7 @@ import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { Spotlight } from '../../components/Spotlight.js';
 import { Text } from '../../components/Text.js';
+import { TouchGuard } from '../../components/TouchGuard.js';
 
 function StepHeader({ index, count, onBack }) {
   return (
@@ -34,20 +35,23 @@ export function StepScreen({
   children,
 }) {
   return (
-    <Screen header={<StepHeader {...step} />} footer={footer} contentStyle={styles.content}>
-      <View style={[styles.pictureArea, { minHeight: minPictureHeight }]}>
-        <Spotlight />
-        <View style={StyleSheet.absoluteFill}>{picture}</View>
-      </View>
-      <Text role="heading" variant="display">
-        {headline}
-        {'\n'}
-        <Text variant="display" tone="accent">
-          {accentHeadline}
+    <>
+      <Screen header={<StepHeader {...step} />} footer={footer} contentStyle={styles.content}>
+        <View style={[styles.pictureArea, { minHeight: minPictureHeight }]}>
+          <Spotlight />
+          <View style={StyleSheet.absoluteFill}>{picture}</View>
+        </View>
+        <Text role="heading" variant="display">
+          {headline}
+          {'\n'}
+          <Text variant="display" tone="accent">
+            {accentHeadline}
+          </Text>
         </Text>
-      </Text>
-      {children}
-    </Screen>
+        {children}
+      </Screen>
+      <TouchGuard />
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
 import { colors, radii, spacing } from '../../../common/theme/theme.js';
+import { TouchGuard } from '../../../components/TouchGuard.js';
 import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { useSettings } from '../../../hooks/useSettings.js';
 import { isCameraOff } from '../cameraStatus.js';
@@ -95,6 +96,7 @@ export function HoodView({ session, cameraStatus, isActive, topHeightPx, onTopLa
         style={[styles.bottomPanel, { paddingBottom: Math.max(safeArea.bottom, spacing.md) }]}
       >
         <BottomPanel session={session} />
+        <TouchGuard key={hasTrigger} />
       </View>
     </>
   );

@@ -10,6 +10,12 @@ import { GripGuide } from './GripGuide.js';
 import { SurfaceCard } from './SurfaceCard.js';
 import { TouchOffGuide } from './TouchOffGuide.js';
 
+const TOUCH_OFF_LABELS = {
+  grip: 'Start touch-off',
+  touch_off: 'Keep dipping',
+  touch_off_failed: 'Try again',
+};
+
 function GyroOnlyPreparation({ session, tracking: { cameraStatus, requestCamera } }) {
   const isDenied = cameraStatus === 'denied';
   const buttons = (
@@ -43,13 +49,12 @@ function CameraPreparation({ session, tracking: { cameraStatus } }) {
   const buttons = (
     <ButtonRow>
       <Button label="Skip" onPress={session.finishPreparation} />
-      {phase !== 'touch_off' && (
-        <Button
-          variant="primary"
-          label={hasFailed ? 'Try again' : 'Start touch-off'}
-          onPress={session.startTouchOff}
-        />
-      )}
+      <Button
+        variant="primary"
+        label={TOUCH_OFF_LABELS[phase]}
+        isDisabled={phase === 'touch_off'}
+        onPress={session.startTouchOff}
+      />
     </ButtonRow>
   );
   return (
