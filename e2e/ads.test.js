@@ -5,8 +5,8 @@ import { finishWeld, openWeld, weldCoupon, weldPass } from './support/welding.js
 
 const QUICK_WELD = { joint: 'lap', thicknessIn: 0.125 };
 
-test('check 8: no ad is requested while welding, and one shows only after the grade', async (context) => {
-  const { page } = await openHome(context);
+test('check 8: no ad is requested while welding, and one shows only after the grade', async (testContext) => {
+  const { page } = await openHome(testContext);
   await openWeld(page, QUICK_WELD);
   await weldPass(page);
   assert.equal((await getSwitches(page, 'adGate')).loadCount, 0);
@@ -19,14 +19,14 @@ test('check 8: no ad is requested while welding, and one shows only after the gr
   await expectText(page, 'Test ad');
 });
 
-test('check 9: after a reinstall, Restore removes the ads again', async (context) => {
-  const firstInstall = await openHome(context);
+test('check 9: after a reinstall, Restore removes the ads again', async (testContext) => {
+  const firstInstall = await openHome(testContext);
   await pressControl(firstInstall.page, 'Settings');
   await pressControl(firstInstall.page, 'Remove ads');
   await expectText(firstInstall.page, 'Ads are removed');
   const storeAccount = await getSwitches(firstInstall.page, 'billing');
 
-  const { page } = await openHome(context);
+  const { page } = await openHome(testContext);
   await setSwitches(page, 'billing', storeAccount);
   await pressControl(page, 'Settings');
   await pressControl(page, 'Restore purchase');

@@ -1,10 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { expectText, openHome, pressControl, setSwitches } from './support/phone.js';
+import {
+  dragFromCenter,
+  expectText,
+  openHome,
+  pressControl,
+  restartApp,
+  setSwitches,
+} from './support/phone.js';
 import { openWeld, weldCoupon } from './support/welding.js';
 
-/** Longer than the interval at which the preview's database is written to IndexedDB. */
-const AUTOSAVE_WAIT_MS = 1500;
+const SWIPE_DISTANCE_PX = 180;
 
 async function weldAndSave(page, welder) {
   await openWeld(page, { joint: 't_joint', thicknessIn: 0.125 });
@@ -24,11 +30,7 @@ async function deleteBySwipe(page, { grade }) {
   const row = page
     .getByTestId('coupon-row')
     .filter({ has: page.getByLabel(`Grade ${grade}`, { exact: true }) });
-  await row.hover();
-  const { x, y, height } = await row.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  await dragFromCenter(row, { rightPx: -SWIPE_DISTANCE_PX });
   await row.getByText('Delete').click();
   await pressControl(page, 'Delete coupon');
   await row.waitFor({ state: 'detached' });
@@ -58,16 +60,16 @@ test('check 10: deleting the only passing T-joint updates its best grade, and de
 });
 
 test('a coupon and its thumbnail survive a restart', async (testContext) => {
-  const { page, startApp } = await openHomeWithoutAds(testContext);
+  const phone = await openHomeWithoutAds(testContext);
+  const { page } = phone;
   const { id } = await weldAndSave(page, 'too_fast');
   await pressControl(page, 'Coupons');
   await page.waitForFunction(
     (couponId) => window.hoodtime.services.repository.getCachedWeld(couponId).coupon.thumbnailPath,
     id,
   );
-  await page.waitForTimeout(AUTOSAVE_WAIT_MS);
 
-  await startApp();
+  await restartApp(phone);
   await pressControl(page, 'Coupons');
   const thumbnail = page.getByTestId('coupon-thumbnail');
   const widthPx = await thumbnail

@@ -19,8 +19,8 @@ async function readSizeIn(page, label) {
   return parseFloat(text.split(': ')[1]);
 }
 
-test('check 6: a cut dragged to the bead end shows legs, throat and penetration', async (context) => {
-  const { page } = await openHome(context);
+test('check 6: a cut dragged to the bead end shows legs, throat and penetration', async (testContext) => {
+  const { page } = await openHome(testContext);
   await openWeld(page, QUICK_T_JOINT);
   await weldCoupon(page);
   await pressControl(page, 'Cut');
@@ -41,8 +41,8 @@ test('check 6: a cut dragged to the bead end shows legs, throat and penetration'
   assert.ok(Math.abs(throatIn - 0.707 * Math.min(leg1In, leg2In)) < 0.001, `throat ${throatIn}`);
 });
 
-test('check 7: the same bead grades no worse under the shop judge than under aws', async (context) => {
-  const { page } = await openHome(context);
+test('check 7: the same bead grades no worse under the shop judge than under aws', async (testContext) => {
+  const { page } = await openHome(testContext);
   const coupons = {};
   for (const judge of ['aws', 'shop']) {
     await openWeld(page, { ...QUICK_T_JOINT, judge });
@@ -60,8 +60,8 @@ test('check 7: the same bead grades no worse under the shop judge than under aws
   );
 });
 
-test('a tap on a graph, then a tap on the bead, moves the cut there', async (context) => {
-  const { page } = await openHome(context);
+test('a tap on a graph, then a tap on the bead, moves the cut there', async (testContext) => {
+  const { page } = await openHome(testContext);
   await openWeld(page, QUICK_T_JOINT);
   await weldCoupon(page, { welder: 'too_fast' });
   await pressControl(page, 'Run log');

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { isLibraryWarning } from '../scripts/lib/libraryWarnings.js';
 import { installGlProbe, loseAndRestoreGlContext, waitForGlIdle } from './support/glProbe.js';
-import { openHome, pressControl } from './support/phone.js';
+import { dragFromCenter, openHome, pressControl } from './support/phone.js';
 import { openWeld, weldPass } from './support/welding.js';
 
 const EXPO_GL_SOURCE_URL = new URL('../node_modules/expo-gl/common/', import.meta.url);
@@ -91,11 +91,7 @@ test('the coupon viewer', async (testContext) => {
   const initialPicture = await captureViewer(page);
 
   await testContext.test('turns under a drag', async () => {
-    const { x, y } = await page.getByTestId('coupon-viewer').boundingBox();
-    await page.mouse.move(x + 100, y + 100);
-    await page.mouse.down();
-    await page.mouse.move(x + 200, y + 140, { steps: 4 });
-    await page.mouse.up();
+    await dragFromCenter(page.getByTestId('coupon-viewer'), { rightPx: 100, downPx: 40 });
     assert.ok(!initialPicture.equals(await captureViewer(page)));
   });
 

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestDatabase, startTestServer } from '../dev/testing/shareServerFixtures.js';
-import { expectText, getSwitches, openHome, pressControl, setSwitches } from './support/phone.js';
+import {
+  dragFromCenter,
+  expectText,
+  getSwitches,
+  openHome,
+  pressControl,
+  pressControls,
+  setSwitches,
+} from './support/phone.js';
 import { openWeld, weldCoupon } from './support/welding.js';
 
 const DRAG_DISTANCE_PX = 90;
@@ -9,29 +17,21 @@ const DRAG_DISTANCE_PX = 90;
 async function shareNewWeld(page) {
   await openWeld(page, { joint: 'lap', thicknessIn: 0.125 });
   await weldCoupon(page);
-  for (const name of ['Save', 'Close ad', /^Last coupon/, 'Share']) await pressControl(page, name);
+  await pressControls(page, ['Save', 'Close ad', /^Last coupon/, 'Share']);
 }
 
-async function startServer(context) {
+async function startServer(testContext) {
   const database = await createTestDatabase();
   const server = await startTestServer({ DATABASE_URL: database.url });
-  context.after(async () => {
+  testContext.after(async () => {
     await server.close();
     await database.dropSchema();
   });
   return server.url;
 }
 
-async function dragAcross(page, locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + DRAG_DISTANCE_PX, y + height / 2, { steps: 6 });
-  await page.mouse.up();
-}
-
-test('check 11: sharing in airplane mode shows an error and keeps the coupon', async (context) => {
-  const { page } = await openHome(context);
+test('check 11: sharing in airplane mode shows an error and keeps the coupon', async (testContext) => {
+  const { page } = await openHome(testContext);
   await setSwitches(page, 'networkStatus', { isAirplaneMode: true });
   await shareNewWeld(page);
   await expectText(page, "Can't send offline");
@@ -39,15 +39,15 @@ test('check 11: sharing in airplane mode shows an error and keeps the coupon', a
   await page.getByRole('button', { name: /^Lap joint, flat/ }).waitFor();
 });
 
-test('check 12: a link opens on a second phone as a Received coupon that rotates and cuts', async (context) => {
-  const query = { server: await startServer(context) };
-  const sender = await openHome(context, query);
+test('check 12: a link opens on a second phone as a Received coupon that rotates and cuts', async (testContext) => {
+  const query = { server: await startServer(testContext) };
+  const sender = await openHome(testContext, query);
   await shareNewWeld(sender.page);
   await expectText(sender.page, 'Your link is ready');
   const [url] = (await getSwitches(sender.page, 'shareSheet')).message.match(/http\S+/);
   await sender.close();
 
-  const { page } = await openHome(context, query);
+  const { page } = await openHome(testContext, query);
   await setSwitches(page, 'linking', { url });
   await pressControl(page, 'Open coupon');
   await page.getByRole('button', { name: 'Turn over' }).waitFor();
@@ -55,7 +55,7 @@ test('check 12: a link opens on a second phone as a Received coupon that rotates
 
   const canvas = page.locator('canvas').last();
   const pictureBeforeDrag = await canvas.screenshot();
-  await dragAcross(page, canvas);
+  await dragFromCenter(page.getByTestId('coupon-viewer'), { rightPx: DRAG_DISTANCE_PX });
   assert.ok(!pictureBeforeDrag.equals(await canvas.screenshot()), 'Dragging did not change the picture');
 
   await pressControl(page, 'Cut');

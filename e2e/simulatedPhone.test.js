@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { convertIpmToMmPerS } from '../src/common/units/conversions.js';
 import { openHome } from './support/phone.js';
-import { advanceClock, finishWeld, openWeld, setPhoneSwitches, weldCoupon } from './support/welding.js';
+import {
+  advanceClock,
+  finishWeld,
+  getWeldState,
+  openWeld,
+  setPhoneSwitches,
+  weldCoupon,
+} from './support/welding.js';
 
 const PLATE = { joint: 'bead_on_plate' };
 
@@ -13,7 +20,7 @@ test('holding Space and the left arrow lays a bead that passes', async (testCont
   await setPhoneSwitches(page, { isClockHeld: true });
   await page.getByTestId('weld-trigger').waitFor();
   await advanceClock(page, 1);
-  const targets = await page.evaluate(() => window.hoodtime.store.getState().weld.targets);
+  const { targets } = await getWeldState(page);
 
   await page.keyboard.down('Space');
   await page.keyboard.down('ArrowLeft');

@@ -1,17 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { expectText, openHome, pressControl, setSwitches } from './support/phone.js';
-import { finishWeld, openWeld, resumePass, setPhoneSwitches, weldPass } from './support/welding.js';
-
-/** The browser's stand-in database writes its rows to IndexedDB on a timer. */
-const DATABASE_FLUSH_MS = 1000;
-
-function getPhase(page) {
-  return page.evaluate(() => window.hoodtime.store.getState().weld.phase);
-}
+import { expectText, openHome, pressControl, restartApp, setSwitches } from './support/phone.js';
+import {
+  finishWeld,
+  getWeldState,
+  openWeld,
+  resumePass,
+  setPhoneSwitches,
+  weldPass,
+} from './support/welding.js';
 
 test('a multipass weld survives a restart between passes', async (testContext) => {
-  const { page, startApp } = await openHome(testContext);
+  const phone = await openHome(testContext);
+  const { page } = phone;
   await openWeld(page, { thicknessIn: 0.375, passCount: 3 });
   await weldPass(page);
   await pressControl(page, 'Inspect');
@@ -19,9 +20,8 @@ test('a multipass weld survives a restart between passes', async (testContext) =
   await expectText(page, 'T-joint · Pass 2 of 3');
   await weldPass(page);
   await pressControl(page, 'Next pass');
-  await page.waitForTimeout(DATABASE_FLUSH_MS);
 
-  await startApp();
+  await restartApp(phone);
   await pressControl(page, 'Resume weld');
   await expectText(page, 'T-joint · Pass 3 of 3');
   await weldPass(page);
@@ -65,8 +65,8 @@ test('the trigger holds through a slide and a second finger', async (testContext
   await dispatchTouch('touchStart', secondFinger, { id: 0, x: x + 150, y: y + 50 });
   await dispatchTouch('touchMove', secondFinger, slidThumb);
   await dispatchTouch('touchEnd', secondFinger);
-  assert.equal(await getPhase(page), 'arc_on');
+  assert.equal((await getWeldState(page)).phase, 'arc_on');
 
   await dispatchTouch('touchEnd');
-  assert.equal(await getPhase(page), 'arc_paused');
+  assert.equal((await getWeldState(page)).phase, 'arc_paused');
 });

@@ -5,6 +5,7 @@ import { expectText, installApp, openHome, pressControl } from './support/phone.
 import {
   advanceClock,
   finishWeld,
+  getWeldState,
   openWeld,
   resumePass,
   setPhoneSwitches,
@@ -46,7 +47,7 @@ test('the trigger is ready within 6 s of starting the touch-off', async (testCon
 
   await advanceClock(page, 6);
 
-  assert.equal(await page.evaluate(() => window.hoodtime.store.getState().weld.phase), 'ready');
+  assert.equal((await getWeldState(page)).phase, 'ready');
 });
 
 test('check 3: twice the target speed gives a thin bead and estimated undercut', async (testContext) => {

@@ -12,6 +12,10 @@ function getAppState(page) {
   return page.evaluate(() => window.hoodtime.store.getState());
 }
 
+export async function getWeldState(page) {
+  return (await getAppState(page)).weld;
+}
+
 /** Opens the Weld screen without going through Setup. `changes` can set the pass count, judge, torch or machine. */
 export async function openWeld(
   page,
@@ -55,7 +59,7 @@ export async function finishWeld(page) {
 /** Welds every remaining pass on the open Weld screen, then does what `finishWeld` does. */
 export async function weldCoupon(page, options) {
   await weldPass(page, options);
-  const { passIndex, setup } = (await getAppState(page)).weld;
+  const { passIndex, setup } = await getWeldState(page);
   for (let index = passIndex + 1; index < setup.passCount; index++) {
     await pressControl(page, 'Next pass');
     await weldPass(page, options);
