@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
 import { pressControl, renderApp, renderScreen, runAction } from '../../../dev/testing/renderApp.js';
@@ -9,6 +10,7 @@ import { setupSchema } from '../../common/welding/setupSchema.js';
 const WELD = createSampleWeld();
 const COUPON_FILE = encodeCouponFile(WELD);
 const SAVED_TEXT = 'Saved to your coupons';
+const NEW_WELD_PARAMS = { couponId: WELD.coupon.id, isNewWeld: true };
 
 let services;
 let url;
@@ -68,6 +70,24 @@ test('a link does not interrupt a weld', async () => {
   });
   await openLink();
   expect(navigation.getCurrentRoute().name).toBe('Weld');
+});
+
+test('a link that waited for a weld does not cover its grade', async () => {
+  await services.repository.saveWeld(WELD);
+  const { navigation } = await renderScreen('Weld', {
+    services,
+    params: { setup: setupSchema.parse(WELD.coupon) },
+  });
+  await openLink();
+  await runAction(() => navigation.dispatch(StackActions.replace('Inspection', NEW_WELD_PARAMS)));
+  expect(navigation.getCurrentRoute().name).toBe('Inspection');
+});
+
+test('a link opened while a new grade is showing is imported at once', async () => {
+  await services.repository.saveWeld(WELD);
+  await renderScreen('Inspection', { services, params: NEW_WELD_PARAMS });
+  await openLink();
+  expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
 });
 
 test('a pasted message is imported', async () => {

@@ -3,9 +3,13 @@ import { useEffect } from 'react';
 import { isCouponUrl } from '../../common/sharing/shareLink.js';
 import { useServices } from '../../hooks/useServices.js';
 
-/** First launch, a weld, and that weld's new grade are never covered by an incoming coupon. */
-function isUninterruptible(route) {
-  return route.name === 'FirstLaunch' || route.name === 'Weld' || route.params?.isNewWeld;
+function blocksNewLinks(route) {
+  return route.name === 'FirstLaunch' || route.name === 'Weld';
+}
+
+/** A link that has waited for a weld does not cover that weld's grade either. */
+function blocksPendingLinks(route) {
+  return blocksNewLinks(route) || route.params?.isNewWeld;
 }
 
 /**
@@ -18,16 +22,19 @@ export function IncomingLinkHandler({ navigation, shouldOpenInitialUrl }) {
   useEffect(() => {
     const pendingUrls = [];
 
-    function openPendingUrls() {
-      if (!navigation.isReady() || navigation.getRootState().routes.some(isUninterruptible)) return;
+    function openUrlsUnless(isBlocking) {
+      if (!navigation.isReady() || navigation.getRootState().routes.some(isBlocking)) return;
       for (const url of new Set(pendingUrls.splice(0)))
         navigation.dispatch(StackActions.push('Import', { url }));
     }
 
     function handleUrl(url) {
-      if (url && isCouponUrl(url)) pendingUrls.push(url);
-      openPendingUrls();
+      if (!url || !isCouponUrl(url)) return;
+      pendingUrls.push(url);
+      openUrlsUnless(blocksNewLinks);
     }
+
+    const openPendingUrls = () => openUrlsUnless(blocksPendingLinks);
 
     if (shouldOpenInitialUrl) linking.getInitialUrl().then(handleUrl);
     const subscriptions = [
