@@ -5,16 +5,26 @@ import { Row } from '../../components/Row.js';
 import { useRepeatSetup } from '../../hooks/useRepeatSetup.js';
 import { useInterstitial } from './useInterstitial.js';
 
-function NextPassButton({ coupon }) {
+function DraftActions({ coupon: { id, completedPassCount } }) {
   const navigation = useNavigation();
 
-  function openNextPass() {
+  function openPass(nextPassIndex) {
     const isWeldOpen = navigation.getState().routes.some(({ name }) => name === 'Weld');
-    if (isWeldOpen) navigation.popTo('Weld', { nextPassIndex: coupon.completedPassCount }, { merge: true });
-    else navigation.replace('Weld', { couponId: coupon.id });
+    if (isWeldOpen) navigation.popTo('Weld', { nextPassIndex }, { merge: true });
+    else navigation.replace('Weld', { couponId: id, nextPassIndex });
   }
 
-  return <Button variant="primary" icon="flash" label="Next pass" onPress={openNextPass} />;
+  return (
+    <Row>
+      <Button label="Redo pass" onPress={() => openPass(completedPassCount - 1)} style={styles.button} />
+      <Button
+        variant="primary"
+        label="Next pass"
+        onPress={() => openPass(completedPassCount)}
+        style={styles.button}
+      />
+    </Row>
+  );
 }
 
 /** A weld is stored when it is judged, so Save only has to store it if that failed. */
@@ -33,7 +43,7 @@ export function InspectionActions({ coupon, isNewWeld, ensureSaved }) {
     navigation.replace('Weld', { setup });
   }
 
-  if (coupon.isDraft) return <NextPassButton coupon={coupon} />;
+  if (coupon.isDraft) return <DraftActions coupon={coupon} />;
   if (!isNewWeld) {
     const label = coupon.received ? 'Try this weld' : 'Run it again';
     return <Button variant="primary" icon="restart" label={label} onPress={repeatWeld} />;

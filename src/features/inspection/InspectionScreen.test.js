@@ -104,6 +104,12 @@ describe('between passes', () => {
     expect(getAdState(services).loadCount).toBe(0);
   });
 
+  test('Redo pass reopens the last pass of a draft that was opened from Home', async () => {
+    await renderCouponScreen('Inspection', draftWeld);
+    await pressControl('Redo pass');
+    expect(await screen.findByText('T-joint · Pass 1 of 3')).toBeOnTheScreen();
+  });
+
   test('Next pass resumes a draft that was opened from Home', async () => {
     const { navigation } = await renderCouponScreen('Inspection', draftWeld);
     await pressControl('Next pass');

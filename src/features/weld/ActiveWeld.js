@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,17 +35,20 @@ function FloatingCameraPreview({ tracking, hoodTopPx }) {
   );
 }
 
-/** `nextPassIndex` is set by Inspection's "Next pass". */
+/** `nextPassIndex` is the route parameter that Inspection's "Next pass" and "Redo pass" set. */
 export function ActiveWeld({ setup, storedWeld, nextPassIndex }) {
+  const navigation = useNavigation();
   const isActive = useIsFocused();
   const { session, tracking } = useWeldSession({ setup, storedWeld, isActive });
-  const { couponId, phase, passIndex } = useSelector(selectWeld);
+  const { couponId, phase } = useSelector(selectWeld);
   const [topSize, handleTopLayout] = useLayoutSize();
   const hoodTopPx = topSize?.heightPx ?? 0;
 
   useEffect(() => {
-    if (phase === 'pass_complete' && nextPassIndex === passIndex + 1) session.beginPass(nextPassIndex);
-  }, [nextPassIndex, passIndex, phase, session]);
+    if (nextPassIndex === undefined) return;
+    session.beginPass(nextPassIndex);
+    navigation.setParams({ nextPassIndex: undefined });
+  }, [navigation, nextPassIndex, session]);
 
   if (couponId !== session.draft.id) return null;
   return (

@@ -19,20 +19,26 @@ function getLeaveMessage(weld, finishedPassCount) {
   return hasUnfinishedBead(weld) ? `${keptText} The bead you're on will be lost.` : keptText;
 }
 
-/** Asks before the close button or Android's back button leaves a weld that has metal on it. */
+/**
+ * Asks before the close button or Android's back button leaves a pass that has metal on it. Between passes
+ * it leaves for Home, which offers to resume, instead of for the previous screen.
+ */
 export function LeaveGuard({ session, isActive }) {
   const navigation = useNavigation();
   const weld = useSelector(selectWeld);
   const [leaveAction, setLeaveAction] = useState(null);
   const finishedPassCount = session.draft.getPasses().length;
+  const needsConfirmation = weld.hasStruck || weld.hasSaveFailed;
 
-  usePreventRemove(isActive && (weld.hasStruck || weld.hasSaveFailed), ({ data: { action } }) => {
+  usePreventRemove(isActive && (needsConfirmation || finishedPassCount > 0), ({ data: { action } }) => {
     if (CONFIRMED_ACTION_TYPES.includes(action.type)) {
       navigation.dispatch(action);
-      return;
+    } else if (needsConfirmation) {
+      session.interruptPass();
+      setLeaveAction(action);
+    } else {
+      finishLater();
     }
-    session.interruptPass();
-    setLeaveAction(action);
   });
 
   function finishLater() {

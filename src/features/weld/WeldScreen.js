@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen.js';
 import { useCoupon } from '../../hooks/useCoupon.js';
 import { useHasMotionSensors } from '../../hooks/useHasMotionSensors.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useSettings } from '../../hooks/useSettings.js';
 import { ActiveWeld } from './ActiveWeld.js';
 import { createWeldDraft } from './session/weldDraft.js';
 
@@ -23,9 +24,11 @@ function FinishedWeldRedirect({ setup, storedWeld }) {
 
 function ResumedWeld({ couponId, nextPassIndex }) {
   const { weld } = useCoupon(couponId);
+  const { hand } = useSettings();
   // The session changes and can delete the stored draft, so only its first version is used.
   const [draftProps, setDraftProps] = useState(null);
-  if (weld && !draftProps) setDraftProps({ storedWeld: weld, setup: setupSchema.parse(weld.coupon) });
+  if (weld && !draftProps)
+    setDraftProps({ storedWeld: weld, setup: setupSchema.parse({ ...weld.coupon, hand }) });
 
   if (!draftProps) {
     return (

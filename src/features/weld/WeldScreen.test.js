@@ -79,6 +79,12 @@ test('a touch-off without motion offers a retry', async () => {
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
+test('the touch-off button stays, disabled, so that a second tap cannot reach "Skip"', async () => {
+  await openWeld({ permissionStatus: 'granted' });
+  await pressControl('Start touch-off');
+  expect(screen.getByRole('button', { name: 'Keep dipping' })).toBeDisabled();
+});
+
 test('a camera error before the weld offers gyro only', async () => {
   const { services } = await openWeld({ permissionStatus: 'granted' });
   await act(async () => services.camera.emitError(new Error('The camera is in use')));
@@ -184,6 +190,21 @@ test('"Finish later" returns to Home with the draft stored', async () => {
   expect(await act(() => services.repository.getDrafts())).toHaveLength(1);
 });
 
+test('closing between passes goes to Home, not back to Setup', async () => {
+  const storedWeld = createScriptedWeld({ ...TWO_PASSES, completedPassCount: 1 });
+  const { navigation, services } = await renderScreen('Setup');
+  await runAction(() => services.repository.saveWeld(storedWeld));
+  await runAction(() => navigation.navigate('Weld', { couponId: storedWeld.coupon.id }));
+  await pressControl('Close');
+  expect(getRouteNames(navigation)).toEqual(['Home']);
+});
+
+test('a resumed weld uses the hand that is set now', async () => {
+  const storedWeld = createScriptedWeld({ ...TWO_PASSES, hand: 'right', completedPassCount: 1 });
+  const { store } = await openWeld({ storedWeld, settings: { hand: 'left' } });
+  expect(store.getState().weld.setup.hand).toBe('left');
+});
+
 test('"Done" replaces the screen with the final inspection', async () => {
   const { navigation, services, getRoute } = await completePass();
   await pressControl('Done');
@@ -196,6 +217,29 @@ test('"Next pass" on the inspection between passes starts the next pass', async 
   await pressControl('Inspect');
   await pressControl('Next pass');
   expect(screen.getByText('T-joint · Pass 2 of 2')).toBeOnTheScreen();
+});
+
+test('"Redo pass" on the inspection between passes removes that pass', async () => {
+  const { services } = await completePass(TWO_PASSES);
+  await pressControl('Inspect');
+  await pressControl('Redo pass');
+  expect(screen.getByText('Hold to weld')).toBeOnTheScreen();
+  expect(await act(() => services.repository.getDrafts())).toHaveLength(0);
+});
+
+test('a pass that was redone from its inspection can be redone from there again', async () => {
+  const { runArc } = await completePass(TWO_PASSES);
+  await pressControl('Inspect');
+  await pressControl('Redo pass');
+  await runArc(7);
+  await pressControl('Inspect');
+  await pressControl('Redo pass');
+  expect(screen.getByText('Hold to weld')).toBeOnTheScreen();
+});
+
+test('the grip guide explains the pace marker', async () => {
+  await openWeld({ permissionStatus: 'granted' });
+  expect(screen.getByText('Keep pace')).toBeOnTheScreen();
 });
 
 test('the machine sheet changes the settings of the coming pass', async () => {

@@ -3,6 +3,7 @@ import { GripIllustration } from '../../../components/grip-illustration/GripIllu
 import { getGripInstructions } from '../../../components/grip-illustration/gripInstructions.js';
 import { IconList } from '../../../components/IconList.js';
 import { Text } from '../../../components/Text.js';
+import { useSettings } from '../../../hooks/useSettings.js';
 import { useUnits } from '../../../hooks/useUnits.js';
 
 const MAX_ILLUSTRATION_HEIGHT_FRACTION = 0.44;
@@ -11,9 +12,16 @@ const TOUCH_OFF_INSTRUCTION = {
   title: 'Touch off first',
   text: 'A few quick dips let the camera measure speed.',
 };
+const PACE_INSTRUCTION = {
+  icon: 'speedometer-medium',
+  title: 'Keep pace',
+  text: 'With the arc on, stay level with the blue markers.',
+};
 
 export function GripGuide({ setup, hasTouchOff }) {
   const instructions = getGripInstructions(setup, useUnits());
+  const { coachingOn } = useSettings();
+  const cameraInstructions = coachingOn ? [TOUCH_OFF_INSTRUCTION, PACE_INSTRUCTION] : [TOUCH_OFF_INSTRUCTION];
   const { height } = useWindowDimensions();
   return (
     <>
@@ -26,7 +34,7 @@ export function GripGuide({ setup, hasTouchOff }) {
       <Text role="heading" variant="title">
         Take your grip
       </Text>
-      <IconList items={hasTouchOff ? [...instructions, TOUCH_OFF_INSTRUCTION] : instructions} />
+      <IconList items={hasTouchOff ? [...instructions, ...cameraInstructions] : instructions} />
     </>
   );
 }
