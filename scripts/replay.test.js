@@ -1,9 +1,6 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { createRenderedSensorStream } from '../dev/simulated-phone/sensorStream.js';
+import { runScriptOnFiles } from '../dev/testing/runScript.js';
 import { computeEasing, createPoseSource } from '../dev/testing/trackerRig.js';
 
 const TRAVEL_MM = 10;
@@ -35,16 +32,12 @@ const RECORDING = renderRecording(2);
 
 function runReplay(overrides = {}) {
   const { manifest, imuText, frameBytes } = { ...RECORDING, ...overrides };
-  const directory = mkdtempSync(join(tmpdir(), 'replay-'));
-  try {
-    writeFileSync(join(directory, 'recording.json'), JSON.stringify({ ...RECORDING.manifest, ...manifest }));
-    writeFileSync(join(directory, 'imu.csv'), imuText);
-    if (frameBytes) writeFileSync(join(directory, 'frames.gray'), frameBytes);
-    const result = spawnSync(process.execPath, ['scripts/replay.js', directory], { encoding: 'utf8' });
-    return { ...result, rows: parse(result.stdout, { columns: true, cast: true }) };
-  } finally {
-    rmSync(directory, { recursive: true });
-  }
+  const result = runScriptOnFiles('scripts/replay.js', {
+    'recording.json': JSON.stringify({ ...RECORDING.manifest, ...manifest }),
+    'imu.csv': imuText,
+    ...(frameBytes && { 'frames.gray': frameBytes }),
+  });
+  return { ...result, rows: parse(result.stdout, { columns: true, cast: true }) };
 }
 
 test('prints the pose at each frame', () => {

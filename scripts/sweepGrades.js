@@ -2,12 +2,16 @@
 // bead model, a threshold or a limit. The tests cover a few rows of each check.
 // Usage: npm run sweep [-- seed]
 
-import { createChartSetup, createScriptedWeld, runScriptedArc } from '../dev/scripted-welder/scriptedWeld.js';
+import {
+  createChartSetup,
+  createScriptedWeld,
+  planFirstPass,
+  runScriptedArc,
+} from '../dev/scripted-welder/scriptedWeld.js';
 import { judgeWeld } from '../src/common/grading/judgement.js';
 import { createRandom } from '../src/common/math/random.js';
 import { getDoorChartRows } from '../src/common/welding/doorChart.js';
 import { JOINTS, JUDGES, POSITIONS } from '../src/common/welding/options.js';
-import { createSetupGeometry, planPass } from '../src/common/welding/passPlan.js';
 import {
   AIM_TOLERANCE_IN,
   ANGLE_TOLERANCE_DEG,
@@ -63,7 +67,7 @@ function measureGaugeInBandFraction(setup, targets, seed) {
 
 function checkRow(row, seed) {
   const setup = createChartSetup(row);
-  const targets = planPass({ setup, machine: setup.machine, geometry: createSetupGeometry(setup) });
+  const targets = planFirstPass(setup);
   const inBandFraction = measureGaugeInBandFraction(setup, targets, seed);
 
   function checkWeld(name, technique, isExpected) {
@@ -76,7 +80,7 @@ function checkRow(row, seed) {
     checkWeld(
       'Ideal technique earns A',
       {},
-      (weld) => weld.coupon.grade === 'A' && countPassingJudges(weld) === 3,
+      (weld) => weld.coupon.grade === 'A' && countPassingJudges(weld) === Object.keys(JUDGES).length,
     ),
     checkWeld(
       'Twice the speed fails with undercut',

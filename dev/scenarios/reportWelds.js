@@ -1,9 +1,7 @@
 // The welds behind the Inspection, Cut View and Run Log scenarios.
 
 import { createGradedWeld } from '../../src/common/grading/gradedWeld.js';
-import { createSetupGeometry } from '../../src/common/welding/passPlan.js';
-import { createPassRun } from '../../src/common/welding/run/passRun.js';
-import { createChartSetup, runScriptedArc } from '../scripted-welder/scriptedWeld.js';
+import { createChartSetup, createFirstPassRun, runScriptedArc } from '../scripted-welder/scriptedWeld.js';
 
 function createTechnique(faults) {
   return { tremorGain: 1, ...faults };
@@ -48,12 +46,7 @@ const BACK_STEP = { timeS: 20, durationS: 2.5, lengthMm: 28 };
 export function createBackStepWeld() {
   const seed = 1;
   const setup = createChartSetup();
-  const passRun = createPassRun({
-    setup,
-    machine: setup.machine,
-    geometry: createSetupGeometry(setup),
-    seed,
-  });
+  const passRun = createFirstPassRun(setup, seed);
   function addSample(sample, isArcOn) {
     const retreatMm =
       BACK_STEP.lengthMm * Math.exp(-(((sample.timeS - BACK_STEP.timeS) / BACK_STEP.durationS) ** 2));

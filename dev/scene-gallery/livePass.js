@@ -1,6 +1,4 @@
-import { createSetupGeometry } from '../../src/common/welding/passPlan.js';
-import { createPassRun } from '../../src/common/welding/run/passRun.js';
-import { createChartSetup } from '../scripted-welder/scriptedWeld.js';
+import { createChartSetup, createFirstPassRun } from '../scripted-welder/scriptedWeld.js';
 import { createScriptedWelder } from '../scripted-welder/scriptedWelder.js';
 
 const SAMPLE_INTERVAL_S = 1 / 30;
@@ -8,12 +6,7 @@ const SAMPLE_INTERVAL_S = 1 / 30;
 /** A first pass that the scripted welder advances on request. It takes the options of `createChartSetup`. */
 export function createLivePass({ technique = {}, seed = 1, ...setupOptions } = {}) {
   const setup = createChartSetup(setupOptions);
-  const passRun = createPassRun({
-    setup,
-    machine: setup.machine,
-    geometry: createSetupGeometry(setup),
-    seed,
-  });
+  const passRun = createFirstPassRun(setup, seed);
   const { durationS, getSample } = createScriptedWelder({ setup, targets: passRun.targets, technique, seed });
   const frame = { torch: getSample(0), isArcOn: false, hasStruck: false, paceDistanceMm: null };
 

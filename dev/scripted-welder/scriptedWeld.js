@@ -3,7 +3,7 @@
 import { createGradedWeld } from '../../src/common/grading/gradedWeld.js';
 import { computeSum } from '../../src/common/math/statistics.js';
 import { getDoorChartMachine, getDoorChartRow } from '../../src/common/welding/doorChart.js';
-import { createSetupGeometry } from '../../src/common/welding/passPlan.js';
+import { createSetupGeometry, planPass } from '../../src/common/welding/passPlan.js';
 import { createPassRun } from '../../src/common/welding/run/passRun.js';
 import { createScriptedWelder } from './scriptedWelder.js';
 
@@ -33,6 +33,14 @@ export function createChartSetup({
     torch: { neckBendDeg: 40, neckLengthIn: 4 },
     machine: { ...chartMachine, ...machine, fromDoorChart },
   };
+}
+
+export function planFirstPass(setup) {
+  return planPass({ setup, machine: setup.machine, geometry: createSetupGeometry(setup) });
+}
+
+export function createFirstPassRun(setup, seed = 1) {
+  return createPassRun({ setup, machine: setup.machine, geometry: createSetupGeometry(setup), seed });
 }
 
 /** Feeds `passRun` one whole arc and its release. `onSample` is called after each sample with the arc on. */

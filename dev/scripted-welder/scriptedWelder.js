@@ -4,7 +4,8 @@ import { createRandom } from '../../src/common/math/random.js';
 import { computeRamp, interpolateLinear } from '../../src/common/math/scalar.js';
 import { convertIpmToMmPerS, MM_PER_INCH } from '../../src/common/units/conversions.js';
 import { getCraterPauseS } from '../../src/common/welding/craters.js';
-import { createTremorAxis } from './handTremor.js';
+import { TARGET_STICKOUT_IN } from '../../src/common/welding/run/bands.js';
+import { createTremorAxis, TREMOR_DEG_PER_MM } from './handTremor.js';
 
 /** Duration of each change of speed. */
 const RAMP_S = 0.16;
@@ -12,7 +13,8 @@ const EXCURSION_BLEND_S = 0.6;
 /** Share of a weave cycle spent on each toe: 0.4 s at 0.6 Hz. */
 const TOE_PAUSE_FRACTION = 0.22;
 const DEFAULT_WEAVE_FREQUENCY_HZ = 0.6;
-const TREMOR_DEG_PER_MM = 0.7;
+/** 1 is a triangle wave, whose turns would need infinite acceleration. */
+const ZIGZAG_SHARPNESS = 0.98;
 
 /**
  * Ideal technique. `tremorGain` 1 is an ordinary hand.
@@ -23,7 +25,7 @@ function getDefaultTechnique(targets) {
     speedRatio: 1,
     travelDeg: targets.travelDeg,
     workOffsetDeg: 0,
-    stickoutIn: 7 / 16,
+    stickoutIn: TARGET_STICKOUT_IN,
     aimOffsetIn: 0,
     lengthRatio: 1,
     fillsCrater: true,
@@ -36,6 +38,7 @@ function getDefaultTechnique(targets) {
   };
 }
 
+/** Unlike in three's `smoothstep`, `start` may exceed `end`. */
 function computeSmoothStep(value, start, end) {
   const fraction = computeRamp(value, start, end);
   return fraction * fraction * (3 - 2 * fraction);
@@ -78,9 +81,9 @@ function getTravelMm(stretches, timeS) {
 /** Returns the weave's position from -1 to 1. Without toe pauses it is a zigzag with rounded turns. */
 function getWeavePosition({ weaveFrequencyHz, pausesAtToes }, timeS) {
   const sine = Math.sin(2 * Math.PI * weaveFrequencyHz * timeS);
-  if (!pausesAtToes) return Math.asin(0.98 * sine) / Math.asin(0.98);
-  const crossingRadians = Math.PI * (0.5 - TOE_PAUSE_FRACTION);
-  return 2 * computeSmoothStep(Math.asin(sine), -crossingRadians, crossingRadians) - 1;
+  if (!pausesAtToes) return Math.asin(ZIGZAG_SHARPNESS * sine) / Math.asin(ZIGZAG_SHARPNESS);
+  const crossingRad = Math.PI * (0.5 - TOE_PAUSE_FRACTION);
+  return 2 * computeSmoothStep(Math.asin(sine), -crossingRad, crossingRad) - 1;
 }
 
 /** The arc is on from 0 to `durationS`. `getSample` returns a TorchSample for any time, also outside that. */
@@ -88,20 +91,19 @@ export function createScriptedWelder({ setup, targets, technique: overrides = {}
   const technique = { ...getDefaultTechnique(targets), ...overrides };
   const excursion = { ...technique, ...technique.excursion };
   const stretches = planStretches(targets, technique);
-  const [, excursionStretch, { endS: stopS }] = stretches;
+  const [, excursionStretch, lastStretch] = stretches;
+  const stopS = lastStretch.endS;
   const random = createRandom(seed);
-  const [getDistanceTremor, getAimTremor, getStickoutTremor, getTravelTremor, getWorkTremor] = [
-    1,
-    1,
-    1,
-    TREMOR_DEG_PER_MM,
-    TREMOR_DEG_PER_MM,
-  ].map((scale) => createTremorAxis(random, scale * technique.tremorGain));
+  const getDistanceTremor = createTremorAxis(random, technique.tremorGain);
+  const getAimTremor = createTremorAxis(random, technique.tremorGain);
+  const getStickoutTremor = createTremorAxis(random, technique.tremorGain);
+  const getTravelTremor = createTremorAxis(random, TREMOR_DEG_PER_MM * technique.tremorGain);
+  const getWorkTremor = createTremorAxis(random, TREMOR_DEG_PER_MM * technique.tremorGain);
 
   function getExcursionWeight(timeS) {
-    const blendAt = (edgeS) =>
+    const computeBlend = (edgeS) =>
       computeSmoothStep(timeS - edgeS, -EXCURSION_BLEND_S / 2, EXCURSION_BLEND_S / 2);
-    return blendAt(excursionStretch.startS) - blendAt(excursionStretch.endS);
+    return computeBlend(excursionStretch.startS) - computeBlend(excursionStretch.endS);
   }
 
   function getWeaveMm(timeS) {

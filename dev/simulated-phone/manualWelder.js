@@ -4,6 +4,7 @@ import { Vector3 } from 'three';
 import { getJointAxes, START_STICKOUT_MM } from '../../src/common/tracking/torch/grip.js';
 import { createLowPassFilter } from '../../src/common/tracking/torch/lowPassFilter.js';
 import { convertIpmToMmPerS, MM_PER_INCH } from '../../src/common/units/conversions.js';
+import { TARGET_STICKOUT_IN } from '../../src/common/welding/run/bands.js';
 import { createSwitches } from '../switches.js';
 
 /** The sliders. Their defaults are ideal technique, and `keys` lower and raise each by one step. */
@@ -11,7 +12,7 @@ export const MANUAL_ADJUSTMENTS = {
   speedRatio: { initialValue: 1, min: 0.4, max: 2.5, step: 0.05, keys: ['C', 'V'] },
   travelOffsetDeg: { initialValue: 0, min: -25, max: 25, step: 1, keys: ['Q', 'E'] },
   workOffsetDeg: { initialValue: 0, min: -25, max: 25, step: 1, keys: ['Z', 'X'] },
-  stickoutIn: { initialValue: 7 / 16, min: 1 / 8, max: 1.25, step: 1 / 16, keys: ['F', 'R'] },
+  stickoutIn: { initialValue: TARGET_STICKOUT_IN, min: 1 / 8, max: 1.25, step: 1 / 16, keys: ['F', 'R'] },
 };
 
 /** How fast the hand follows a key or the mouse. */

@@ -4,8 +4,7 @@ import { createTorchSampler } from '../../src/common/tracking/torch/torchSampler
 import { getSurface } from '../../src/common/tracking/torch/grip.js';
 import { createTrackerFeed } from '../../src/common/tracking/torch/trackerFeed.js';
 import { createTracker } from '../../src/common/tracking/tracker.js';
-import { createSetupGeometry } from '../../src/common/welding/passPlan.js';
-import { createPassRun } from '../../src/common/welding/run/passRun.js';
+import { createFirstPassRun } from '../scripted-welder/scriptedWeld.js';
 import { computeGunPose } from '../simulated-phone/gunPose.js';
 import { IMU_INTERVAL_S } from '../simulated-phone/imuSynthesizer.js';
 import { createScriptedPass } from '../simulated-phone/scriptedPass.js';
@@ -22,12 +21,7 @@ const TOUCH_OFF_TIMEOUT_S = 10;
  */
 export function weldTrackedPass({ setup, technique, seed = 1, sensitivity, perturbPose }) {
   const surface = getSurface(setup);
-  const passRun = createPassRun({
-    setup,
-    machine: setup.machine,
-    geometry: createSetupGeometry(setup),
-    seed,
-  });
+  const passRun = createFirstPassRun(setup, seed);
   const { targets } = passRun;
   const script = createScriptedPass({ setup, targets, technique, seed });
   const hand = createSimulatedHand();

@@ -16,3 +16,8 @@ export async function measureMedianMs(operation, runCount = 5) {
   }
   return computeMedian(durationsMs);
 }
+
+/** Returns a suite's result for a duration. Without `limitMs` it is only reported. */
+export function createTimeResult(name, durationMs, limitMs) {
+  return { name, value: durationMs, unit: 'ms', limit: limitMs };
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DEFECT_TYPES } from '../grading/defectTypes.js';
+import { PASSING_GRADES } from '../grading/judgement.js';
 import { COUPON_LENGTH_IN } from '../welding/beadGeometry.js';
 import { getDoorChartRow } from '../welding/doorChart.js';
 import { JOINTS } from '../welding/options.js';
@@ -10,7 +11,6 @@ import { MAX_PASS_DURATION_S, packedPassSchema } from './packedPass.js';
 
 const MAX_DEFECT_COUNT = 3000;
 const MAX_FOCUS_TIP_LENGTH = 120;
-const PASSING_GRADES = ['A', 'B', 'C'];
 
 /** A Coupon without its id, paths, link and Received mark. Parsing strips them. */
 const sharedCouponSchema = setupSchema.extend({

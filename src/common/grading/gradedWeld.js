@@ -4,6 +4,7 @@ import { quantizeGeometry, quantizePass } from '../coupon-file/quantization.js';
 import { roundToStep } from '../math/scalar.js';
 import { computeSum } from '../math/statistics.js';
 import { isReadingEstimated } from '../welding/run/bands.js';
+import { DURATION_STEP_S } from '../welding/run/passRun.js';
 import { setupSchema } from '../welding/setupSchema.js';
 import { detectDefects } from './detection/defectDetection.js';
 import { judgeWeld } from './judgement.js';
@@ -12,6 +13,7 @@ import { computeTimeInBand } from './timeInBand.js';
 
 /** A briefer loss of the camera shows in the run log, but does not mark the whole coupon. */
 const MAX_ESTIMATED_FRACTION = 0.05;
+const TIME_IN_BAND_STEP = 0.001;
 
 function isSpeedEstimated(passes) {
   const samples = passes.flatMap((pass) => pass.samples);
@@ -39,8 +41,8 @@ export function createGradedWeld({ id, createdAt, setup, seed, isDraft = false, 
     seed,
     isDraft,
     completedPassCount: passes.length,
-    arcTimeS: roundToStep(computeSum(passes.map(({ durationS }) => durationS)), 0.01),
-    timeInBand: roundToStep(computeTimeInBand(passes).overall, 0.001),
+    arcTimeS: roundToStep(computeSum(passes.map(({ durationS }) => durationS)), DURATION_STEP_S),
+    timeInBand: roundToStep(computeTimeInBand(passes).overall, TIME_IN_BAND_STEP),
     isSpeedEstimated: isSpeedEstimated(passes),
     received: false,
     geometryPath: null,

@@ -6,7 +6,7 @@ import { DEFECT_TYPES } from './defectTypes.js';
 import { getJudgeLimits } from './judgeLimits.js';
 import { getWeldRequirements } from './weldRequirements.js';
 
-const PASSING_GRADES = ['A', 'B', 'C'];
+export const PASSING_GRADES = ['A', 'B', 'C'];
 /** A defect above this share of its limit is "at the limit". */
 const AT_LIMIT_RATIO = 0.75;
 

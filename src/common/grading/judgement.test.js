@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
+import { MM_PER_INCH } from '../units/conversions.js';
 import { DEFECT_TYPES } from './defectTypes.js';
 import { judgeWeld } from './judgement.js';
+
+const DEEP_UNDERCUT = { type: 'undercut', severity: 0.05 };
 
 /** A 5 in single-pass fillet with the given defects. */
 function createWeld(defects, { poreCount = 0, thicknessIn = 0.25 } = {}) {
@@ -30,10 +33,12 @@ test.each([
   });
 });
 
-test('one type out of limit in two locations earns D, and two types earn F', () => {
-  const undercut = { type: 'undercut', severity: 0.05 };
-  expect(getGrade('aws', [undercut, undercut])).toBe('D');
-  expect(getGrade('aws', [undercut, { type: 'cold_lap', severity: 0.004 }])).toBe('F');
+test('one type out of limit in two locations earns D', () => {
+  expect(getGrade('aws', [DEEP_UNDERCUT, DEEP_UNDERCUT])).toBe('D');
+});
+
+test('two types out of limit earn F', () => {
+  expect(getGrade('aws', [DEEP_UNDERCUT, { type: 'cold_lap', severity: 0.004 }])).toBe('F');
 });
 
 test.each([
@@ -53,7 +58,7 @@ test.each([
   [0.5, 0.5],
 ])('iso_c limits undercut in %f in plate to %f mm', (thicknessIn, limitMm) => {
   const getUndercutGrade = (depthMm) =>
-    getGrade('iso_c', [{ type: 'undercut', severity: depthMm / 25.4 }], { thicknessIn });
+    getGrade('iso_c', [{ type: 'undercut', severity: depthMm / MM_PER_INCH }], { thicknessIn });
   expect([limitMm - 0.01, limitMm + 0.01].map(getUndercutGrade)).toEqual(['C', 'D']);
 });
 

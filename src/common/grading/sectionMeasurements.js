@@ -43,10 +43,7 @@ export function getColumnRange({ columnSpacingMm }, minMm, maxMm) {
   ];
 }
 
-/**
- * Returns the largest `getValue(columnIndex)` between the toes and its column; 0
- * at the root if there is none.
- */
+/** Returns the largest positive `getValue(columnIndex)` between the toes, and its column; else 0 at the root. */
 function findMaxBetweenToes(geometry, { toeMinMm, toeMaxMm }, getValue) {
   const [firstIndex, lastIndex] = getColumnRange(geometry, toeMinMm, toeMaxMm);
   const max = { value: 0, columnIndex: ROOT_COLUMN_INDEX };

@@ -18,6 +18,10 @@ import { getGrooveOpeningMm } from './sectionMeasurements.js';
  * @property {number} minPenetrationMm
  */
 
+// The root must be fused this deep or, where that is less, to this fraction of the thickness.
+const MIN_PENETRATION_MM = 0.5;
+const SHEET_PENETRATION_RATIO = 0.2;
+
 function getRequiredSize(setup) {
   const { joint, thicknessIn } = setup;
   const row = getDoorChartRow(setup);
@@ -37,5 +41,6 @@ function getRequiredSize(setup) {
 /** @returns {WeldRequirements} For a WeldSetup or a Coupon. */
 export function getWeldRequirements(setup) {
   const thicknessMm = setup.thicknessIn * MM_PER_INCH;
-  return { ...getRequiredSize(setup), thicknessMm, minPenetrationMm: Math.min(0.5, 0.2 * thicknessMm) };
+  const minPenetrationMm = Math.min(MIN_PENETRATION_MM, SHEET_PENETRATION_RATIO * thicknessMm);
+  return { ...getRequiredSize(setup), thicknessMm, minPenetrationMm };
 }

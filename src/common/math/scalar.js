@@ -18,6 +18,14 @@ export function isInRange(value, range) {
   return value >= range.min && value <= range.max;
 }
 
+export function createRange(center, tolerance) {
+  return { min: center - tolerance, max: center + tolerance };
+}
+
+export function getRangeCenter({ min, max }) {
+  return (min + max) / 2;
+}
+
 /** Rounds to the nearest multiple of `step`, without binary floating-point residue. */
 export function roundToStep(value, step) {
   return Number((Math.round(value / step) * step).toPrecision(12));

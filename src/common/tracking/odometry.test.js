@@ -7,16 +7,16 @@ const MAX_SMOOTH_STEP_MM = 0.5;
 
 const getTravelMotion = (timeS) => ({ xMm: computeTravelMm(timeS, 0.5, SPEED_MM_PER_S) });
 const isBetween = (timeS, startS, endS) => timeS > startS && timeS < endS;
-const dropBetween = (startS, endS) => (input) => (isBetween(input.timeS, startS, endS) ? null : input);
-const coverBetween = (startS, endS) => (timeS) => ({ isCovered: isBetween(timeS, startS, endS) });
+const dropInputsBetween = (startS, endS) => (input) => (isBetween(input.timeS, startS, endS) ? null : input);
+const coverLensBetween = (startS, endS) => (timeS) => ({ isCovered: isBetween(timeS, startS, endS) });
 const moveHand = (radiusPx) => (timeS) => ({
   hand: timeS > 3.5 ? { xPx: 180 * (timeS - 3.5) - radiusPx, yPx: 80, radiusPx } : null,
 });
 
 test.each([
-  ['a covered lens', { getConditions: coverBetween(3.6, 4.8) }],
-  ['dropped frames', { mapFrame: dropBetween(3.6, 4.4) }],
-  ['a gap in IMU samples', { mapSample: dropBetween(3.6, 4.2) }],
+  ['a covered lens', { getConditions: coverLensBetween(3.6, 4.8) }],
+  ['dropped frames', { mapFrame: dropInputsBetween(3.6, 4.4) }],
+  ['a gap in IMU samples', { mapSample: dropInputsBetween(3.6, 4.2) }],
   ['a hand moving through the view', { getConditions: moveHand(45) }],
   ['a hand that fills the view', { getConditions: moveHand(85) }],
 ])('travel continues through %s without a jump', (_, disturbance) => {
@@ -31,7 +31,7 @@ test.each([
 
 test('a change of height behind a covered lens is made up gradually', () => {
   const getMotion = (timeS) => ({ heightMm: 200 + 4 * computeEasing(timeS, 1.5, 2.5) });
-  const rig = createTrackerRig({ getMotion, getConditions: coverBetween(1, 2.5) });
+  const rig = createTrackerRig({ getMotion, getConditions: coverLensBetween(1, 2.5) });
   rig.advanceTo(1);
   const { displacement, maxStepMm } = rig.advanceTo(4);
 
@@ -54,9 +54,9 @@ describe('after the app was suspended while the phone moved', () => {
       pitchDeg: 30 * computeEasing(timeS, 1.5, 3),
     });
     const suspension = {
-      mapFrame: dropBetween(1, 4),
-      mapSample: dropBetween(1, 4),
-      getConditions: coverBetween(1, 4),
+      mapFrame: dropInputsBetween(1, 4),
+      mapSample: dropInputsBetween(1, 4),
+      getConditions: coverLensBetween(1, 4),
     };
     const rig = createTrackerRig({ getMotion, ...suspension });
     rig.advanceTo(0.9);
@@ -83,7 +83,7 @@ describe('after the phone was carried elsewhere with its lens covered', () => {
       isTouchingOff: isBetween(timeS, 0.5, 4.5),
       xMm: 400 * computeEasing(timeS, 6, 7),
     });
-    const rig = createTrackerRig({ getMotion, getConditions: coverBetween(5.2, 7.2) });
+    const rig = createTrackerRig({ getMotion, getConditions: coverLensBetween(5.2, 7.2) });
     rig.advanceTo(5);
     rig.tracker.finishTouchOff();
     const { start, end } = rig.advanceTo(8.5);

@@ -19,7 +19,7 @@ test('tremor is not quiet', () => {
   expect(isQuietAfter({ durationS: 1, jitter: 0.01 })).toBe(false);
 });
 
-test('tremor more than half a second ago is forgotten', () => {
+test('tremor more than half a second ago is outside the window', () => {
   expect(isQuietAfter({ durationS: 1, jitter: 0.5 }, { startS: 1, durationS: 0.6 })).toBe(true);
 });
 

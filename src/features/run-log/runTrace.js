@@ -1,9 +1,10 @@
 // Turns one pass's RunSamples into the shapes of a graph against distance.
 
 import { computeRamp, interpolateLinear } from '../../common/math/scalar.js';
-import { computeMedian, computeQuantile } from '../../common/math/statistics.js';
+import { computeQuantile } from '../../common/math/statistics.js';
 import { formatPoint } from '../../common/math/svgPath.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
+import { computeMaxIntervalMs } from '../../common/welding/run/arcBreaks.js';
 import { getBandSide, isReadingEstimated, RUN_VARIABLES } from '../../common/welding/run/bands.js';
 
 /** Readings far beyond this quantile lie along the graph's edge, so that one spike cannot flatten the rest. */
@@ -12,8 +13,6 @@ const OUTLIER_FRACTION = 0.02;
 const MIN_MARGIN_BAND_WIDTHS = 0.6;
 const PLOT_INSET_PX = 6;
 const MIN_STEP_PX = 1;
-/** An arc that restarts after a gap this many times the usual sample interval starts a new line. */
-const RESTART_INTERVAL_RATIO = 2.5;
 const MAX_READING_OFFSET_IN = 0.25;
 
 /** Returns the values at the `top` and `bottom` of a variable's graph. They always hold the band. */
@@ -53,8 +52,7 @@ export function getReadingState(sample, variable, bands) {
  * Points under a pixel apart are merged.
  */
 export function createTracePaths(samples, { variable, bands, range, size }) {
-  const intervalsMs = samples.map(({ tMs }, index) => tMs - samples[Math.max(0, index - 1)].tMs);
-  const maxIntervalMs = RESTART_INTERVAL_RATIO * computeMedian(intervalsMs);
+  const maxIntervalMs = computeMaxIntervalMs(samples);
   const paths = { inBand: '', outOfBand: '', estimated: '' };
   let last = null;
   samples.forEach((sample, index) => {
@@ -63,7 +61,8 @@ export function createTracePaths(samples, { variable, bands, range, size }) {
       computeRamp(sample.distIn, 0, COUPON_LENGTH_IN) * size.widthPx,
       getValueYPx(sample[RUN_VARIABLES[variable].field], range, size.heightPx),
     ];
-    if (!last || intervalsMs[index] > maxIntervalMs) paths[state] += `M${formatPoint(point)}`;
+    const isArcStart = index === 0 || sample.tMs - samples[index - 1].tMs > maxIntervalMs;
+    if (isArcStart) paths[state] += `M${formatPoint(point)}`;
     else if (state !== last.state) paths[state] += `M${formatPoint(last.point)}`;
     else if (Math.hypot(point[0] - last.point[0], point[1] - last.point[1]) < MIN_STEP_PX) return;
     paths[state] += `L${formatPoint(point)}`;

@@ -9,6 +9,11 @@ import { judgeWeld } from '../judgement.js';
 
 const SECTION_SPACING_IN = SECTION_SPACING_MM / MM_PER_INCH;
 
+/** Porosity is located by its pores' centres, and a pore also shows in the next section. */
+const POROSITY_MARGIN_IN = SECTION_SPACING_IN;
+/** Covers the rounding of a defect's stored ends. */
+const ROUNDING_MARGIN_IN = SECTION_SPACING_IN / 4;
+
 /** Wider than the bare plate that a full-length bead leaves at each end of the coupon. */
 const SNAP_DISTANCE_IN = 0.5;
 
@@ -42,8 +47,7 @@ export function selectOnePerType(defects) {
 export function findDefectsAt(defects, distanceIn) {
   return selectOnePerType(
     defects.filter(({ type, startIn, endIn }) => {
-      // Porosity is located by its pores' centres, and a pore also shows in the next section.
-      const marginIn = SECTION_SPACING_IN * (type === 'porosity' ? 1 : 0.25);
+      const marginIn = type === 'porosity' ? POROSITY_MARGIN_IN : ROUNDING_MARGIN_IN;
       return distanceIn >= startIn - marginIn && distanceIn <= endIn + marginIn;
     }),
   );

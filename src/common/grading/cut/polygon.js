@@ -3,6 +3,9 @@
  * @typedef {Point[]} Outline A counter-clockwise polygon whose last point joins its first.
  */
 
+/** The four-point scheme's weights are (-1, 9, 9, -1) / 16. */
+const INNER_POINTS_WEIGHT = 9 / 8;
+
 /** Returns the part of `outline` to the left of the line from `start` to `end` (Sutherland-Hodgman). */
 export function clipToHalfPlane(outline, start, end) {
   const directionX = end[0] - start[0];
@@ -49,6 +52,6 @@ export function subdivideCurve(points) {
     const next = points[index + 1];
     if (!next) return [point];
     const outerMidpoint = interpolatePoint(points[index - 1] ?? point, points[index + 2] ?? next, 0.5);
-    return [point, interpolatePoint(outerMidpoint, interpolatePoint(point, next, 0.5), 9 / 8)];
+    return [point, interpolatePoint(outerMidpoint, interpolatePoint(point, next, 0.5), INNER_POINTS_WEIGHT)];
   });
 }

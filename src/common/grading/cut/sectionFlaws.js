@@ -1,4 +1,4 @@
-// The discontinuities that a cut exposes. Whether they count as defects is decided in ../, not here.
+// The discontinuities that a cut exposes. Whether they count as defects is decided in ../detection.
 
 import { interpolateLinear } from '../../math/scalar.js';
 import { ROOT_COLUMN_INDEX, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
@@ -30,11 +30,15 @@ const TOES = [
     inward: -1,
   },
 ];
+/** An undercut's deepest point lies within this distance of its toe. */
 const UNDERCUT_SEARCH_MM = 2;
+// An overlap's lip: its radius over the overlap's width, and at most over the bead's height.
 const LIP_RADIUS_PER_WIDTH = 0.7;
 const MAX_LIP_RADIUS_PER_HEIGHT = 0.22;
 /** A lip merges into the face this share of the bead's width in from the toe. */
 const LIP_REACH_RATIO = 0.2;
+/** Above 1, so that the lip's inner end is hidden below the face. */
+const LIP_DEPTH_PER_RADIUS = 1.2;
 const UNFUSED_LINE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
 /** Returns the deepest point of the groove beside a toe, or null if a later pass filled the groove. */
@@ -60,17 +64,18 @@ function createLip(geometry, pass, [toe, next], offsetMm) {
     LIP_RADIUS_PER_WIDTH * Math.abs(offsetMm),
     MAX_LIP_RADIUS_PER_HEIGHT * beadHeightMm,
   );
-  const noseAngle = Math.atan2(next[1] - toe[1], next[0] - toe[0]) + (Math.sign(offsetMm) * Math.PI) / 4;
+  const noseAngleRad = Math.atan2(next[1] - toe[1], next[0] - toe[0]) + (Math.sign(offsetMm) * Math.PI) / 4;
   const nose = [
-    toe[0] + Math.SQRT2 * radiusMm * Math.cos(noseAngle),
-    toe[1] + Math.SQRT2 * radiusMm * Math.sin(noseAngle),
+    toe[0] + Math.SQRT2 * radiusMm * Math.cos(noseAngleRad),
+    toe[1] + Math.SQRT2 * radiusMm * Math.sin(noseAngleRad),
   ];
   const mergeMm = interpolateLinear(
     pass.toeMinMm,
     pass.toeMaxMm,
     offsetMm > 0 ? LIP_REACH_RATIO : 1 - LIP_REACH_RATIO,
   );
-  const mergeHeightMm = interpolateHeightMm(geometry, pass.ceilingMm, mergeMm) - 1.2 * radiusMm;
+  const mergeHeightMm =
+    interpolateHeightMm(geometry, pass.ceilingMm, mergeMm) - LIP_DEPTH_PER_RADIUS * radiusMm;
   return { axis: [nose, convertFaceToPlateFrame(geometry.joint, mergeMm, mergeHeightMm)], radiusMm };
 }
 

@@ -9,6 +9,11 @@ import { projectPoint } from './sectionView.js';
 const GRAIN_COUNT = 260;
 const MAX_GRAIN_COUNT_PER_PASS = 170;
 const COARSE_GRAIN_FRACTION = 0.3;
+// The grains' shape is chosen by eye. Lengths are fractions of the distance from the fusion line to the crown.
+const MIN_GRAIN_LENGTH = 0.3;
+const GRAIN_LENGTH_SPREAD = 0.65;
+const GRAIN_CONTROL_RATIO = 0.25;
+const GRAIN_END_RATIO = 0.9;
 
 /** Each grain keeps its random values in every section, so the pattern does not flicker during a drag. */
 const GRAINS = createGrains();
@@ -17,7 +22,7 @@ function createGrains() {
   const { sampleUniform } = createRandom(1);
   return Array.from({ length: MAX_GRAIN_COUNT_PER_PASS }, () => ({
     offset: sampleUniform(),
-    length: 0.3 + 0.65 * sampleUniform(),
+    length: MIN_GRAIN_LENGTH + GRAIN_LENGTH_SPREAD * sampleUniform(),
     isCoarse: sampleUniform() < COARSE_GRAIN_FRACTION,
   }));
 }
@@ -28,10 +33,10 @@ function measureDistance(start, end) {
 
 /** A columnar grain grows square to the fusion line, then bends toward the last metal to freeze. */
 function formatGrain(start, [normalX, normalY], crown, length) {
-  const reachPx = 0.25 * length * measureDistance(start, crown);
-  const straightControl = interpolatePoint(start, crown, 0.25 * length);
+  const reachPx = GRAIN_CONTROL_RATIO * length * measureDistance(start, crown);
+  const straightControl = interpolatePoint(start, crown, GRAIN_CONTROL_RATIO * length);
   const control = [straightControl[0] + normalX * reachPx, straightControl[1] + normalY * reachPx];
-  const end = interpolatePoint(control, crown, 0.9 * length * length);
+  const end = interpolatePoint(control, crown, GRAIN_END_RATIO * length * length);
   return `M${formatPoint(start)}Q${formatPoint(control)} ${formatPoint(end)}`;
 }
 

@@ -12,7 +12,9 @@ import { MIN_METAL_MM } from './sectionColumns.js';
  * @typedef {{ widthPx: number, heightPx: number, pxPerMm: number, rootXPx: number, rootYPx: number }} SectionView
  */
 
+/** Bounds the zoom on the smallest beads. */
 const MIN_HALF_WIDTH_MM = 2;
+/** How much of a groove's backing bar is in the picture. */
 const BACKING_DEPTH_MM = 3.5;
 
 /** A thick plate may run out of the picture, so that a small bead on it stays large. */

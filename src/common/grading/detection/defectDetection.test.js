@@ -1,7 +1,9 @@
-import { createChartSetup, createScriptedWeld } from '../../../../dev/scripted-welder/scriptedWeld.js';
+import {
+  createChartSetup,
+  createFirstPassRun,
+  createScriptedWeld,
+} from '../../../../dev/scripted-welder/scriptedWeld.js';
 import { createScriptedWelder } from '../../../../dev/scripted-welder/scriptedWelder.js';
-import { createSetupGeometry } from '../../welding/passPlan.js';
-import { createPassRun } from '../../welding/run/passRun.js';
 import { createGradedWeld } from '../gradedWeld.js';
 import { createInspectionReport } from '../inspectionReport.js';
 
@@ -9,18 +11,10 @@ const TWO_PASS_GROOVE = { joint: 'v_groove', thicknessIn: 0.125 };
 
 const getTypes = (weld) => [...new Set(weld.defects.map(({ type }) => type))];
 
-/**
- * Welds one pass of a 1/8 in T-joint as separate arcs, each `[startDistanceMm,
- * endDistanceMm, technique]`.
- */
-function weldArcs(arcs) {
+/** Welds one pass of a 1/8 in T-joint as separate arcs, each `[startDistanceMm, endDistanceMm, technique]`. */
+function weldArcs(...arcs) {
   const setup = createChartSetup({ thicknessIn: 0.125 });
-  const passRun = createPassRun({
-    setup,
-    machine: setup.machine,
-    geometry: createSetupGeometry(setup),
-    seed: 1,
-  });
+  const passRun = createFirstPassRun(setup);
   arcs.forEach(([startDistanceMm, endDistanceMm, technique], arcIndex) => {
     const targets = { ...passRun.targets, startDistanceMm, endDistanceMm };
     const { durationS, getSample } = createScriptedWelder({ setup, targets, technique });
@@ -33,53 +27,36 @@ function weldArcs(arcs) {
 }
 
 test('a restart in the crater clears it', () => {
-  expect(
-    weldArcs([
-      [8, 70, { fillsCrater: false }],
-      [69, 144],
-    ]).defects,
-  ).toEqual([]);
+  expect(weldArcs([8, 70, { fillsCrater: false }], [69, 144]).defects).toEqual([]);
 });
 
 test('a restart ahead of the crater leaves the crater and an unwelded gap', () => {
-  expect(
-    weldArcs([
-      [8, 70, { fillsCrater: false }],
-      [82, 144],
-    ]).defects,
-  ).toEqual([
+  expect(weldArcs([8, 70, { fillsCrater: false }], [82, 144]).defects).toEqual([
     expect.objectContaining({ type: 'crater', worstAtIn: expect.closeTo(2.7, 0) }),
     expect.objectContaining({ type: 'incomplete_length', worstAtIn: expect.closeTo(3, 0) }),
   ]);
 });
 
 test('a restart that only touches a filled crater fails', () => {
-  expect(
-    weldArcs([
-      [8, 70],
-      [77, 144],
-    ]).coupon,
-  ).toMatchObject({ passed: false, focusTip: 'Restart in the crater' });
+  expect(weldArcs([8, 70], [77, 144]).coupon).toMatchObject({
+    passed: false,
+    focusTip: 'Restart in the crater',
+  });
 });
 
 test('a length welded twice counts once', () => {
-  expect(
-    weldArcs([
-      [10, 48.1],
-      [22.7, 60.8],
-    ]).passes[0].lengthIn,
-  ).toBeCloseTo(2, 1);
+  expect(weldArcs([10, 48.1], [22.7, 60.8]).passes[0].lengthIn).toBeCloseTo(2, 1);
 });
 
 test('a pass of taps too short to score is still graded', () => {
   const tap = { speedRatio: 3, fillsCrater: false };
-  const weld = weldArcs([20, 40, 60].map((startMm) => [startMm, startMm + 5, tap]));
+  const weld = weldArcs(...[20, 40, 60].map((startMm) => [startMm, startMm + 5, tap]));
   expect(weld.passes[0].samples).toEqual([]);
   expect(createInspectionReport(weld).passed).toBe(false);
 });
 
 test('a pass beside the coupon leaves the whole joint unwelded', () => {
-  expect(weldArcs([[8, 144, { aimOffsetIn: 3 }]]).defects).toEqual([
+  expect(weldArcs([8, 144, { aimOffsetIn: 3 }]).defects).toEqual([
     expect.objectContaining({ type: 'incomplete_length', startIn: 0, endIn: 6 }),
   ]);
 });

@@ -24,12 +24,10 @@ import { GAUGE_RESOLUTION_MM } from './sizeChecks.js';
 
 /** An estimate from technique is not reliable over a shorter stretch. */
 const MIN_ESTIMATED_LENGTH_IN = 1 / 4;
-/**
- * The smallest sizes that count.
- * On sheet less matters, so each is also capped at a share of the thickness.
- */
+// The smallest sizes that count. Each is capped at a fraction of the thickness, which matters on sheet.
 const MIN_TOE_FAULT = { sizeMm: 0.003 * MM_PER_INCH, thicknessRatio: 0.05 };
 const MIN_CRATER = { sizeMm: GAUGE_RESOLUTION_MM, thicknessRatio: 0.2 };
+// The joint is missed where the melted zone is this far off the aim line, for at least this length.
 const MAX_AIM_ERROR_MM = MM_PER_INCH / 4;
 const MIN_MISSED_LENGTH_IN = 1 / 4;
 /** Closer pores are reported as one cluster. */

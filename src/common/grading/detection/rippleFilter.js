@@ -5,7 +5,8 @@ import { clampValue, isInRange } from '../../math/scalar.js';
 import { computeMean } from '../../math/statistics.js';
 import { countSections } from './sectionSeries.js';
 
-const WINDOW_COUNT = countSections(1);
+const WINDOW_IN = 1;
+const WINDOW_SECTION_COUNT = countSections(WINDOW_IN);
 /** A section's area over the mean around it. Outside this range it is a neck or a lump, not a ripple. */
 const RIPPLE_AREA_RATIO = { min: 0.7, max: 1.55 };
 
@@ -24,15 +25,15 @@ function averageMeasurements(sections) {
  */
 export function createRippleFilter(sections) {
   const judgedSections = sections.filter(Boolean);
-  const lastStartIndex = Math.max(0, judgedSections.length - WINDOW_COUNT);
+  const lastStartIndex = Math.max(0, judgedSections.length - WINDOW_SECTION_COUNT);
   const means = sections.map((section) => {
     if (!section) return null;
     const startIndex = clampValue(
-      judgedSections.indexOf(section) - Math.floor(WINDOW_COUNT / 2),
+      judgedSections.indexOf(section) - Math.floor(WINDOW_SECTION_COUNT / 2),
       0,
       lastStartIndex,
     );
-    return averageMeasurements(judgedSections.slice(startIndex, startIndex + WINDOW_COUNT));
+    return averageMeasurements(judgedSections.slice(startIndex, startIndex + WINDOW_SECTION_COUNT));
   });
 
   return function measureSizesMm(getSizeMm) {

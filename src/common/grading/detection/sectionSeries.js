@@ -5,8 +5,10 @@ import { MM_PER_INCH } from '../../units/conversions.js';
 import { COUPON_LENGTH_IN, SECTION_COUNT, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
 
 const SECTION_SPACING_IN = SECTION_SPACING_MM / MM_PER_INCH;
+// Stored resolution of a Defect's positions and of its size.
 const POSITION_STEP_IN = 0.01;
 const SIZE_STEP_IN = 0.0001;
+/** A size above this fraction of the largest counts as equal to it. */
 const NEAR_WORST_RATIO = 0.98;
 /** Closer stretches of one defect are reported as one. */
 const MERGE_DISTANCE_IN = 1 / 8;
@@ -43,10 +45,7 @@ export function createExtent({ firstIndex, lastIndex }, worstIndex, sizeMm) {
   };
 }
 
-/**
- * Returns the middle one of the sections near the largest size, so an even defect
- * is pinned at its centre.
- */
+/** Returns the middle one of the sections near the largest size, which is the centre of an even defect. */
 export function findWorstIndex(sizesMm, { firstIndex, lastIndex }) {
   const rangeSizesMm = sizesMm.slice(firstIndex, lastIndex + 1);
   const thresholdMm = NEAR_WORST_RATIO * Math.max(...rangeSizesMm);

@@ -12,6 +12,7 @@ const SLOWEST_SOUND_SPEED_RATIO = 0.8;
 const FASTEST_SOUND_SPEED_RATIO = 1.25;
 /** A fillet's crown is a small difference between two areas, so it varies more than its legs do. */
 const CROWN_MARGIN_RATIO = 0.5;
+// Both are inside the aws limits of 1/8 in, so that a fault is reported before it fails.
 const MAX_SOUND_CAP_MM = (3 / 32) * MM_PER_INCH;
 const MAX_SOUND_LEG_DIFFERENCE_MM = MM_PER_INCH / 16;
 

@@ -1,14 +1,15 @@
 // What the hand and the machine were doing over part of a pass, and how far each was from its band.
 
+import { getRangeCenter } from '../../math/scalar.js';
 import { computeMean } from '../../math/statistics.js';
+import { MS_PER_S, SECONDS_PER_MINUTE } from '../../units/conversions.js';
 import { getDoorChartRanges } from '../../welding/doorChart.js';
+import { computeMaxIntervalMs } from '../../welding/run/arcBreaks.js';
 import { getTargetBands, isReadingEstimated, RUN_VARIABLES } from '../../welding/run/bands.js';
 
 /** About the puddle's reach: the arc shapes a section from this far away. */
 const NEARBY_DISTANCE_IN = 0.2;
-/** A longer interval between samples is a break in the arc. */
-const MAX_SAMPLE_INTERVAL_MS = 350;
-const MS_PER_MINUTE = 60_000;
+const MS_PER_MINUTE = MS_PER_S * SECONDS_PER_MINUTE;
 const MACHINE_SETTINGS = ['volts', 'wireSpeedIpm', 'gasCfh'];
 
 /**
@@ -21,7 +22,7 @@ const MACHINE_SETTINGS = ['volts', 'wireSpeedIpm', 'gasCfh'];
  */
 
 function createCondition(value, band, isEstimated = false) {
-  const target = (band.min + band.max) / 2;
+  const target = getRangeCenter(band);
   return { value, band, target, deviation: (value - target) / (band.max - target), isEstimated };
 }
 
@@ -35,17 +36,11 @@ export function summarizeConditions(coupon, pass, samples) {
   for (const name of MACHINE_SETTINGS) conditions[name] = createCondition(pass.machine[name], ranges[name]);
   for (const [variable, band] of Object.entries(getTargetBands(pass.targets))) {
     const values = samples.map((sample) => sample[RUN_VARIABLES[variable].field]);
-    const value = values.length > 0 ? computeMean(values) : (band.min + band.max) / 2;
+    const value = values.length > 0 ? computeMean(values) : getRangeCenter(band);
     const isEstimated = samples.some((sample) => isReadingEstimated(sample, variable));
     conditions[variable] = createCondition(value, band, isEstimated);
   }
   return conditions;
-}
-
-/** Returns the position of each stop of the arc, the last one included. */
-export function findStopsIn(samples) {
-  const isStop = ({ tMs }, index) => (samples[index + 1]?.tMs ?? Infinity) - tMs > MAX_SAMPLE_INTERVAL_MS;
-  return samples.filter(isStop).map(({ distIn }) => distIn);
 }
 
 function findNearbySamples(samples, distanceIn) {
@@ -55,25 +50,23 @@ function findNearbySamples(samples, distanceIn) {
 }
 
 /** Returns the speed from one sample's position to the next, or null if no two are consecutive. */
-function measureLocalSpeedIpm(samples) {
+function measureLocalSpeedIpm(samples, maxIntervalMs) {
   let travelIn = 0;
   let durationMs = 0;
   for (let index = 1; index < samples.length; index++) {
     const intervalMs = samples[index].tMs - samples[index - 1].tMs;
-    if (intervalMs > MAX_SAMPLE_INTERVAL_MS) continue;
+    if (intervalMs > maxIntervalMs) continue;
     travelIn += samples[index].distIn - samples[index - 1].distIn;
     durationMs += intervalMs;
   }
   return durationMs > 0 ? Math.max(0, (travelIn * MS_PER_MINUTE) / durationMs) : null;
 }
 
-/**
- * The logged speed is a long average that hides a brief stall or lunge, so speed
- * is measured locally here.
- */
+/** The logged speed is a long average that hides a brief change, so speed is measured locally here. */
 export function getConditionsAt(coupon, pass, distanceIn) {
   const samples = findNearbySamples(pass.samples, distanceIn);
   const conditions = summarizeConditions(coupon, pass, samples);
   const { value, band, isEstimated } = conditions.speed;
-  return { ...conditions, speed: createCondition(measureLocalSpeedIpm(samples) ?? value, band, isEstimated) };
+  const localSpeedIpm = measureLocalSpeedIpm(samples, computeMaxIntervalMs(pass.samples));
+  return { ...conditions, speed: createCondition(localSpeedIpm ?? value, band, isEstimated) };
 }

@@ -81,10 +81,7 @@ const PUDDLE_CUES = {
   unequal_legs: 'The puddle should climb both plates evenly.',
 };
 
-/**
- * Returns the out-of-band condition that is furthest toward causing the defect, or
- * null if all were in band.
- */
+/** Returns the out-of-band condition that is furthest toward causing the defect, or null if there is none. */
 function findStrongestDeviation(weld, defect) {
   // Every pass adds to the finished size.
   const passes = DEFECT_TYPES[defect.type].isSizeCheck ? weld.passes : [weld.passes[defect.passIndex]];
@@ -111,19 +108,7 @@ function explainHabit(name, { coupon }, defect, units) {
   };
 }
 
-/**
- * Returns the defect's Advice, with the cause's `name` (a run variable, machine setting or habit),
- * its `passIndex`, and `isEstimated` if it rests on an estimated reading.
- */
-export function explainDefect(weld, defect, units) {
-  const certainHabit = findCertainHabit(weld, defect);
-  if (certainHabit) return explainHabit(certainHabit, weld, defect, units);
-
-  const deviation = findStrongestDeviation(weld, defect);
-  const likelyHabit = deviation?.strength >= 1 ? null : findLikelyHabit(weld, defect);
-  if (likelyHabit || !deviation) return explainHabit(likelyHabit ?? 'uneven_hand', weld, defect, units);
-
-  const { name, conditions, pass } = deviation;
+function explainDeviation({ name, conditions, pass }, weld, defect, units) {
   const advice = getDeviationAdvice(name, { conditions, coupon: weld.coupon, pass, units });
   const cue = name in RUN_VARIABLES && PUDDLE_CUES[defect.type];
   const correctionText = cue ? `${advice.correctionText} ${cue}` : advice.correctionText;
@@ -134,4 +119,20 @@ export function explainDefect(weld, defect, units) {
     ...advice,
     correctionText,
   };
+}
+
+/**
+ * Returns the defect's Advice, with the cause's `name` (a run variable, machine setting or habit),
+ * its `passIndex`, and `isEstimated` if it rests on an estimated reading.
+ */
+export function explainDefect(weld, defect, units) {
+  const certainHabit = findCertainHabit(weld, defect);
+  if (certainHabit) return explainHabit(certainHabit, weld, defect, units);
+
+  const deviation = findStrongestDeviation(weld, defect);
+  const isPastOnset = deviation !== null && deviation.strength >= 1;
+  const likelyHabit = isPastOnset ? null : findLikelyHabit(weld, defect);
+  if (likelyHabit) return explainHabit(likelyHabit, weld, defect, units);
+  if (deviation) return explainDeviation(deviation, weld, defect, units);
+  return explainHabit('uneven_hand', weld, defect, units);
 }

@@ -1,7 +1,7 @@
 // The words for a reading or machine setting that was too low or too high.
 
 import { roundToStep } from '../../math/scalar.js';
-import { convertIpmToMmPerS, MM_PER_INCH } from '../../units/conversions.js';
+import { SECONDS_PER_MINUTE } from '../../units/conversions.js';
 import {
   formatDistance,
   formatGasFlow,
@@ -20,14 +20,16 @@ import { JOINTS } from '../../welding/options.js';
  * @property {string} correctionText What to do next time.
  */
 
+const PACE_STEP_S = 0.5;
+
 function formatBand({ min, max }, formatValue, units) {
   return `${formatValue(min, units).value}–${formatValue(max, units).text}`;
 }
 
 /** A pace that can be counted: "an inch every 7 seconds". */
 function formatPace(speedIpm, units) {
-  const secondsPerInch = MM_PER_INCH / convertIpmToMmPerS(speedIpm);
-  return `${units === 'in' ? 'an inch' : formatDistance(1, units).text} every ${roundToStep(secondsPerInch, 0.5)} seconds`;
+  const inchText = units === 'in' ? 'an inch' : formatDistance(1, units).text;
+  return `${inchText} every ${roundToStep(SECONDS_PER_MINUTE / speedIpm, PACE_STEP_S)} seconds`;
 }
 
 function adviseOnSpeed({ value, band, target, deviation }, { units }) {

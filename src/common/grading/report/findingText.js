@@ -32,6 +32,7 @@ const CHART_BEAD_SIZE_SUFFIXES = {
   convexity: 'too high',
 };
 const FRACTION_DENOMINATOR = 64;
+const ROUNDING_TOLERANCE = 1e-6;
 /** A gap this small needs more decimals than a position does. */
 const MAX_SMALL_GAP_MM = MM_PER_INCH / 4;
 
@@ -43,7 +44,7 @@ function formatSize(sizeMm, units) {
 function formatLimitSize(sizeMm, units) {
   const sizeIn = sizeMm / MM_PER_INCH;
   const stepCount = sizeIn * FRACTION_DENOMINATOR;
-  const isFraction = units === 'in' && Math.abs(stepCount - Math.round(stepCount)) < 1e-6;
+  const isFraction = units === 'in' && Math.abs(stepCount - Math.round(stepCount)) < ROUNDING_TOLERANCE;
   return isFraction ? formatShopLength(sizeIn, units, FRACTION_DENOMINATOR).text : formatSize(sizeMm, units);
 }
 

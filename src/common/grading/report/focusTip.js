@@ -13,7 +13,9 @@ import { getDeviationAdvice } from './deviationAdvice.js';
 
 /** Tremor alone can take a reading out of band for this share of a run. */
 const TREMOR_TIME_FRACTION = 0.1;
+/** Keeps a brief excursion from reading "0% of the time". */
 const MIN_SHOWN_FRACTION = 0.01;
+/** An excursion ties with the longest one from this fraction of its duration. */
 const TIE_RATIO = 0.95;
 /** With this share of its out-of-band time on each side, a variable is unsteady and not off to one side. */
 const UNSTEADY_SIDE_FRACTION = 0.3;

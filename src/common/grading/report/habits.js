@@ -5,7 +5,7 @@ import { MM_PER_INCH } from '../../units/conversions.js';
 import { COUPON_LENGTH_IN, getSectionIndex } from '../../welding/beadGeometry.js';
 import { getDoorChartRow } from '../../welding/doorChart.js';
 import { predictFillFraction } from '../../welding/jointFill.js';
-import { findStopsIn } from './conditions.js';
+import { findStopsIn } from '../../welding/run/arcBreaks.js';
 
 const SHORTFALL_TYPES = ['undersize', 'underfill'];
 const EXCESS_TYPES = ['oversize', 'convexity', 'excess_reinforcement'];

@@ -5,9 +5,9 @@ import { Vector3 } from 'three';
 import { RADIANS_PER_DEGREE } from '../../math/scalar.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { JOINTS } from '../../welding/options.js';
+import { TARGET_STICKOUT_IN } from '../../welding/run/bands.js';
 
-/** The middle of the 3/8 to 1/2 in band. */
-export const START_STICKOUT_MM = (7 / 16) * MM_PER_INCH;
+export const START_STICKOUT_MM = TARGET_STICKOUT_IN * MM_PER_INCH;
 
 /** The hand holds the middle of the phone, which is about this far below a typical rear camera. */
 const CAMERA_TO_HAND_MM = 50;

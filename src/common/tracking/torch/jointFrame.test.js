@@ -6,6 +6,7 @@ import {
   turnDirection,
   UPRIGHT_GRIP,
 } from '../../../../dev/testing/torchRig.js';
+import { MM_PER_INCH } from '../../units/conversions.js';
 import { START_STICKOUT_MM } from './grip.js';
 
 const DIAGONAL = Math.SQRT1_2;
@@ -199,6 +200,6 @@ test('following a sloping bench keeps the stickout', () => {
   expectReadings(sample, { stickoutMm: START_STICKOUT_MM });
 });
 
-test('pushing the gun into the plate leaves a positive stickout', () => {
-  expect(createTorchRig().holdPose({ offsetMm: { down: 80 } }).stickoutMm).toBeGreaterThan(0);
+test('pushing the gun into the plate leaves the least stickout, 1/16 in', () => {
+  expect(createTorchRig().holdPose({ offsetMm: { down: 80 } }).stickoutMm).toBe(MM_PER_INCH / 16);
 });

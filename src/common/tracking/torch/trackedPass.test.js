@@ -1,7 +1,7 @@
 // The whole sensing chain: rendered frames and IMU samples, the tracker, and the torch sampler.
 
 import { Euler, Quaternion, Vector3 } from 'three';
-import { createTremorAxis } from '../../../../dev/scripted-welder/handTremor.js';
+import { createTremorAxis, TREMOR_DEG_PER_MM } from '../../../../dev/scripted-welder/handTremor.js';
 import { createChartSetup } from '../../../../dev/scripted-welder/scriptedWeld.js';
 import { weldTrackedPass } from '../../../../dev/testing/trackedPass.js';
 import { createGradedWeld } from '../../grading/gradedWeld.js';
@@ -45,7 +45,7 @@ test.each(CASES)('a known motion gives the right readings: $joint, $position, $h
 function createOrdinaryTremor(seed) {
   const random = createRandom(seed);
   const positionAxes = [0, 1, 2].map(() => createTremorAxis(random, 1));
-  const rotationAxes = [0, 1, 2].map(() => createTremorAxis(random, 0.7 * RADIANS_PER_DEGREE));
+  const rotationAxes = [0, 1, 2].map(() => createTremorAxis(random, TREMOR_DEG_PER_MM * RADIANS_PER_DEGREE));
   return ({ position, orientation }, timeS) => {
     position.add(new Vector3(...positionAxes.map((getOffset) => getOffset(timeS))));
     const rotation = new Euler(...rotationAxes.map((getAngle) => getAngle(timeS)));

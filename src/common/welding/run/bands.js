@@ -1,5 +1,7 @@
 // The five technique variables and the bands that they are scored against.
 
+import { createRange, getRangeCenter } from '../../math/scalar.js';
+
 /**
  * `field` is the variable's name in a RunSample and `step` its stored resolution.
  * `isEstimatedWithoutCamera` marks the variables that the gyro alone cannot measure.
@@ -16,19 +18,16 @@ export const SPEED_TOLERANCE_RATIO = 0.15;
 export const ANGLE_TOLERANCE_DEG = 5;
 export const AIM_TOLERANCE_IN = 3 / 32;
 export const STICKOUT_BAND_IN = { min: 3 / 8, max: 1 / 2 };
-
-function createBand(center, tolerance) {
-  return { min: center - tolerance, max: center + tolerance };
-}
+export const TARGET_STICKOUT_IN = getRangeCenter(STICKOUT_BAND_IN);
 
 /** Returns `{ [variable]: { min, max } }` in RunSample units, for one pass's PassTargets. */
 export function getTargetBands(targets) {
   return {
-    speed: createBand(targets.speedIpm, targets.speedIpm * SPEED_TOLERANCE_RATIO),
-    travel_angle: createBand(targets.travelDeg, ANGLE_TOLERANCE_DEG),
-    work_angle: createBand(targets.workDeg, ANGLE_TOLERANCE_DEG),
+    speed: createRange(targets.speedIpm, targets.speedIpm * SPEED_TOLERANCE_RATIO),
+    travel_angle: createRange(targets.travelDeg, ANGLE_TOLERANCE_DEG),
+    work_angle: createRange(targets.workDeg, ANGLE_TOLERANCE_DEG),
     stickout: STICKOUT_BAND_IN,
-    aim: createBand(0, AIM_TOLERANCE_IN),
+    aim: createRange(0, AIM_TOLERANCE_IN),
   };
 }
 

@@ -9,6 +9,8 @@ import { createRunRecorder } from './runRecorder.js';
 
 /** A shorter bead is discarded and not inspected. */
 export const MIN_BEAD_LENGTH_IN = 1;
+export const DURATION_STEP_S = 0.01;
+const LENGTH_STEP_IN = 0.01;
 
 /** Measures how much of the coupon's length the arc has crossed, counting each part once. */
 function createCoverageMeter() {
@@ -23,7 +25,7 @@ function createCoverageMeter() {
     }
   }
 
-  const getLengthIn = () => roundToStep((coveredCount * SECTION_SPACING_MM) / MM_PER_INCH, 0.01);
+  const getLengthIn = () => roundToStep((coveredCount * SECTION_SPACING_MM) / MM_PER_INCH, LENGTH_STEP_IN);
   return { addTravel, getLengthIn };
 }
 
@@ -51,7 +53,7 @@ export function createPassRun({ setup, machine, geometry, seed }) {
 
   /** More samples may follow, for a restart in the crater. */
   function getResult() {
-    const durationS = roundToStep(arcTimeS, 0.01);
+    const durationS = roundToStep(arcTimeS, DURATION_STEP_S);
     const samples = recorder.getSamples();
     return {
       pass: { index, lengthIn: getLengthIn(), durationS, machine, targets, samples },

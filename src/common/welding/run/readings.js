@@ -2,7 +2,7 @@
 // The run log centres the same windows, so that it shows each change where it happened.
 
 import { clampValue, computeRamp, interpolateLinear, roundToStep } from '../../math/scalar.js';
-import { convertIpmToMmPerS, convertMmPerSToIpm, MM_PER_INCH } from '../../units/conversions.js';
+import { convertIpmToMmPerS, convertMmPerSToIpm, MM_PER_INCH, MS_PER_S } from '../../units/conversions.js';
 import { RUN_VARIABLES } from './bands.js';
 import { computeFieldMean, fitSpeedMmPerS, getWindowPoints, POINT_INTERVAL_S } from './torchTrace.js';
 
@@ -16,9 +16,11 @@ const PAUSE_TOLERANCE_MM = 1;
 const SPEED_WINDOW_MM = MM_PER_INCH;
 /** The live speed starts at the target, and is wholly measured once this share of its window has passed. */
 const SPEED_SETTLING_FRACTION = 0.75;
+/** Averages out tremor, and still shows a drift off the line promptly. */
 const STRINGER_AIM_WINDOW_S = 1.2;
 /** The weave detector needs up to a cycle and a half of a slow weave. */
 const WEAVE_LOOKAHEAD_POINT_COUNT = Math.round(6 / POINT_INTERVAL_S);
+/** Bounds the stored speed when the tip jumps. */
 const MAX_SPEED_IPM = 999;
 const DISTANCE_STEP_IN = 0.001;
 
@@ -92,7 +94,7 @@ export function createRunSamples(arcPoints, targets, passStartS) {
     const aimWindowS = getAimWindowS(targets, findWeaveCycleS(points, index));
     const aimPoints = getWindowPoints(points, point.timeS, aimWindowS);
     const sample = {
-      tMs: Math.round(1000 * (point.timeS - passStartS)),
+      tMs: Math.round(MS_PER_S * (point.timeS - passStartS)),
       speedIpm: measureSpeedIpm(getWindowPoints(points, point.timeS, getSpeedWindowS(targets))),
       aimOffsetIn: computeFieldMean(aimPoints, 'aimOffsetMm') / MM_PER_INCH,
     };

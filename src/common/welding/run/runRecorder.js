@@ -1,7 +1,7 @@
 // Keeps one pass's live readings and its run log.
 
-import { MM_PER_INCH } from '../../units/conversions.js';
-import { STICKOUT_BAND_IN } from './bands.js';
+import { MM_PER_INCH, MS_PER_S } from '../../units/conversions.js';
+import { TARGET_STICKOUT_IN } from './bands.js';
 import {
   computeLiveAimIn,
   computeLiveSpeedIpm,
@@ -26,7 +26,7 @@ function createInitialReadings(targets) {
     speedIpm: 0,
     travelDeg: targets.travelDeg,
     workDeg: targets.workDeg,
-    stickoutIn: (STICKOUT_BAND_IN.min + STICKOUT_BAND_IN.max) / 2,
+    stickoutIn: TARGET_STICKOUT_IN,
     aimOffsetIn: 0,
     trackingSource: 'camera',
     isSpeedEstimated: false,
@@ -55,7 +55,7 @@ export function createRunRecorder(targets) {
     if (!currentArc.hasReachedEnd) readings.speedIpm = computeLiveSpeedIpm(trace.points, targets);
     if (sample.distanceMm >= targets.endDistanceMm - END_ZONE_MM) currentArc.hasReachedEnd = true;
     readings.aimOffsetIn = computeLiveAimIn(trace.points, targets);
-    readings.tMs = Math.round(1000 * (sample.timeS - arcs[0].startS));
+    readings.tMs = Math.round(MS_PER_S * (sample.timeS - arcs[0].startS));
   }
 
   function addSample(sample, isArcOn) {

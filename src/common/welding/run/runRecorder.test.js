@@ -36,27 +36,28 @@ function getInBandFraction(samples, variable, targets = STRINGER) {
   return samples.filter((sample) => !getBandSide(sample, variable, bands)).length / samples.length;
 }
 
-test.each([20, 60])(
-  'a known motion sampled at %i Hz gives the five readings, ten times a second',
-  (sampleRateHz) => {
-    const technique = {
-      speedRatio: 1.5,
-      travelDeg: -8,
-      workOffsetDeg: 7,
-      stickoutIn: 0.6,
-      aimOffsetIn: -0.1,
-    };
-    const { samples } = recordRun({ technique, sampleRateHz });
-    expect(samples[40]).toMatchObject({
-      speedIpm: 18,
-      travelDeg: -8,
-      workDeg: 52,
-      stickoutIn: 0.6,
-      aimOffsetIn: -0.1,
-    });
-    expect(samples[50].tMs - samples[40].tMs).toBe(1000);
-  },
-);
+test.each([20, 60])('a known motion sampled at %i Hz gives the five readings', (sampleRateHz) => {
+  const technique = {
+    speedRatio: 1.5,
+    travelDeg: -8,
+    workOffsetDeg: 7,
+    stickoutIn: 0.6,
+    aimOffsetIn: -0.1,
+  };
+  const { samples } = recordRun({ technique, sampleRateHz });
+  expect(samples[40]).toMatchObject({
+    speedIpm: 18,
+    travelDeg: -8,
+    workDeg: 52,
+    stickoutIn: 0.6,
+    aimOffsetIn: -0.1,
+  });
+});
+
+test.each([20, 60])('a run sampled at %i Hz is logged ten times a second', (sampleRateHz) => {
+  const { samples } = recordRun({ sampleRateHz });
+  expect(samples[50].tMs - samples[40].tMs).toBe(1000);
+});
 
 test.each([1, 2, 3])(
   'tremor alone leaves each gauge green 90%% of the time on a slow weave (seed %i)',
@@ -124,10 +125,16 @@ test('a very long pass is thinned to the sample limit and still reaches its end'
   expect(samples.at(-1).distIn).toBeGreaterThan(5.7);
 });
 
-test('motion with the arc off moves the gauges and is not logged', () => {
+describe('motion with the arc off', () => {
   const { getSample } = createScriptedWelder({ setup: { thicknessIn: 0.25 }, targets: STRINGER });
   const recorder = createRunRecorder(STRINGER);
   for (let index = 0; index < 60; index++) recorder.addSample(getSample(index / 30), false);
-  expect(recorder.readings.speedIpm).toBeCloseTo(12, 1);
-  expect(recorder.getSamples()).toEqual([]);
+
+  test('moves the gauges', () => {
+    expect(recorder.readings.speedIpm).toBeCloseTo(12, 1);
+  });
+
+  test('is not logged', () => {
+    expect(recorder.getSamples()).toEqual([]);
+  });
 });

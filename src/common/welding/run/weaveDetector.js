@@ -4,6 +4,8 @@
 const MIN_SWING_MM = 2.5;
 /** A slower swing is drift, and is scored as aim. */
 const MAX_CYCLE_S = 4;
+/** Three reversals span one whole cycle. */
+const KEPT_REVERSAL_COUNT = 3;
 
 export function createWeaveDetector() {
   const reversalTimesS = [];
@@ -14,7 +16,7 @@ export function createWeaveDetector() {
   function recordReversal(timeS, offsetMm, newDirection) {
     // The first swing starts on the centre line, so it is not part of a whole cycle.
     if (direction !== 0) reversalTimesS.push(timeS);
-    if (reversalTimesS.length > 3) reversalTimesS.shift();
+    if (reversalTimesS.length > KEPT_REVERSAL_COUNT) reversalTimesS.shift();
     direction = newDirection;
     minOffsetMm = offsetMm;
     maxOffsetMm = offsetMm;
