@@ -14,5 +14,10 @@ export function TouchGuard() {
     const timeoutId = setTimeout(() => setIsGuarding(false), GUARD_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, []);
-  return isGuarding && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
+  return isGuarding && <View onStartShouldSetResponder={() => true} style={styles.guard} />;
 }
+
+const styles = StyleSheet.create({
+  // On Android, gestures pass through a view whose background is absent or fully transparent.
+  guard: { ...StyleSheet.absoluteFill, backgroundColor: '#00000001' },
+});
