@@ -1,6 +1,7 @@
 // The three judges. Each table is a simplified model and is not official. docs/grading.md explains the rows.
 
 import { MM_PER_INCH } from '../units/conversions.js';
+import { isSheet } from '../welding/jointProfile.js';
 import { THROAT_PER_LEG } from './sectionMeasurements.js';
 
 /**
@@ -24,12 +25,16 @@ const LIMITS_OF_ALL_JUDGES = {
   incomplete_length: NOT_ALLOWED,
 };
 
-/** A bead with no code size is compared with the door chart's: at least 80% as wide, at most 130% as high. */
-function getChartBeadLimits({ sizeRule, widthMm, heightMm }) {
+/**
+ * A bead with no code size is compared with the door chart's: at least 80% as wide, at most 130% as high.
+ * On sheet it may be 145% as high, because its short puddle does not even out hand tremor.
+ */
+function getChartBeadLimits({ sizeRule, thicknessMm, widthMm, heightMm }) {
   if (sizeRule !== 'chart_bead') return {};
+  const maxExcessHeightRatio = isSheet({ thicknessIn: thicknessMm / MM_PER_INCH }) ? 0.45 : 0.3;
   return {
     undersize: { maxSizeMm: 0.2 * widthMm },
-    convexity: { maxSizeMm: 0.3 * heightMm },
+    convexity: { maxSizeMm: maxExcessHeightRatio * heightMm },
     oversize: NEVER_FAILS,
   };
 }
