@@ -6,6 +6,8 @@ const LIBRARY_WARNING_PATTERNS = [
   /`useNativeDriver` is not supported/,
   // @react-three/fiber
   /THREE\.Clock: This module has been deprecated/,
+  // WatermelonDB's IndexedDB adapter, in a new browser profile
+  /Deleting database failed because it's blocked/,
   // Software WebGL
   /GPU stall due to ReadPixels/,
   /WEBGL_lose_context extension not supported/,
