@@ -5,7 +5,7 @@ import { predictFillFraction } from '../../common/welding/jointFill.js';
 import { JOINTS } from '../../common/welding/options.js';
 
 /** A weld with more than this multiple of the chart's own metal is an overfill. */
-const OVERFILL_RATIO = 1.2;
+const OVERFILL_RATIO = 1.1;
 
 export function getSuitabilityWarning(setup) {
   if (getDoorChartRow(setup).isRecommended) return null;
@@ -13,7 +13,7 @@ export function getSuitabilityWarning(setup) {
     title: 'An unusual choice',
     message:
       setup.joint === 'v_groove'
-        ? 'Plate this thin is normally welded with square edges, not bevelled.'
+        ? 'Plate this thin is normally welded with square edges, not beveled.'
         : 'Sheet metal is normally welded downhill. Going up, it burns through easily.',
   };
 }
@@ -22,7 +22,7 @@ export function getPassCountWarning(setup) {
   if (JOINTS[setup.joint].maxPassCount === 1) return null;
   const passCount = computeSum(getDoorChartRow(setup).beadsPerLayer);
   const chartSetup = { ...setup, passCount, machine: getDoorChartMachine(setup) };
-  const message = `At its own wire speed, the chart uses ${formatPassCount(chartSetup.passCount)}.`;
+  const message = `The chart says ${formatPassCount(chartSetup.passCount)}, at its wire speed.`;
   const fillFraction = predictFillFraction(setup);
   if (fillFraction < 1)
     return { title: `${formatPassCount(setup.passCount)} won't fill this joint`, message };
