@@ -9,6 +9,11 @@ const NOMINAL_IMU_TO_CAMERA_MM = new Vector3(10, 30, 0);
 const CAPACITY = 512;
 /** How long a sample's angular rate and force stay valid when no sample follows. */
 const SAMPLE_VALIDITY_S = 0.04;
+/**
+ * A longer gap clears the history. Gravity's second integral grows with the square of the gap, and
+ * would leave no floating-point precision for the motion.
+ */
+const MAX_INTEGRATED_GAP_S = 10;
 
 const createEntry = () => ({
   timeS: 0,
@@ -32,6 +37,7 @@ export function createImuHistory() {
   const leverArm = new Vector3();
   const orientation = new Quaternion();
   let sampleCount = 0;
+  let newestTimeS = -Infinity;
 
   /** Returns the last entry at or before `timeS`, or the oldest. */
   function findEntry(timeS) {
@@ -74,8 +80,15 @@ export function createImuHistory() {
     return getImuPosition(timeS, target).add(leverArm);
   }
 
+  function clearHistory() {
+    sampleCount = 0;
+    entries[0] = createEntry();
+  }
+
   /** Records the attitude filter's state after its sample at `timeS`. */
   function addSample(timeS, attitude) {
+    if (timeS - newestTimeS > MAX_INTEGRATED_GAP_S) clearHistory();
+    newestTimeS = timeS;
     const entry = entries[sampleCount % CAPACITY];
     entry.force.copy(attitude.specificForce).multiplyScalar(MM_PER_M);
     if (sampleCount > 0) {

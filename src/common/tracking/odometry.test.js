@@ -75,6 +75,43 @@ describe('after the app was suspended while the phone moved', () => {
   });
 });
 
+describe.each([
+  ['half a minute', 30],
+  ['a month', 30 * 24 * 3600],
+])('after the app was suspended for %s with the phone in the grip', (_, gapS) => {
+  let suspension;
+  let travel;
+  beforeAll(() => {
+    const insertGap = (input) => (input.timeS > 5.5 ? { ...input, timeS: input.timeS + gapS } : input);
+    const rig = createTrackerRig({
+      gyroBias: [0.002, -0.002, 0.002],
+      getMotion: (timeS) => ({
+        isTouchingOff: isBetween(timeS, 0.5, 4.5),
+        xMm: computeTravelMm(timeS, 6.5, SPEED_MM_PER_S),
+      }),
+      mapSample: insertGap,
+      mapFrame: insertGap,
+    });
+    rig.advanceTo(5.4);
+    suspension = rig.advanceTo(7);
+    travel = rig.advanceTo(8);
+  });
+
+  test('gyro bias has not turned the orientation', () => {
+    const { start, end } = suspension;
+
+    expect(start.orientation.angleTo(end.orientation) / RADIANS_PER_DEGREE).toBeLessThan(0.5);
+  });
+
+  test('the scale still counts as measured', () => {
+    expect(travel.end.isScaleMeasured).toBe(true);
+  });
+
+  test('travel is smooth', () => {
+    expect(travel.maxStepMm).toBeLessThan(MAX_SMOOTH_STEP_MM);
+  });
+});
+
 describe('after the phone was carried elsewhere with its lens covered', () => {
   let state;
   beforeAll(() => {

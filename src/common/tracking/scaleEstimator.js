@@ -50,13 +50,21 @@ export function createScaleEstimator({ poseFilter, imuHistory, travelHistory }) 
     if (estimator.isMeasured && isTouchOffFinished) touchOff = null;
   }
 
-  /** Call when the phone is certainly in the grip. It has no effect on a scale that dips have given. */
-  function assumeWorkingHeight() {
-    if (pose.isScaleFitted) return;
+  function scaleToWorkingHeight() {
     const scaleFactor = estimator.workingHeightMm / pose.heightMm;
     multiplyScale(pose, scaleFactor);
     touchOff?.multiplyScale(scaleFactor);
     meanHeightMm = pose.heightMm;
+  }
+
+  /**
+   * Call when the phone is certainly in the grip. It has no effect on a scale that dips have given.
+   * Without a fix the height is dead-reckoned and can be 0 or negative, so the change waits for one.
+   */
+  function assumeWorkingHeight(hasFix) {
+    if (pose.isScaleFitted) return;
+    if (hasFix) scaleToWorkingHeight();
+    else unscaledSinceS = pose.timeS;
   }
 
   function updateWorkingHeight() {
@@ -64,7 +72,7 @@ export function createScaleEstimator({ poseFilter, imuHistory, travelHistory }) 
     if (unscaledSinceS === null) {
       if (pose.isScaleFitted && !touchOff) setWorkingHeight(pose.heightMm);
     } else if (pose.timeS - unscaledSinceS > SETTLING_TIME_S) {
-      assumeWorkingHeight();
+      scaleToWorkingHeight();
       unscaledSinceS = null;
     }
   }
@@ -91,8 +99,8 @@ export function createScaleEstimator({ poseFilter, imuHistory, travelHistory }) 
     invalidateScale();
   }
 
-  function finishTouchOff() {
-    if (!isTouchOffFinished) assumeWorkingHeight();
+  function finishTouchOff(hasFix) {
+    if (!isTouchOffFinished) assumeWorkingHeight(hasFix);
     isTouchOffFinished = true;
     touchOff = null;
   }

@@ -83,3 +83,15 @@ test('assumeWorkingHeight corrects a scale that was assumed at reading height', 
 
   expect(getHeightError(advanceTo(2.5).end.heightMm)).toBeLessThan(0.01);
 });
+
+test('assumeWorkingHeight behind a covered lens takes effect once the camera has a fix', () => {
+  const { tracker, advanceTo } = createTrackerRig({
+    getMotion: (timeS) => ({ heightMm: HEIGHT_MM + 250 * (1 - computeEasing(timeS, 1, 1.6)) }),
+    getConditions: (timeS) => ({ isCovered: timeS > 0.9 && timeS < 1.7 }),
+    assumedHeightMm: HEIGHT_MM,
+  });
+  advanceTo(1.4);
+  tracker.assumeWorkingHeight();
+
+  expect(getHeightError(advanceTo(3).end.heightMm)).toBeLessThan(0.01);
+});

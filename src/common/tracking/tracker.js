@@ -156,7 +156,7 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     addFrame,
     getFramePose,
     restartTouchOff,
-    finishTouchOff: scaleEstimator.finishTouchOff,
-    assumeWorkingHeight: scaleEstimator.assumeWorkingHeight,
+    finishTouchOff: () => scaleEstimator.finishTouchOff(odometry.hasFix()),
+    assumeWorkingHeight: () => scaleEstimator.assumeWorkingHeight(odometry.hasFix()),
   };
 }

@@ -18,6 +18,7 @@ export function createPropagator({ pose, covariance, attitude, imuHistory }) {
   const startValue = new Vector3();
   const endValue = new Vector3();
   const staticForce = new Vector3();
+  const worldBias = new Vector3();
 
   /** Gravity and accelerometer bias: the part of the specific force that is not motion. */
   function getStaticForce() {
@@ -77,7 +78,11 @@ export function createPropagator({ pose, covariance, attitude, imuHistory }) {
     predictDisplacement(timeS, pose.displacement);
     if (pose.isCoasting) approachGravity(intervalS);
     else integrateVelocity(timeS, step);
-    applyWorldRotation(pose.gyroToWorld, pose.gyroBias.clone().applyQuaternion(pose.orientation), -intervalS);
+    // The gyro is not integrated across a gap, so its bias adds no rotation there.
+    if (step.hasSamples) {
+      worldBias.copy(pose.gyroBias).applyQuaternion(pose.orientation);
+      applyWorldRotation(pose.gyroToWorld, worldBias, -intervalS);
+    }
     propagateRotationUncertainty(covariance, pose, step);
     pose.timeS = timeS;
     refreshDerivedFields(pose, imuHistory);

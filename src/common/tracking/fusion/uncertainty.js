@@ -127,8 +127,9 @@ export function moveUncertaintyToKeyframe(covariance, { velocity, angularVelocit
 }
 
 export function propagateRotationUncertainty(covariance, pose, { intervalS, hasSamples }) {
+  const integratedS = hasSamples ? intervalS : 0;
   for (const axis of AXES) {
-    setAxisVector(axis, -intervalS).applyQuaternion(pose.orientation);
+    setAxisVector(axis, -integratedS).applyQuaternion(pose.orientation);
     addToVector(covariance, STATE_INDEX.rotation, STATE_INDEX.gyroBias + axis, transitionColumn);
   }
   const density = hasSamples
