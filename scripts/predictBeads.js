@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { measureSection } from '../src/common/grading/sectionMeasurements.js';
 import { COUPON_LENGTH_MM } from '../src/common/welding/beadGeometry.js';
 import { MELTING_POINT_C } from '../src/common/welding/beadSize.js';
-import { simulatePlateBead } from '../src/common/welding/plateBead.js';
+import { simulatePlateBead } from '../src/common/welding/simulation/plateBead.js';
 import { numericCellSchema, readCsvFile, runCommand } from './lib/command.js';
 
 const ABSOLUTE_ZERO_C = -273.15;

@@ -3,8 +3,8 @@
 import { createRandom } from '../../src/common/math/random.js';
 import { computeRamp, interpolateLinear } from '../../src/common/math/scalar.js';
 import { convertIpmToMmPerS, MM_PER_INCH } from '../../src/common/units/conversions.js';
-import { getCraterPauseS } from '../../src/common/welding/craters.js';
 import { TARGET_STICKOUT_IN } from '../../src/common/welding/run/bands.js';
+import { getCraterPauseS } from '../../src/common/welding/simulation/craters.js';
 import { createTremorAxis, TREMOR_DEG_PER_MM } from './handTremor.js';
 
 /** Duration of each change of speed. */

@@ -11,7 +11,7 @@ import {
   SECTION_SPACING_MM,
 } from '../../src/common/welding/beadGeometry.js';
 import { createSetupGeometry, planPass } from '../../src/common/welding/passPlan.js';
-import { createPassSimulation } from '../../src/common/welding/passSimulation.js';
+import { createPassSimulation } from '../../src/common/welding/simulation/passSimulation.js';
 import { createChartSetup, runScriptedArc } from '../scripted-welder/scriptedWeld.js';
 
 /** Enough to follow a weave, and a third of the app's rate, which keeps the tests quick. */

@@ -13,6 +13,11 @@ export function computeRamp(value, start, end) {
   return clampValue((value - start) / (end - start), 0, 1);
 }
 
+/** `computeRamp` for a named `{ start, end }`. It is written out because the bead model's hot loops call it. */
+export function evaluateRamp(value, { start, end }) {
+  return Math.min(1, Math.max(0, (value - start) / (end - start)));
+}
+
 /** @param {{ min: number, max: number }} range Inclusive at both ends. */
 export function isInRange(value, range) {
   return value >= range.min && value <= range.max;

@@ -1,4 +1,4 @@
-import { clampValue } from '../math/scalar.js';
+import { clampValue, evaluateRamp } from '../math/scalar.js';
 import { convertIpmToMmPerS, MM_PER_INCH } from '../units/conversions.js';
 
 const WIRE_DIAMETER_MM = 0.03 * MM_PER_INCH;
@@ -11,6 +11,12 @@ const MIN_NORMAL_STICKOUT_MM = (3 / 8) * MM_PER_INCH;
 const MAX_NORMAL_STICKOUT_MM = (1 / 2) * MM_PER_INCH;
 /** A longer wire preheats by resistance, so less current melts it at the same feed. */
 const STICKOUT_CURRENT_EXPONENT = -0.2;
+
+/** Voltage over the least that keeps the arc lit. */
+const STUBBING_RAMP = { start: 1, end: 0.76 };
+const LONG_ARC_RAMP = { start: 1.15, end: 1.4 };
+/** The least voltage for a steady arc: a line just below the door chart's lowest settings. */
+const MIN_STEADY_VOLTS = { intercept: 8.9, perAmp: 0.06 };
 
 /** Welding current at a normal stickout. */
 export function estimateAmps(wireSpeedIpm) {
@@ -26,6 +32,17 @@ export function computeAmpsAtStickout(normalAmps, stickoutMm) {
 /** Returns `volts` over the conventional load voltage for `amps`. Below 1 the arc is short. */
 export function computeVoltageRatio(volts, amps) {
   return volts / (14 + 0.05 * amps);
+}
+
+/** Returns 0 to 1: the voltage is too low for the wire speed, so the wire stubs into the plate. */
+export function computeStubbing(voltageRatio, amps) {
+  const minVolts = MIN_STEADY_VOLTS.intercept + MIN_STEADY_VOLTS.perAmp * amps;
+  return evaluateRamp(voltageRatio / computeVoltageRatio(minVolts, amps), STUBBING_RAMP);
+}
+
+/** Returns 0 to 1: the voltage is too high for the wire speed, so the arc is long and wanders. */
+export function computeLongArc(voltageRatio) {
+  return evaluateRamp(voltageRatio, LONG_ARC_RAMP);
 }
 
 export function computeNetPowerW(volts, amps) {

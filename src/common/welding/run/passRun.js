@@ -4,7 +4,7 @@ import { roundToStep } from '../../math/scalar.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { getSectionIndex, SECTION_COUNT, SECTION_SPACING_MM } from '../beadGeometry.js';
 import { planPass } from '../passPlan.js';
-import { createPassSimulation } from '../passSimulation.js';
+import { createPassSimulation } from '../simulation/passSimulation.js';
 import { createRunRecorder } from './runRecorder.js';
 
 /** A shorter bead is discarded and not inspected. */

@@ -1,5 +1,5 @@
 import { convertMmPerSToIpm } from '../../../common/units/conversions.js';
-import { computeLongArc, computeStubbing } from '../../../common/welding/arcState.js';
+import { computeLongArc, computeStubbing } from '../../../common/welding/electrical.js';
 import {
   getBandSide,
   getTargetBands,

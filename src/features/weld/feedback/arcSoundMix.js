@@ -1,6 +1,6 @@
 import { computeRamp, interpolateLinear, roundToStep } from '../../../common/math/scalar.js';
 import { MM_PER_INCH } from '../../../common/units/conversions.js';
-import { computeLongArc, computeStubbing } from '../../../common/welding/arcState.js';
+import { computeLongArc, computeStubbing } from '../../../common/welding/electrical.js';
 import { STICKOUT_BAND_IN } from '../../../common/welding/run/bands.js';
 
 export const SILENT_VOLUMES = { crackle: 0, pops: 0, stubbing: 0, hiss: 0 };

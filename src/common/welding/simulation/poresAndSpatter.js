@@ -1,9 +1,9 @@
 // The model's only random events. Each is a seeded Poisson process, so with the same seed a worse fault
 // gives the same pores sooner, and then more.
 
-import { createRandom } from '../math/random.js';
-import { clampValue, interpolateLinear } from '../math/scalar.js';
-import { COUPON_LENGTH_MM, getColumnAcrossMm, getSectionIndex, SECTION_SPACING_MM } from './beadGeometry.js';
+import { createRandom } from '../../math/random.js';
+import { clampValue, interpolateLinear } from '../../math/scalar.js';
+import { COUPON_LENGTH_MM, getColumnAcrossMm, getSectionIndex, SECTION_SPACING_MM } from '../beadGeometry.js';
 import { STEP_S } from './poolMotion.js';
 
 /** With no gas cover at all, at the target speed. */

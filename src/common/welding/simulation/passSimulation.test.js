@@ -1,4 +1,4 @@
-import { createChartSetup } from '../../../dev/scripted-welder/scriptedWeld.js';
+import { createChartSetup } from '../../../../dev/scripted-welder/scriptedWeld.js';
 import {
   createTorchSample,
   measureAddedVolumeMm3,
@@ -6,9 +6,9 @@ import {
   simulateBead,
   startPass,
   weldWaypoints,
-} from '../../../dev/testing/simulatedBead.js';
-import { getSectionIndex, getSectionRow, getSectionSurfaceMm, ROOT_COLUMN_INDEX } from './beadGeometry.js';
-import { JOINTS } from './options.js';
+} from '../../../../dev/testing/simulatedBead.js';
+import { getSectionIndex, getSectionRow, getSectionSurfaceMm, ROOT_COLUMN_INDEX } from '../beadGeometry.js';
+import { JOINTS } from '../options.js';
 
 /** 500 in/min of 0.030 in wire, the chart's feed for flat 1/4 in plate, at 95% efficiency. */
 const DEPOSITION_MM3_PER_S = 0.95 * (Math.PI / 4) * 0.762 ** 2 * ((500 * 25.4) / 60);

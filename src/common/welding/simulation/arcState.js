@@ -1,9 +1,15 @@
 // The arc at one instant: its current, its gas cover and how much it spatters.
 
-import { clampValue, computeRamp, interpolateLinear } from '../math/scalar.js';
-import { COUPON_LENGTH_MM } from './beadGeometry.js';
-import { computeAmpsAtStickout, computeNetPowerW, computeVoltageRatio } from './electrical.js';
-import { PLATE_EXTENT_MM } from './jointPlates.js';
+import { clampValue, evaluateRamp, interpolateLinear } from '../../math/scalar.js';
+import { COUPON_LENGTH_MM } from '../beadGeometry.js';
+import {
+  computeAmpsAtStickout,
+  computeLongArc,
+  computeNetPowerW,
+  computeStubbing,
+  computeVoltageRatio,
+} from '../electrical.js';
+import { PLATE_EXTENT_MM } from '../jointPlates.js';
 
 // Tracking can report a tip inside the plate or a gun turned over; the equations hold within these bounds.
 const STICKOUT_RANGE_MM = { min: 3, max: 50 };
@@ -14,45 +20,23 @@ const LOW_GAS_RAMP_CFH = { start: 15, end: 8 };
 const TURBULENT_GAS_RAMP_CFH = { start: 45, end: 62 };
 const LONG_STICKOUT_RAMP_MM = { start: 19.05, end: 32 };
 const STEEP_TRAVEL_RAMP_DEG = { start: 25, end: 55 };
-/** Voltage over the least that keeps the arc lit. */
-const STUBBING_RAMP = { start: 1, end: 0.76 };
-const LONG_ARC_RAMP = { start: 1.15, end: 1.4 };
 /** Arc power over the procedure's. The door chart's own tolerance reaches 1.12. */
 const OVERHEATING_RAMP = { start: 1.13, end: 1.6 };
-
-/** The least voltage for a steady arc: a line just below the door chart's lowest settings. */
-const MIN_STEADY_VOLTS = { intercept: 8.9, perAmp: 0.06 };
 
 /** Spatter of a well-set short-circuit arc, on the 0 to 1 scale of `spatterRate`. */
 const BASE_SPATTER_RATE = 0.08;
 
-/** Returns how far `value` is along `ramp`, from 0 to 1. */
-export function computeSeverity(value, ramp) {
-  return computeRamp(value, ramp.start, ramp.end);
-}
-
-/** Returns 0 to 1: the voltage is too low for the wire speed, so the wire stubs into the plate. */
-export function computeStubbing(voltageRatio, amps) {
-  const minVolts = MIN_STEADY_VOLTS.intercept + MIN_STEADY_VOLTS.perAmp * amps;
-  return computeSeverity(voltageRatio / computeVoltageRatio(minVolts, amps), STUBBING_RAMP);
-}
-
-/** Returns 0 to 1: the voltage is too high for the wire speed, so the arc is long and wanders. */
-export function computeLongArc(voltageRatio) {
-  return computeSeverity(voltageRatio, LONG_ARC_RAMP);
-}
-
 /** Returns 0 to 1: the machine is set too hot for a vertical pool to hold against gravity. */
 export function computeOverheating({ isVertical, volts, amps, procedurePowerW }) {
-  return isVertical ? computeSeverity(computeNetPowerW(volts, amps) / procedurePowerW, OVERHEATING_RAMP) : 0;
+  return isVertical ? evaluateRamp(computeNetPowerW(volts, amps) / procedurePowerW, OVERHEATING_RAMP) : 0;
 }
 
 function computeShieldingLoss(gasCfh, stickoutMm, travelDeg) {
   const gasCover =
-    (1 - computeSeverity(gasCfh, LOW_GAS_RAMP_CFH)) *
-    (1 - computeSeverity(gasCfh, TURBULENT_GAS_RAMP_CFH)) *
-    (1 - computeSeverity(stickoutMm, LONG_STICKOUT_RAMP_MM)) *
-    (1 - computeSeverity(Math.abs(travelDeg), STEEP_TRAVEL_RAMP_DEG));
+    (1 - evaluateRamp(gasCfh, LOW_GAS_RAMP_CFH)) *
+    (1 - evaluateRamp(gasCfh, TURBULENT_GAS_RAMP_CFH)) *
+    (1 - evaluateRamp(stickoutMm, LONG_STICKOUT_RAMP_MM)) *
+    (1 - evaluateRamp(Math.abs(travelDeg), STEEP_TRAVEL_RAMP_DEG));
   return 1 - gasCover;
 }
 

@@ -8,14 +8,14 @@ import {
   SECTION_CHANNELS,
   SECTION_COUNT,
   SECTION_SPACING_MM,
-} from './beadGeometry.js';
+} from '../beadGeometry.js';
+import { getUndersideHeightMm } from '../jointPlates.js';
+import { createSubstrate } from '../substrate.js';
 import { getHollowFraction } from './craters.js';
-import { getUndersideHeightMm } from './jointPlates.js';
 import { solveSectionBead } from './sectionBead.js';
 import { createExposure } from './sectionExposure.js';
 import { drawFusion } from './sectionFusion.js';
 import { drawSurface } from './sectionSurface.js';
-import { createSubstrate } from './substrate.js';
 
 /**
  * @typedef {object} Section

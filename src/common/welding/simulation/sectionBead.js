@@ -1,14 +1,13 @@
 // Turns what a section has received into the bead that rests there: its toes, lean, penetration and crater.
 
-import { clampValue, interpolateLinear, RADIANS_PER_DEGREE } from '../math/scalar.js';
-import { computeSeverity } from './arcState.js';
-import { COLUMN_COUNT } from './beadGeometry.js';
-import { computePlatePenetrationMm, computePlateWidthMm, computeWeaveWidthMm } from './beadSize.js';
-import { computeContactAngleRad, findWettedChord, getConfinement } from './beadWetting.js';
+import { clampValue, evaluateRamp, interpolateLinear, RADIANS_PER_DEGREE } from '../../math/scalar.js';
+import { COLUMN_COUNT } from '../beadGeometry.js';
+import { computePlatePenetrationMm, computePlateWidthMm, computeWeaveWidthMm } from '../beadSize.js';
+import { computeContactAngleRad, findWettedChord, getConfinement } from '../beadWetting.js';
+import { getPathMm } from '../substrate.js';
 import { MIN_SIZING_SPEED_RATIO } from './poolMotion.js';
 import { getAimErrorMm, getWeaveSpreadMm } from './sectionExposure.js';
 import { estimateFaults } from './sectionFaults.js';
-import { getPathMm } from './substrate.js';
 
 /** Contact angle that each fault adds at its worst. The width fit already covers stubbing on plate. */
 const FLOODING_CONTACT_DEG = { plate: 14, fillet: 70 };
@@ -72,7 +71,7 @@ function computeCenterPathMm({ conditions, exposure, substrate }, faults, sizeMm
   const { aimOffsetMm, workErrorDeg } = exposure;
   const escape = conditions.isPlate
     ? 1
-    : computeSeverity(Math.abs(getAimErrorMm(exposure)), POOL_ESCAPE_RAMP_MM);
+    : evaluateRamp(Math.abs(getAimErrorMm(exposure)), POOL_ESCAPE_RAMP_MM);
   const aimedPathMm = interpolateLinear(
     getPathMm(substrate, conditions.aimAcrossMm) + HELD_SHIFT_PER_AIM_MM * aimOffsetMm * sizeMm,
     getPathMm(substrate, conditions.aimAcrossMm + aimOffsetMm),
@@ -82,7 +81,7 @@ function computeCenterPathMm({ conditions, exposure, substrate }, faults, sizeMm
     SHIFT_PER_WORK_DEG * workErrorDeg +
     WORK_ANGLE_SHIFT.shift *
       Math.sign(workErrorDeg) *
-      computeSeverity(Math.abs(workErrorDeg), WORK_ANGLE_SHIFT) +
+      evaluateRamp(Math.abs(workErrorDeg), WORK_ANGLE_SHIFT) +
     FILLET_SAG_SHIFT * faults.filletSag;
   return clampPathToGrid(substrate, aimedPathMm + shift * sizeMm, sizeMm);
 }
@@ -90,7 +89,7 @@ function computeCenterPathMm({ conditions, exposure, substrate }, faults, sizeMm
 function computePenetrationMm(conditions, heatSource, speedMmPerS, chord) {
   const cushionedSpeedMmPerS = Math.max(speedMmPerS, CUSHIONED_SPEED_RATIO * conditions.targetSpeedMmPerS);
   const thickPlateMm = computePlatePenetrationMm(heatSource, cushionedSpeedMmPerS);
-  const heatBuildup = HEAT_BUILDUP.gain * computeSeverity(conditions.thicknessMm, HEAT_BUILDUP);
+  const heatBuildup = HEAT_BUILDUP.gain * evaluateRamp(conditions.thicknessMm, HEAT_BUILDUP);
   return thickPlateMm * (1 + heatBuildup) * (1 - CORNER_PENETRATION_LOSS * getConfinement(chord));
 }
 
@@ -99,7 +98,7 @@ function computeCraterDepthMm({ thicknessMm }, areaMm2) {
 }
 
 function computeHoleWidthMm(chord, { burnThroughRatio }) {
-  return chord.spanMm * HOLE_GROWTH.spanFraction * Math.sqrt(computeSeverity(burnThroughRatio, HOLE_GROWTH));
+  return chord.spanMm * HOLE_GROWTH.spanFraction * Math.sqrt(evaluateRamp(burnThroughRatio, HOLE_GROWTH));
 }
 
 /**
@@ -135,7 +134,7 @@ export function solveSectionBead(section, hollowFraction) {
     speedMmPerS,
     lean: LEAN_PER_WORK_DEG * exposure.workErrorDeg + FILLET_SAG_LEAN * faults.filletSag,
     penetrationMm: computePenetrationMm(conditions, heatSource, speedMmPerS, chord) * heatConcentration,
-    rootMiss: conditions.isPlate ? 0 : computeSeverity(Math.abs(getAimErrorMm(exposure)), ROOT_MISS_RAMP_MM),
+    rootMiss: conditions.isPlate ? 0 : evaluateRamp(Math.abs(getAimErrorMm(exposure)), ROOT_MISS_RAMP_MM),
     hollowFraction,
     craterDepthMm: hollowFraction * computeCraterDepthMm(conditions, areaMm2),
     holeWidthMm: computeHoleWidthMm(chord, faults),

@@ -1,8 +1,8 @@
 // Arc pressure keeps a hollow in the pool. It travels with the pool, freezes into a crater if the arc goes
 // out before it is filled, and melts away when a later arc of the same pass covers it.
 
-import { computeRamp } from '../math/scalar.js';
-import { isSheet } from './jointProfile.js';
+import { computeRamp } from '../../math/scalar.js';
+import { isSheet } from '../jointProfile.js';
 
 // Lengths are in pool half-lengths.
 const HOLLOW_HALF_LENGTH = 0.7;

@@ -1,7 +1,7 @@
 // The time-stepped model of one pass. docs/weld-model.md follows the same steps in the same order.
 
+import { getSectionIndex, SECTION_COUNT } from '../beadGeometry.js';
 import { computeArcState, isOnCoupon } from './arcState.js';
-import { getSectionIndex, SECTION_COUNT } from './beadGeometry.js';
 import { isCraterCovered } from './craters.js';
 import { createPassConditions } from './passConditions.js';
 import { copyLayer, createPassLayer } from './passLayer.js';

@@ -1,10 +1,10 @@
 // Runs the time-stepped model as a machine weld on plate, for comparison with measured beads.
 
-import { MM_PER_INCH } from '../units/conversions.js';
-import { COLUMN_COUNT, COUPON_LENGTH_MM, createBeadGeometry } from './beadGeometry.js';
-import { computePlateWidthMm } from './beadSize.js';
+import { MM_PER_INCH } from '../../units/conversions.js';
+import { COLUMN_COUNT, COUPON_LENGTH_MM, createBeadGeometry } from '../beadGeometry.js';
+import { computePlateWidthMm } from '../beadSize.js';
+import { computeNetPowerW } from '../electrical.js';
 import { getCraterPauseS } from './craters.js';
-import { computeNetPowerW } from './electrical.js';
 import { createBeadSimulation } from './passSimulation.js';
 
 /** The model interpolates its own time steps, so a straight run needs few samples. */

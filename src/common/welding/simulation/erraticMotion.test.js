@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
-import { createChartSetup } from '../../../dev/scripted-welder/scriptedWeld.js';
-import { createTorchSample, measureAddedVolumeMm3, startPass } from '../../../dev/testing/simulatedBead.js';
-import { computeSum } from '../math/statistics.js';
+import { createChartSetup } from '../../../../dev/scripted-welder/scriptedWeld.js';
+import {
+  createTorchSample,
+  measureAddedVolumeMm3,
+  startPass,
+} from '../../../../dev/testing/simulatedBead.js';
+import { computeSum } from '../../math/statistics.js';
 import {
   COLUMN_COUNT,
   getColumnAcrossMm,
@@ -9,10 +13,10 @@ import {
   getSectionSurfaceMm,
   SECTION_COUNT,
   SECTION_SPACING_MM,
-} from './beadGeometry.js';
-import { getDoorChartRow } from './doorChart.js';
-import { getUndersideHeightMm } from './jointPlates.js';
-import { JOINTS, MACHINE_RANGES, POSITIONS, THICKNESSES_IN } from './options.js';
+} from '../beadGeometry.js';
+import { getDoorChartRow } from '../doorChart.js';
+import { getUndersideHeightMm } from '../jointPlates.js';
+import { JOINTS, MACHINE_RANGES, POSITIONS, THICKNESSES_IN } from '../options.js';
 
 const SAMPLE_INTERVAL_S = 0.4;
 const ROUNDING_MM = 0.001;

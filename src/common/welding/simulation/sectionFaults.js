@@ -1,9 +1,10 @@
 // Faults that are estimated from technique. None has been fitted to measurements: each is right in
 // direction, and starts outside the target bands. docs/weld-model.md lists them.
 
-import { MM_PER_INCH } from '../units/conversions.js';
-import { computeLongArc, computeOverheating, computeSeverity, computeStubbing } from './arcState.js';
-import { computeNetPowerW, computeVoltageRatio } from './electrical.js';
+import { evaluateRamp } from '../../math/scalar.js';
+import { MM_PER_INCH } from '../../units/conversions.js';
+import { computeLongArc, computeNetPowerW, computeStubbing, computeVoltageRatio } from '../electrical.js';
+import { computeOverheating } from './arcState.js';
 import { getAimErrorMm, getWeaveSpreadMm } from './sectionExposure.js';
 
 // Undercut is counted in units of the usual code limit: 1/32 in, and at most a quarter of the thickness.
@@ -48,15 +49,15 @@ const DRAINING_RAMP = { start: 1, end: 1.15 };
  */
 function computeUnpausedWeave(exposure) {
   const weaving =
-    computeSeverity(getWeaveSpreadMm(exposure), WEAVE_SPREAD_RAMP_MM) *
-    computeSeverity(exposure.lateralSpeedMmPerS, WEAVE_SPEED_RAMP_MM_PER_S);
+    evaluateRamp(getWeaveSpreadMm(exposure), WEAVE_SPREAD_RAMP_MM) *
+    evaluateRamp(exposure.lateralSpeedMmPerS, WEAVE_SPEED_RAMP_MM_PER_S);
   if (weaving === 0) return 0;
   const crossingFraction = exposure.lateralSpeedMmPerS ** 2 / exposure.squaredLateralSpeed;
   return weaving * computeUndercutUnits(crossingFraction, UNPAUSED_WEAVE_UNDERCUT);
 }
 
 function computeUndercutUnits(value, cause) {
-  return cause.units * computeSeverity(value, cause);
+  return cause.units * evaluateRamp(value, cause);
 }
 
 /** Gravity starves a flat fillet's upper toe. Elsewhere it is the toe that the wire points away from. */
@@ -105,9 +106,9 @@ function isFlatFillet(conditions) {
 function estimateToeFaults(conditions, { areaMm2, dwellRatio, stubbing, burnThroughRatio }) {
   // A pool that drains through a hole does not flood its toes.
   const widthMm =
-    TOE_FAULT_WIDTH_RATIO * Math.sqrt(areaMm2) * (1 - computeSeverity(burnThroughRatio, DRAINING_RAMP));
-  const overlap = computeSeverity(dwellRatio, OVERLAP_RAMP);
-  const floodedColdLap = computeSeverity(dwellRatio, FLOODED_COLD_LAP_RAMP);
+    TOE_FAULT_WIDTH_RATIO * Math.sqrt(areaMm2) * (1 - evaluateRamp(burnThroughRatio, DRAINING_RAMP));
+  const overlap = evaluateRamp(dwellRatio, OVERLAP_RAMP);
+  const floodedColdLap = evaluateRamp(dwellRatio, FLOODED_COLD_LAP_RAMP);
   const minToeFlooding = isFlatFillet(conditions) ? 0 : 1;
   return {
     overlapMinMm: widthMm * overlap * minToeFlooding,
@@ -130,8 +131,8 @@ export function estimateFaults(conditions, exposure) {
     stubbing,
     overheating,
     burnThroughRatio,
-    flooding: computeSeverity(dwellRatio, FLOODING_RAMP),
-    filletSag: isFlatFillet(conditions) ? computeSeverity(areaMm2, FILLET_SAG_RAMP_MM2) : 0,
+    flooding: evaluateRamp(dwellRatio, FLOODING_RAMP),
+    filletSag: isFlatFillet(conditions) ? evaluateRamp(areaMm2, FILLET_SAG_RAMP_MM2) : 0,
     ...estimateUndercut(conditions, exposure, voltageRatio, overheating),
     ...estimateToeFaults(conditions, { areaMm2, dwellRatio, stubbing, burnThroughRatio }),
   };

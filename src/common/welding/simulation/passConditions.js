@@ -1,9 +1,9 @@
-import { convertIpmToMmPerS, MM_PER_INCH } from '../units/conversions.js';
-import { createMachineHeatSource } from './beadSize.js';
+import { convertIpmToMmPerS, MM_PER_INCH } from '../../units/conversions.js';
+import { createMachineHeatSource } from '../beadSize.js';
+import { getDoorChartRow } from '../doorChart.js';
+import { computeNetPowerW, estimateAmps } from '../electrical.js';
+import { JOINTS } from '../options.js';
 import { getCraterPauseS } from './craters.js';
-import { getDoorChartRow } from './doorChart.js';
-import { computeNetPowerW, estimateAmps } from './electrical.js';
-import { JOINTS } from './options.js';
 
 /**
  * @typedef {object} PassConditions Everything that stays constant during a pass, in physical units.

@@ -1,7 +1,7 @@
-import { measureSection } from '../grading/sectionMeasurements.js';
-import { computeMean } from '../math/statistics.js';
-import { COUPON_LENGTH_MM } from './beadGeometry.js';
-import { computePlatePenetrationMm, computePlateWidthMm } from './beadSize.js';
+import { measureSection } from '../../grading/sectionMeasurements.js';
+import { computeMean } from '../../math/statistics.js';
+import { COUPON_LENGTH_MM } from '../beadGeometry.js';
+import { computePlatePenetrationMm, computePlateWidthMm } from '../beadSize.js';
 import { simulatePlateBead } from './plateBead.js';
 
 const PROCEDURE = {

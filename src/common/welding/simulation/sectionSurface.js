@@ -1,9 +1,9 @@
 // Draws a bead's surface into one row of the height field. `position` runs from -1 at one toe to 1 at the other.
 
-import { clampValue, computeRamp, interpolateLinear } from '../math/scalar.js';
-import { COLUMN_COUNT } from './beadGeometry.js';
-import { PARABOLA_FILL_FACTOR } from './beadWetting.js';
-import { interpolateColumns } from './substrate.js';
+import { clampValue, computeRamp, interpolateLinear } from '../../math/scalar.js';
+import { COLUMN_COUNT } from '../beadGeometry.js';
+import { PARABOLA_FILL_FACTOR } from '../beadWetting.js';
+import { interpolateColumns } from '../substrate.js';
 
 /** Half-width of the crater's hollow, as a fraction of the bead's. */
 const CRATER_HALF_WIDTH = 0.8;

@@ -1,9 +1,9 @@
 // How the pool of liquid follows one arc, from its strike until it goes out. Arc pressure holds the liquid
 // behind the wire, so a start is full and rounded, and a sudden stop leaves a crater.
 
-import { clampValue } from '../math/scalar.js';
+import { clampValue } from '../../math/scalar.js';
+import { computePlateWidthMm } from '../beadSize.js';
 import { computeOverheating } from './arcState.js';
-import { computePlateWidthMm } from './beadSize.js';
 import { computeCraterFill } from './craters.js';
 
 export const STEP_S = 1 / 60;

@@ -1,10 +1,9 @@
 // Draws a bead's fusion line into one row of the grid: a bowl that hangs from the toes and reaches the
 // bead's penetration below the substrate. `position` runs from -1 at one toe to 1 at the other.
 
-import { clampValue, computeRamp, interpolateLinear } from '../math/scalar.js';
-import { computeSeverity } from './arcState.js';
-import { getConfinement, PARABOLA_FILL_FACTOR } from './beadWetting.js';
-import { getColumnAtAcross, interpolateColumns } from './substrate.js';
+import { clampValue, computeRamp, evaluateRamp, interpolateLinear } from '../../math/scalar.js';
+import { getConfinement, PARABOLA_FILL_FACTOR } from '../beadWetting.js';
+import { getColumnAtAcross, interpolateColumns } from '../substrate.js';
 
 /** The bowl is 1 - |position| ** exponent: a parabola on plate, and steeper-sided in a groove. */
 const BOWL_EXPONENT_RANGE = { min: 1.7, max: 5 };
@@ -67,7 +66,7 @@ function createBowl({ substrate, undersideMm }, { chord, penetrationMm }, meltTh
 function drawBowl(section, bead) {
   const { substrate, surfaceMm, undersideMm, fusionDepthMm } = section;
   const { minColumn, maxColumn, minHeightMm, riseMm } = bead.chord;
-  const meltThrough = computeSeverity(bead.faults.burnThroughRatio, MELT_THROUGH_RAMP);
+  const meltThrough = evaluateRamp(bead.faults.burnThroughRatio, MELT_THROUGH_RAMP);
   const meltFraction = interpolateLinear(MAX_SOUND_MELT_FRACTION, 1, meltThrough);
   const bowl = createBowl(section, bead, meltThrough, meltFraction);
   for (let column = Math.floor(minColumn) + 1; column < maxColumn; column++) {

@@ -1,9 +1,9 @@
 // The live puddle that the scene, the arc sound and the haptics read. It is mutated in place.
 
-import { getSectionIndex } from './beadGeometry.js';
-import { computeTailLengthMm } from './beadSize.js';
-import { computeVoltageRatio } from './electrical.js';
-import { getColumnAtAcross, interpolateColumns } from './substrate.js';
+import { getSectionIndex } from '../beadGeometry.js';
+import { computeTailLengthMm } from '../beadSize.js';
+import { computeVoltageRatio } from '../electrical.js';
+import { getColumnAtAcross, interpolateColumns } from '../substrate.js';
 
 /** The bead has nearly its final shape this far behind the pool's centre, in pool half-lengths. */
 const FORMED_BEAD_LAG = 0.6;

@@ -1,8 +1,8 @@
 // What each cross section has received from the arc. A time step is shared among the sections under the
 // pool with weights that sum to 1, which is what conserves metal.
 
-import { clampValue } from '../math/scalar.js';
-import { SECTION_COUNT, SECTION_SPACING_MM } from './beadGeometry.js';
+import { clampValue } from '../../math/scalar.js';
+import { SECTION_COUNT, SECTION_SPACING_MM } from '../beadGeometry.js';
 import { STEP_S } from './poolMotion.js';
 
 /** Leaves out a section that lies on the pool's very edge, where its weight would be zero. */

@@ -1,5 +1,5 @@
-import { readSection, simulateBead } from '../../../dev/testing/simulatedBead.js';
-import { MM_PER_INCH } from '../units/conversions.js';
+import { readSection, simulateBead } from '../../../../dev/testing/simulatedBead.js';
+import { MM_PER_INCH } from '../../units/conversions.js';
 
 const PLATE = { joint: 'bead_on_plate', thicknessIn: 0.25 };
 const SHEET = { joint: 'bead_on_plate', thicknessIn: 0.0598 };
