@@ -1,17 +1,16 @@
+import { createEmitter } from '../src/common/emitter.js';
+
 /** The observable state of a stand-in. Tests, scenarios and the control panel read and set it. */
 export function createSwitches(initialValues) {
   let values = initialValues;
-  const listeners = new Set();
+  const { notifyListeners, subscribe } = createEmitter();
   return {
     getValues: () => values,
     setValues(changes) {
       values = { ...values, ...changes };
-      listeners.forEach((listener) => listener(values));
+      notifyListeners(values);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 

@@ -1,5 +1,6 @@
 // The app's only way to stored coupons (docs/storage.md).
 
+import { createEmitter } from '../emitter.js';
 import { getCoupon, getCouponCount, getCouponSummaries } from './couponQueries.js';
 import { writeReceivedWeld } from './receivedWelds.js';
 import { createStorageConnection } from './storageConnection.js';
@@ -114,15 +115,12 @@ function createWriters({ enqueueTask }, cache, notifyListeners) {
 export function createRepository(dependencies) {
   const connection = createStorageConnection(dependencies);
   const cache = createWeldCache();
-  const listeners = new Set();
+  const { notifyListeners, subscribe } = createEmitter();
   return {
     ...createCouponReaders(connection),
     ...createWeldReaders(connection, cache),
-    ...createWriters(connection, cache, () => listeners.forEach((listener) => listener())),
-    /** Calls `listener` after every write, failed or not. Returns a function that unsubscribes. */
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    ...createWriters(connection, cache, notifyListeners),
+    /** Listeners are called after every write, failed or not. */
+    subscribe,
   };
 }

@@ -56,8 +56,9 @@ export const weldSlice = createSlice({
     setPassPlan(weld, { payload: passPlan }) {
       Object.assign(weld, passPlan);
     },
-    setSaveFailed(weld, { payload: hasSaveFailed }) {
-      weld.hasSaveFailed = hasSaveFailed;
+    /** A write can settle after its weld has closed. */
+    setSaveFailed(weld, { payload: { couponId, hasSaveFailed } }) {
+      if (weld.couponId === couponId) weld.hasSaveFailed = hasSaveFailed;
     },
   },
 });

@@ -69,3 +69,8 @@ test.each([
   const state = weldSlice.reducer(reduceFromPhase('ready'), weldActions.closeWeld(couponId));
   expect(state.phase).toBe(expectedPhase);
 });
+
+test("the previous weld's failed save is not reported on the current weld", () => {
+  const action = weldActions.setSaveFailed({ couponId: 'previous', hasSaveFailed: true });
+  expect(weldSlice.reducer(reduceFromPhase('ready'), action).hasSaveFailed).toBe(false);
+});

@@ -7,9 +7,8 @@ import { createSetupGeometry } from '../../../common/welding/passPlan.js';
  *
  * @param {object} options
  * @param {object} [options.storedWeld] The draft to resume.
- * @param {(hasFailed: boolean) => void} [options.onWriteSettled]
  */
-export function createWeldDraft({ setup, storedWeld, services: { ids, repository }, onWriteSettled }) {
+export function createWeldDraft({ setup, storedWeld, services: { ids, repository } }) {
   const id = storedWeld?.coupon.id ?? ids.createId();
   const seed = storedWeld?.coupon.seed ?? ids.createSeed();
   let passes = storedWeld?.passes ?? [];
@@ -21,10 +20,10 @@ export function createWeldDraft({ setup, storedWeld, services: { ids, repository
     return createGradedWeld({ id, createdAt, setup: weldedSetup, seed, passes, geometry, isDraft });
   }
 
+  /** A failed write does not reject: the repository lists the weld as unsaved. */
   async function savePasses({ isDraft = true } = {}) {
     const write = passes.length > 0 ? repository.saveWeld(createWeld(isDraft)) : repository.deleteCoupon(id);
-    const [outcome] = await Promise.allSettled([write]);
-    onWriteSettled?.(outcome.status === 'rejected' && passes.length > 0);
+    await Promise.allSettled([write]);
   }
 
   /** Returns the joint as it was before the pass at `passIndex`. */

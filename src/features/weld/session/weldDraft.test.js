@@ -59,6 +59,15 @@ test('a successful retry clears the failure', async () => {
   expect(driver.getWeld().hasSaveFailed).toBe(false);
 });
 
+test('a successful retry from another screen clears the failure', async () => {
+  const {
+    services: { repository },
+    getWeld,
+  } = await weldFirstPass({ isWriteFailing: true });
+  await repository.saveWeld(repository.getUnsavedWelds()[0]);
+  expect(getWeld().hasSaveFailed).toBe(false);
+});
+
 test('a pass whose save failed is stored with the next pass', async () => {
   const driver = await weldFirstPass({ isWriteFailing: true });
   driver.session.beginPass(1);

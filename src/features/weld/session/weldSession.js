@@ -1,3 +1,4 @@
+import { createEmitter } from '../../../common/emitter.js';
 import { weldActions } from '../../../common/store/weldSlice.js';
 import { createDisplaySampler } from './displaySampler.js';
 import { createPassFlow } from './passFlow.js';
@@ -9,26 +10,21 @@ import { createWeldDraft } from './weldDraft.js';
  * and stored passes come out. Every command takes effect before it returns, and all timing is sample time.
  */
 export function createWeldSession({ store, services, tracker, setup, storedWeld }) {
-  const listeners = new Set();
-  const draft = createWeldDraft({
-    setup,
-    storedWeld,
-    services,
-    onWriteSettled: (hasFailed) => store.dispatch(weldActions.setSaveFailed(hasFailed)),
-  });
+  const emitter = createEmitter();
+  const draft = createWeldDraft({ setup, storedWeld, services });
   const preparationFlow = createPreparationFlow({ store, tracker, haptics: services.haptics });
-  const passFlow = createPassFlow({ store, tracker, setup, draft, onArcChange: notifyListeners });
+  const passFlow = createPassFlow({ store, tracker, setup, draft, onArcChange: emitFrame });
   const displaySampler = createDisplaySampler(passFlow.getAttempt().frame);
 
-  function notifyListeners() {
-    listeners.forEach((listener) => listener(passFlow.getAttempt().frame));
+  function emitFrame() {
+    emitter.notifyListeners(passFlow.getAttempt().frame);
   }
 
   function addTrackerState(trackerState) {
     preparationFlow.addTrackerState(trackerState);
     passFlow.addTrackerState(trackerState);
     displaySampler.addFrame(trackerState, passFlow.getAttempt().frame);
-    notifyListeners();
+    emitFrame();
   }
 
   function handleAppStateChange(isActive) {
@@ -37,20 +33,23 @@ export function createWeldSession({ store, services, tracker, setup, storedWeld 
     passFlow.commands.interruptPass();
   }
 
+  /** Reads the repository, because Inspection can retry the draft's save too. */
+  function updateSaveStatus() {
+    const hasSaveFailed = services.repository.getUnsavedWelds().some(({ coupon }) => coupon.id === draft.id);
+    store.dispatch(weldActions.setSaveFailed({ couponId: draft.id, hasSaveFailed }));
+  }
+
   /** Returns a function that closes the session. */
   function openSession() {
     store.dispatch(weldActions.openWeld({ couponId: draft.id, setup, passPlan: passFlow.getPassPlan() }));
-    const unsubscribe = services.appState.subscribe(handleAppStateChange);
+    const subscriptions = [
+      services.appState.subscribe(handleAppStateChange),
+      services.repository.subscribe(updateSaveStatus),
+    ];
     return () => {
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       store.dispatch(weldActions.closeWeld(draft.id));
     };
-  }
-
-  /** Calls `listener(WeldFrame)` after each tracker state, and when the arc starts or stops. */
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
   }
 
   return {
@@ -62,6 +61,7 @@ export function createWeldSession({ store, services, tracker, setup, storedWeld 
     getDisplay: displaySampler.getDisplay,
     openSession,
     addTrackerState,
-    subscribe,
+    /** Calls `listener(WeldFrame)` after each tracker state, and when the arc starts or stops. */
+    subscribe: emitter.subscribe,
   };
 }
