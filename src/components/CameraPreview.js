@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors, radii } from '../common/theme/theme.js';
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../common/tracking/frameFormat.js';
 import { useServices } from '../hooks/useServices.js';
+import { isCameraOff } from '../hooks/useTracker.js';
 import { Icon } from './Icon.js';
 
 const REDRAW_INTERVAL_S = 0.1;
@@ -58,7 +59,7 @@ function FeatureMarks({ feed }) {
 export function CameraPreview({ tracking, style }) {
   const { camera } = useServices();
   const { cameraStatus, cameraViewProps, feed } = tracking;
-  const isOff = cameraStatus === 'denied' || cameraStatus === 'error';
+  const isOff = isCameraOff(cameraStatus);
   // Mounting a CameraView opens a capture session, which needs the permission.
   const hasCameraView = cameraViewProps.isActive || cameraStatus === 'on';
   return (

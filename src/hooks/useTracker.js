@@ -58,6 +58,11 @@ function useCameraStream(feed, isCameraActive, refreshPermission) {
   return { streamStatus, onFrame, onError };
 }
 
+/** True when tracking runs on the gyroscope alone. */
+export function isCameraOff(cameraStatus) {
+  return cameraStatus === 'denied' || cameraStatus === 'error';
+}
+
 function getCameraStatus(permissionStatus, streamStatus) {
   if (permissionStatus === null) return 'starting';
   return permissionStatus === 'granted' ? streamStatus : 'denied';

@@ -7,7 +7,7 @@ import { PREPARATION_PHASES, selectWeld } from '../../common/store/weldSlice.js'
 import { colors, spacing } from '../../common/theme/theme.js';
 import { CameraPreview } from '../../components/CameraPreview.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
-import { isCameraOff } from './cameraStatus.js';
+import { isCameraOff } from '../../hooks/useTracker.js';
 import { HOOD_UP_PHASES, HoodView } from './hood/HoodView.js';
 import { LeaveGuard } from './LeaveGuard.js';
 import { PreparationView } from './preparation/PreparationView.js';

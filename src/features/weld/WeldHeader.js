@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { Row } from '../../components/Row.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
-import { isCameraOff } from './cameraStatus.js';
+import { isCameraOff } from '../../hooks/useTracker.js';
 import { useDisplayValue } from './session/useSessionValues.js';
 
 export const HEADER_HEIGHT = sizes.touchTarget;

@@ -7,7 +7,7 @@ import { colors, radii, spacing } from '../../../common/theme/theme.js';
 import { TouchGuard } from '../../../components/TouchGuard.js';
 import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { useSettings } from '../../../hooks/useSettings.js';
-import { isCameraOff } from '../cameraStatus.js';
+import { isCameraOff } from '../../../hooks/useTracker.js';
 import { CueBanner } from '../coaching/CueBanner.js';
 import { GaugePanel } from '../gauges/GaugePanel.js';
 import { CAMERA_PREVIEW_SIZE } from '../preparation/SurfaceCard.js';
