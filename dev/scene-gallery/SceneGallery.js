@@ -29,7 +29,7 @@ export function renderPuddle(weldOptions) {
       setup={setup}
       machine={setup.machine}
       passRun={passRun}
-      frameRef={{ current: frame }}
+      frame={frame}
       isCoachingOn={false}
       insets={NO_INSETS}
       style={styles.scene}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -64,7 +64,6 @@ export function HoodView({ session, cameraStatus, isActive, topHeightPx, onTopLa
   const [isTipVisible, setIsTipVisible] = useState(true);
   // The session dispatches a pass plan whenever it replaces its attempt.
   const { passRun, machine, frame } = useSelector(() => session.getAttempt());
-  const frameRef = useMemo(() => ({ current: frame }), [frame]);
   const hasTrigger = !DECISION_PANELS[phase];
   const BottomPanel = DECISION_PANELS[phase] ?? TriggerPanel;
 
@@ -74,7 +73,7 @@ export function HoodView({ session, cameraStatus, isActive, topHeightPx, onTopLa
         setup={setup}
         machine={machine}
         passRun={passRun}
-        frameRef={frameRef}
+        frame={frame}
         isCoachingOn={coachingOn}
         isActive={isActive}
         isReviewing={!hasTrigger}

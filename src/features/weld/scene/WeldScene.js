@@ -10,17 +10,17 @@ import { createWeldStage } from './weldStage.js';
 const MAX_PIXEL_RATIO = 2;
 
 /**
- * The view through the hood. It polls `frameRef` and draws only when the frame has changed.
+ * The view through the hood. It polls `frame` and draws only when that has changed.
  *
  * @param {object} props
- * @param {{ current: import('./weldStage.js').WeldFrame }} props.frameRef
+ * @param {import('../session/passAttempt.js').WeldFrame} props.frame
  * @param {{ top: number, bottom: number }} props.insets The pixels that other views cover.
  */
 export function WeldScene({
   setup,
   machine,
   passRun,
-  frameRef,
+  frame,
   isCoachingOn,
   isActive,
   isReviewing = false,
@@ -35,7 +35,7 @@ export function WeldScene({
 
   useEffect(() => {
     stage.setOptions({
-      getFrame: () => frameRef.current,
+      frame,
       shade: machine.shade,
       insets: { top, bottom },
       isCoachingOn,
@@ -44,7 +44,7 @@ export function WeldScene({
       onTipPlacement: (placement) => tipPlacement.set(placement),
       onTipModeChange: setTipMode,
     });
-  }, [stage, frameRef, machine.shade, top, bottom, isCoachingOn, isReviewing, isMotionReduced, tipPlacement]);
+  }, [stage, frame, machine.shade, top, bottom, isCoachingOn, isReviewing, isMotionReduced, tipPlacement]);
 
   const isTipVisible = tipMode !== 'out_of_view';
   useEffect(() => {

@@ -7,10 +7,8 @@ import { createWeldModel } from './weldModel.js';
 import { createWeldMotion } from './weldMotion.js';
 
 /**
- * @typedef {{ torch: object | null, isArcOn: boolean, hasStruck: boolean, paceDistanceMm: number | null }} WeldFrame
- *
  * @typedef {object} WeldStageOptions
- * @property {() => WeldFrame} getFrame
+ * @property {import('../session/passAttempt.js').WeldFrame} frame
  * @property {number} shade
  * @property {{ top: number, bottom: number }} insets
  * @property {boolean} isCoachingOn
@@ -23,10 +21,10 @@ import { createWeldMotion } from './weldMotion.js';
 /** The pace marker waits this far inside the view's edge rather than leave it. */
 const PACE_MARGIN_PX = 28;
 
-function getTipMode(placement, { hasStruck }, { isReviewing }) {
+function getTipMode(placement, { frame, isReviewing }) {
   if (isReviewing) return 'hidden';
   if (!placement.isVisible) return 'out_of_view';
-  return hasStruck ? 'hidden' : 'aiming';
+  return frame.hasStruck ? 'hidden' : 'aiming';
 }
 
 /** The weld scene of one pass. It stays empty until `setOptions` has been called. */
@@ -42,7 +40,7 @@ export function createWeldStage(setup, passRun) {
 
   function pollFrame(elapsedS) {
     if (!options) return;
-    const { torch, isArcOn, hasStruck } = options.getFrame();
+    const { torch, isArcOn, hasStruck } = options.frame;
     if (weldCamera.advanceZoom({ ...options, hasStruck }, elapsedS)) stage.requestDraw();
     if (!torch || (torch.timeS === lastRead.timeS && isArcOn === lastRead.isArcOn)) return;
     lastRead = { timeS: torch.timeS, isArcOn };
@@ -53,7 +51,7 @@ export function createWeldStage(setup, passRun) {
   }
 
   function placeGuides({ mmPerPx, centerDistanceMm }, { widthPx, heightPx }) {
-    const { paceDistanceMm } = options.getFrame();
+    const { paceDistanceMm } = options.frame;
     const alongJointPx = setup.position === 'vertical_up' ? heightPx : widthPx;
     const maxOffsetMm = Math.max(0, alongJointPx / 2 - PACE_MARGIN_PX) * mmPerPx;
     const offsetMm = clampValue((paceDistanceMm ?? 0) - centerDistanceMm, -maxOffsetMm, maxOffsetMm);
@@ -71,7 +69,7 @@ export function createWeldStage(setup, passRun) {
     const tipPx = { x: ((1 + x) * size.width) / 2, y: ((1 - y) * size.height) / 2 };
     const placement = computeTipPlacement(tipPx, size, options.insets);
     options.onTipPlacement(placement);
-    const nextTipMode = getTipMode(placement, options.getFrame(), options);
+    const nextTipMode = getTipMode(placement, options);
     if (nextTipMode !== tipMode) options.onTipModeChange(nextTipMode);
     tipMode = nextTipMode;
   }

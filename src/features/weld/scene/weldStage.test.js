@@ -13,7 +13,7 @@ function openStage(weldOptions, stageOptions) {
   const tip = { placement: null, modes: [] };
   stage.setSize(SIZE);
   stage.setOptions({
-    getFrame: () => frame,
+    frame,
     shade: setup.machine.shade,
     insets: INSETS,
     isCoachingOn: true,
