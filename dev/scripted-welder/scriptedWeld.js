@@ -1,7 +1,6 @@
 // Welds and grades a whole coupon with the scripted welder, through the modules that the Weld screen uses.
 
 import { createGradedWeld } from '../../src/common/grading/gradedWeld.js';
-import { computeSum } from '../../src/common/math/statistics.js';
 import { getDoorChartMachine, getDoorChartRow } from '../../src/common/welding/doorChart.js';
 import { createSetupGeometry, planPass } from '../../src/common/welding/passPlan.js';
 import { createPassRun } from '../../src/common/welding/run/passRun.js';
@@ -26,7 +25,7 @@ export function createChartSetup({
   const fromDoorChart = Object.entries(machine).every(([name, value]) => value === chartMachine[name]);
   return {
     ...work,
-    passCount: passCount ?? computeSum(getDoorChartRow(work).beadsPerLayer),
+    passCount: passCount ?? getDoorChartRow(work).passCount,
     judge,
     difficulty: 'normal',
     hand,

@@ -1,33 +1,25 @@
 // The bead that the door chart's own settings leave at a steady speed. Size thresholds are taken from it.
 
-import { computeSum } from '../math/statistics.js';
 import { getSectionSurfaceMm } from '../welding/beadGeometry.js';
 import { computePlateBeadSize } from '../welding/beadSize.js';
-import { computeContactAngleRad, findWettedChord, PARABOLA_FILL_FACTOR } from '../welding/beadWetting.js';
-import { getDoorChartMachine, getDoorChartRow } from '../welding/doorChart.js';
+import { computeBeadHeightMm, computeContactAngleRad, findWettedChord } from '../welding/beadWetting.js';
+import { getDoorChartRow } from '../welding/doorChart.js';
 import { computeBeadAreaMm2 } from '../welding/jointFill.js';
-import { createSetupGeometry, planPass } from '../welding/passPlan.js';
+import { createSetupGeometry, TARGET_TRAVEL_DEG } from '../welding/passPlan.js';
 import { createSubstrate, getPathMm } from '../welding/substrate.js';
-
-/** Height of a parabolic bead. */
-export function computeBeadHeightMm(areaMm2, widthMm) {
-  return areaMm2 / (PARABOLA_FILL_FACTOR * widthMm);
-}
 
 /**
  * Returns the bead's sizes at `speedRatio` of the chart's speed. `crownMm` is above the line between the
  * toes, and `legMm` is a fillet's mean leg. Several passes count as one bead of their total area.
  */
 export function computeChartBead(setup, speedRatio) {
-  const { volts, wireSpeedIpm, travelSpeedIpm, beadsPerLayer } = getDoorChartRow(setup);
+  const { volts, wireSpeedIpm, travelSpeedIpm, passCount } = getDoorChartRow(setup);
   const speedIpm = speedRatio * travelSpeedIpm;
   const passAreaMm2 = computeBeadAreaMm2(wireSpeedIpm, speedIpm);
-  const passCount = computeSum(beadsPerLayer);
   const areaMm2 = passAreaMm2 * passCount;
   const geometry = createSetupGeometry(setup);
   const substrate = createSubstrate(getSectionSurfaceMm(geometry, 0), geometry.columnSpacingMm);
-  const machine = getDoorChartMachine(setup);
-  const { travelDeg } = planPass({ setup: { ...setup, passCount }, machine, geometry });
+  const travelDeg = TARGET_TRAVEL_DEG[setup.position];
   const plateBead = computePlateBeadSize({ volts, wireSpeedIpm, speedIpm, travelDeg });
   const chord = findWettedChord(substrate, {
     centerPathMm: getPathMm(substrate, 0),

@@ -53,18 +53,18 @@ test('any corner of the ideal bands passes aws with ordinary tremor', () => {
 });
 
 test('shop never grades a run below aws', () => {
-  const createRange = (min, max) => fc.nat(100).map((step) => min + ((max - min) * step) / 100);
+  const createRangeArbitrary = (min, max) => fc.nat(100).map((step) => min + ((max - min) * step) / 100);
   const run = fc.record({
     joint: fc.constantFrom('bead_on_plate', 'lap', 't_joint'),
     thicknessIn: fc.constantFrom(0.0239, 0.0598, 0.125),
     seed: fc.nat(),
     machine: fc.record({ gasCfh: fc.integer({ min: 13, max: 25 }) }),
     technique: fc.record({
-      speedRatio: createRange(0.7, 1.7),
-      workOffsetDeg: createRange(-18, 18),
-      aimOffsetIn: createRange(-0.13, 0.13),
+      speedRatio: createRangeArbitrary(0.7, 1.7),
+      workOffsetDeg: createRangeArbitrary(-18, 18),
+      aimOffsetIn: createRangeArbitrary(-0.13, 0.13),
       fillsCrater: fc.boolean(),
-      tremorGain: createRange(0, 1.5),
+      tremorGain: createRangeArbitrary(0, 1.5),
     }),
   });
   const property = fc.property(fc.noBias(run), (options) => {

@@ -10,7 +10,8 @@ import {
   getSectionSurfaceMm,
   ROOT_COLUMN_INDEX,
 } from '../welding/beadGeometry.js';
-import { getBaseHeightMm, GROOVE_BEVEL_TANGENT } from '../welding/jointProfile.js';
+import { getColumnRange } from '../welding/columnLookup.js';
+import { getBaseHeightMm, getGrooveOpeningMm } from '../welding/jointProfile.js';
 import { JOINTS } from '../welding/options.js';
 
 /** Theoretical throat of a fillet, as a share of its smaller leg. */
@@ -33,14 +34,6 @@ export const THROAT_PER_LEG = 0.707;
 
 export function hasDeposit(layer, sectionIndex) {
   return layer.sections.depositedAreaMm2[sectionIndex] > 0;
-}
-
-/** Returns the first and last column between two `acrossMm` values. */
-export function getColumnRange({ columnSpacingMm }, minMm, maxMm) {
-  return [
-    Math.max(0, Math.ceil(minMm / columnSpacingMm) + ROOT_COLUMN_INDEX),
-    Math.min(COLUMN_COUNT - 1, Math.floor(maxMm / columnSpacingMm) + ROOT_COLUMN_INDEX),
-  ];
 }
 
 /** Returns the largest positive `getValue(columnIndex)` between the toes, and its column; else 0 at the root. */
@@ -113,11 +106,6 @@ function measureGroove(geometry, sectionIndex, toes) {
     heightMm: findMaxBetweenToes(geometry, toes, (columnIndex) => surfaceMm[columnIndex]).value - thicknessMm,
     underfillMm: Math.max(0, thicknessMm - Math.min(...surfaceMm.subarray(firstIndex, lastIndex + 1))),
   };
-}
-
-/** Width of the groove at the plate surface. */
-export function getGrooveOpeningMm({ thicknessIn, rootOpeningMm }) {
-  return rootOpeningMm + 2 * GROOVE_BEVEL_TANGENT * thicknessIn * MM_PER_INCH;
 }
 
 function measureShape(geometry, sectionIndex, toes) {

@@ -2,9 +2,8 @@
 
 import { MM_PER_INCH } from '../units/conversions.js';
 import { getDoorChartRow } from '../welding/doorChart.js';
-import { isSheet } from '../welding/jointProfile.js';
+import { getGrooveOpeningMm, isSheet } from '../welding/jointProfile.js';
 import { computeChartBead } from './chartBead.js';
-import { getGrooveOpeningMm } from './sectionMeasurements.js';
 
 /**
  * @typedef {object} WeldRequirements

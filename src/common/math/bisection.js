@@ -1,8 +1,8 @@
 /**
  * Returns the argument in [`min`, `max`] at which the increasing function `computeValue` reaches `target`,
- * or the nearer bound if it never does. The last interval is interpolated, so the result is continuous.
+ * or the nearer bound if it never does. Bisection's last interval is interpolated, so the result is continuous.
  */
-export function solveIncreasing(computeValue, target, { min, max, iterationCount }) {
+export function invertFunction(computeValue, target, { min, max, iterationCount }) {
   let low = min;
   let high = max;
   let lowValue = null;

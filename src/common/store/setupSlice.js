@@ -1,5 +1,4 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { computeSum } from '../math/statistics.js';
 import { getDoorChartMachine, getDoorChartRow, getDoorChartRows } from '../welding/doorChart.js';
 import { setupSchema } from '../welding/setupSchema.js';
 import { resetUserData } from './settingsSlice.js';
@@ -29,7 +28,7 @@ export const setupSlice = createSlice({
       Object.assign(setup, changes);
       const chartRow = getDoorChartRow(setup) ?? getDoorChartRows(setup)[0];
       setup.thicknessIn = chartRow.thicknessIn;
-      setup.passCount = computeSum(chartRow.beadsPerLayer);
+      setup.passCount = chartRow.passCount;
       if (setup.machine.fromDoorChart) setup.machine = getDoorChartMachine(setup);
     },
     /** Changes the pass count, judge, torch or machine. */

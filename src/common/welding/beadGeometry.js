@@ -9,8 +9,11 @@ export const COUPON_LENGTH_IN = 6;
 export const COUPON_LENGTH_MM = COUPON_LENGTH_IN * MM_PER_INCH;
 export const SECTION_COUNT = 161;
 export const SECTION_SPACING_MM = COUPON_LENGTH_MM / (SECTION_COUNT - 1);
+export const SECTION_SPACING_IN = SECTION_SPACING_MM / MM_PER_INCH;
 export const COLUMN_COUNT = 97;
 export const ROOT_COLUMN_INDEX = (COLUMN_COUNT - 1) / 2;
+/** Thin material gets narrow beads, so its columns are closer together. */
+const COLUMN_SPACING_MM = { base: 0.2, perThicknessIn: 1, min: 0.25, max: 0.5 };
 
 /**
  * What one pass left in each section. Every channel is 0 where the pass did not reach.
@@ -34,6 +37,24 @@ export const SECTION_CHANNELS = [
   'shieldingLoss', // 0 with full gas cover, 1 with none; sets the soot.
 ];
 
+/** Each toe's channel names. `inwardSign` is the direction of `acrossMm` from the toe into the bead. */
+export const TOE_CHANNELS = [
+  {
+    toe: 'toeMinMm',
+    undercut: 'undercutMinMm',
+    coldLap: 'coldLapMinMm',
+    overlap: 'overlapMinMm',
+    inwardSign: 1,
+  },
+  {
+    toe: 'toeMaxMm',
+    undercut: 'undercutMaxMm',
+    coldLap: 'coldLapMaxMm',
+    overlap: 'overlapMaxMm',
+    inwardSign: -1,
+  },
+];
+
 /**
  * @typedef {object} BeadLayer What one pass did. Grids are indexed `sectionIndex * COLUMN_COUNT + columnIndex`.
  * @property {Float32Array} surfaceMm Surface height after this pass.
@@ -46,9 +67,9 @@ export const SECTION_CHANNELS = [
  * @typedef {import('./jointProfile.js').JointShape & { columnSpacingMm: number, layers: BeadLayer[] }} BeadGeometry
  */
 
-/** Thin material gets narrow beads, so its columns are closer together. */
 function getColumnSpacingMm(thicknessIn) {
-  return clampValue(0.2 + thicknessIn, 0.25, 0.5);
+  const { base, perThicknessIn, min, max } = COLUMN_SPACING_MM;
+  return clampValue(base + perThicknessIn * thicknessIn, min, max);
 }
 
 /** @returns {BeadGeometry} An unwelded joint. */

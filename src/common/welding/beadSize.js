@@ -2,7 +2,7 @@
 // measured beads. docs/weld-model.md gives the equations and the data.
 
 import { convertIpmToMmPerS } from '../units/conversions.js';
-import { PARABOLA_FILL_FACTOR } from './beadWetting.js';
+import { computeBeadHeightMm } from './beadWetting.js';
 import {
   computeDepositionMm3PerS,
   computeNetPowerW,
@@ -27,6 +27,7 @@ const ROOM_TEMPERATURE_C = 20;
 
 /** The fixed-point iteration contracts by at least 4 each time, so the error ends below 0.1%. */
 const ROSENTHAL_ITERATION_COUNT = 5;
+// Fitted to the measured beads in docs/weld-model.md, with lengths in mm and areas in mm².
 const WIDTH_FIT = { factor: 1.576, diameterExponent: 0.678, areaExponent: 0.161, voltageExponent: 0.138 };
 const PENETRATION_FIT = { factor: 0.499, referenceAmps: 200, ampsExponent: 0.651, voltageExponent: -0.6 };
 /** Width of a uniform distribution over its standard deviation. */
@@ -96,5 +97,5 @@ export function computePlateBeadSize({ volts, wireSpeedIpm, speedIpm, travelDeg 
   const speedMmPerS = convertIpmToMmPerS(speedIpm);
   const source = { ...createMachineHeatSource({ volts, wireSpeedIpm }), travelDeg };
   const widthMm = computePlateWidthMm(source, speedMmPerS);
-  return { widthMm, heightMm: source.depositionMm3PerS / (speedMmPerS * PARABOLA_FILL_FACTOR * widthMm) };
+  return { widthMm, heightMm: computeBeadHeightMm(source.depositionMm3PerS / speedMmPerS, widthMm) };
 }

@@ -2,10 +2,11 @@
 // contact angle whatever the solid's shape, so one rule gives a crowned bead on plate, a nearly flat fillet
 // and a level or concave groove pass.
 
-import { solveIncreasing } from '../math/bisection.js';
+import { invertFunction } from '../math/bisection.js';
 import { clampValue, RADIANS_PER_DEGREE } from '../math/scalar.js';
 import { COLUMN_COUNT } from './beadGeometry.js';
-import { getColumnAtPath, interpolateColumns } from './substrate.js';
+import { interpolateColumns } from './columnLookup.js';
+import { getColumnAtPath } from './substrate.js';
 
 /**
  * @typedef {object} Chord The straight line between a bead's toes.
@@ -19,7 +20,9 @@ import { getColumnAtPath, interpolateColumns } from './substrate.js';
  * @property {number} valleyRad Base angle of the isosceles triangle with that area: 45° in a T-joint.
  */
 
+/** Area under a parabola, over its width times its height. */
 export const PARABOLA_FILL_FACTOR = 2 / 3;
+// The most concave and the most convex face, as its angle to the chord at a toe.
 const MIN_FACE_RAD = -45 * RADIANS_PER_DEGREE;
 const MAX_FACE_RAD = 120 * RADIANS_PER_DEGREE;
 const SQUARE_CORNER_VALLEY_RAD = Math.PI / 4;
@@ -27,13 +30,18 @@ const SQUARE_CORNER_VALLEY_RAD = Math.PI / 4;
 const CORNER_FLATTENING = 0.6;
 /** The pool freezes from its walls inward, which leaves a corner's face convex by this angle. */
 const CORNER_CROWN_RAD = 4 * RADIANS_PER_DEGREE;
+/** Longer than the surface from the middle of any grid to its edge. */
 const MAX_HALF_PATH_MM = 64;
 const BISECTION_COUNT = 8;
 
+/** Height of a parabolic bead on flat plate. */
+export function computeBeadHeightMm(areaMm2, widthMm) {
+  return areaMm2 / (PARABOLA_FILL_FACTOR * widthMm);
+}
+
 /** Contact angle of a bead of `areaMm2` that is `widthMm` wide on flat plate. */
 export function computeContactAngleRad(areaMm2, widthMm) {
-  const heightMm = areaMm2 / (PARABOLA_FILL_FACTOR * widthMm);
-  return 2 * Math.atan((2 * heightMm) / widthMm);
+  return 2 * Math.atan((2 * computeBeadHeightMm(areaMm2, widthMm)) / widthMm);
 }
 
 /** Returns 0 on flat plate, and 1 in a square corner or anything narrower. */
@@ -83,5 +91,5 @@ export function findWettedChord(
     );
   const computeAreaMm2 = (halfPathMm) => computeHeldAreaMm2(spreadLiquid(halfPathMm), contactAngleRad);
   const search = { min: 0, max: maxHalfPathMm, iterationCount: BISECTION_COUNT };
-  return spreadLiquid(solveIncreasing(computeAreaMm2, areaMm2, search));
+  return spreadLiquid(invertFunction(computeAreaMm2, areaMm2, search));
 }

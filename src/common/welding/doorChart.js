@@ -1,11 +1,21 @@
+import { createRange } from '../math/scalar.js';
+import { computeSum } from '../math/statistics.js';
 import { DOOR_CHART_COLUMNS, DOOR_CHART_TABLE } from './doorChartTable.js';
 import { estimateAmps } from './electrical.js';
 
-/** Returns the chart's rows for one joint and position, thinnest first. */
+/** A setting this close to the chart's value is inside the chart's range. */
+const TOLERANCES = { volts: 1, wireSpeedPercent: 10, gasCfh: 5, shade: 0.5 };
+/** The chart suggests shade 11 for these currents, one lighter below them and one darker above. */
+const SHADE_11_RANGE_AMPS = { min: 100, max: 160 };
+
+function createRow(cells) {
+  const row = Object.fromEntries(DOOR_CHART_COLUMNS.map((name, index) => [name, cells[index]]));
+  return { ...row, passCount: computeSum(row.beadsPerLayer) };
+}
+
+/** Returns one joint and position's rows, thinnest first. A row has DOOR_CHART_COLUMNS and `passCount`. */
 export function getDoorChartRows({ joint, position }) {
-  return DOOR_CHART_TABLE[joint][position].map((cells) =>
-    Object.fromEntries(DOOR_CHART_COLUMNS.map((name, index) => [name, cells[index]])),
-  );
+  return DOOR_CHART_TABLE[joint][position].map(createRow);
 }
 
 /** Returns null when the joint cannot be made in that thickness. */
@@ -14,8 +24,8 @@ export function getDoorChartRow(setup) {
 }
 
 function getSuggestedShade(amps) {
-  if (amps < 100) return 10;
-  return amps <= 160 ? 11 : 12;
+  if (amps < SHADE_11_RANGE_AMPS.min) return 10;
+  return amps <= SHADE_11_RANGE_AMPS.max ? 11 : 12;
 }
 
 export function getDoorChartMachine(setup) {
@@ -27,11 +37,10 @@ export function getDoorChartMachine(setup) {
 /** Returns the chart's `{ min, max }` for each machine setting. */
 export function getDoorChartRanges(setup) {
   const { volts, wireSpeedIpm, gasCfh, shade } = getDoorChartMachine(setup);
-  const createRange = (center, tolerance) => ({ min: center - tolerance, max: center + tolerance });
   return {
-    volts: createRange(volts, 1),
-    wireSpeedIpm: createRange(wireSpeedIpm, wireSpeedIpm / 10),
-    gasCfh: createRange(gasCfh, 5),
-    shade: createRange(shade, 0.5),
+    volts: createRange(volts, TOLERANCES.volts),
+    wireSpeedIpm: createRange(wireSpeedIpm, (wireSpeedIpm * TOLERANCES.wireSpeedPercent) / 100),
+    gasCfh: createRange(gasCfh, TOLERANCES.gasCfh),
+    shade: createRange(shade, TOLERANCES.shade),
   };
 }

@@ -1,5 +1,8 @@
+// The machine's settings as current, power, deposited metal and arc stability.
+
 import { clampValue, evaluateRamp } from '../math/scalar.js';
-import { convertIpmToMmPerS, MM_PER_INCH } from '../units/conversions.js';
+import { convertIpmToMmPerS, MM_PER_INCH, SECONDS_PER_MINUTE } from '../units/conversions.js';
+import { STICKOUT_BAND_IN } from './run/bands.js';
 
 const WIRE_DIAMETER_MM = 0.03 * MM_PER_INCH;
 const WIRE_AREA_MM2 = (Math.PI / 4) * WIRE_DIAMETER_MM ** 2;
@@ -7,20 +10,26 @@ const WIRE_AREA_MM2 = (Math.PI / 4) * WIRE_DIAMETER_MM ** 2;
 const DEPOSITION_EFFICIENCY = 0.95;
 /** Fraction of the electrical power that enters the work; the usual figure for gas metal arc welding. */
 const ARC_EFFICIENCY = 0.8;
-const MIN_NORMAL_STICKOUT_MM = (3 / 8) * MM_PER_INCH;
-const MAX_NORMAL_STICKOUT_MM = (1 / 2) * MM_PER_INCH;
+/** A rule of thumb for the current that melts this wire at a given feed. */
+const AMPS_LINE = { intercept: 50, perIpm: 0.3 };
+const MIN_NORMAL_STICKOUT_MM = STICKOUT_BAND_IN.min * MM_PER_INCH;
+const MAX_NORMAL_STICKOUT_MM = STICKOUT_BAND_IN.max * MM_PER_INCH;
 /** A longer wire preheats by resistance, so less current melts it at the same feed. */
 const STICKOUT_CURRENT_EXPONENT = -0.2;
+/** The conventional load voltage by which gas metal arc machines are rated. */
+const LOAD_VOLTS = { intercept: 14, perAmp: 0.05 };
+const JOULES_PER_KJ = 1000;
 
 /** Voltage over the least that keeps the arc lit. */
 const STUBBING_RAMP = { start: 1, end: 0.76 };
+/** Voltage over the load voltage. */
 const LONG_ARC_RAMP = { start: 1.15, end: 1.4 };
 /** The least voltage for a steady arc: a line just below the door chart's lowest settings. */
 const MIN_STEADY_VOLTS = { intercept: 8.9, perAmp: 0.06 };
 
 /** Welding current at a normal stickout. */
 export function estimateAmps(wireSpeedIpm) {
-  return 0.3 * wireSpeedIpm + 50;
+  return AMPS_LINE.perIpm * wireSpeedIpm + AMPS_LINE.intercept;
 }
 
 /** Returns the current at `stickoutMm`, which must be positive, given the current at a normal stickout. */
@@ -31,7 +40,7 @@ export function computeAmpsAtStickout(normalAmps, stickoutMm) {
 
 /** Returns `volts` over the conventional load voltage for `amps`. Below 1 the arc is short. */
 export function computeVoltageRatio(volts, amps) {
-  return volts / (14 + 0.05 * amps);
+  return volts / (LOAD_VOLTS.intercept + LOAD_VOLTS.perAmp * amps);
 }
 
 /** Returns 0 to 1: the voltage is too low for the wire speed, so the wire stubs into the plate. */
@@ -54,5 +63,5 @@ export function computeDepositionMm3PerS(wireSpeedIpm) {
 }
 
 export function computeHeatInputKjPerIn({ volts, amps, speedIpm }) {
-  return (volts * amps * 60) / (1000 * speedIpm);
+  return (volts * amps * SECONDS_PER_MINUTE) / (JOULES_PER_KJ * speedIpm);
 }

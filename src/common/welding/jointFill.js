@@ -25,8 +25,8 @@ export function computeBeadAreaMm2(wireSpeedIpm, travelSpeedIpm) {
   return computeDepositionMm3PerS(wireSpeedIpm) / convertIpmToMmPerS(travelSpeedIpm);
 }
 
-function getChartAreaMm2({ wireSpeedIpm, travelSpeedIpm, beadsPerLayer }) {
-  return computeBeadAreaMm2(wireSpeedIpm, travelSpeedIpm) * computeSum(beadsPerLayer);
+function getChartAreaMm2({ wireSpeedIpm, travelSpeedIpm, passCount }) {
+  return computeBeadAreaMm2(wireSpeedIpm, travelSpeedIpm) * passCount;
 }
 
 function getRequiredAreaMm2(setup) {

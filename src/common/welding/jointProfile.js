@@ -9,10 +9,16 @@ import { MM_PER_INCH } from '../units/conversions.js';
 /** Half of the groove's 45° included angle. */
 export const GROOVE_BEVEL_TANGENT = Math.tan(22.5 * RADIANS_PER_DEGREE);
 
+/** Between 16 ga and 1/8 in. */
 const MAX_SHEET_THICKNESS_IN = 0.1;
 
 export function isSheet({ thicknessIn }) {
   return thicknessIn < MAX_SHEET_THICKNESS_IN;
+}
+
+/** Width of the groove at the plate surface. */
+export function getGrooveOpeningMm({ thicknessIn, rootOpeningMm }) {
+  return rootOpeningMm + 2 * GROOVE_BEVEL_TANGENT * thicknessIn * MM_PER_INCH;
 }
 
 /**

@@ -1,8 +1,8 @@
 // Plans each pass on the beads that are really there: its speed, aim line, work angle and weave.
 
-import { solveIncreasing } from '../math/bisection.js';
+import { invertFunction } from '../math/bisection.js';
 import { clampValue, roundToStep } from '../math/scalar.js';
-import { computeSum } from '../math/statistics.js';
+import { computeMean } from '../math/statistics.js';
 import { MM_PER_INCH } from '../units/conversions.js';
 import {
   COLUMN_COUNT,
@@ -13,6 +13,7 @@ import {
 } from './beadGeometry.js';
 import { computePlateBeadSize, computeWeaveWidthMm } from './beadSize.js';
 import { computeContactAngleRad, findWettedChord } from './beadWetting.js';
+import { interpolateRow } from './columnLookup.js';
 import { getDoorChartRow } from './doorChart.js';
 import {
   computeBeadAreaMm2,
@@ -20,13 +21,14 @@ import {
   getDepositedAreaMm2,
   STEADY_SECTIONS,
 } from './jointFill.js';
-import { GROOVE_BEVEL_TANGENT } from './jointProfile.js';
+import { getGrooveOpeningMm, GROOVE_BEVEL_TANGENT } from './jointProfile.js';
 import { JOINTS } from './options.js';
-import { createSubstrate, getPathMm, getSubstrateHeightMm } from './substrate.js';
+import { createSubstrate, getPathMm } from './substrate.js';
 
 /** Leaves room for the rounded ends of the widest bead. */
 const END_MARGIN_MM = (5 / 16) * MM_PER_INCH;
-const TRAVEL_DEG = { flat: 10, vertical_up: 5 };
+/** The centres of the bands: 5 to 15° of push on the flat, and 0 to 10° going up. */
+export const TARGET_TRAVEL_DEG = { flat: 10, vertical_up: 5 };
 /** Work angles for a layer's first bead (at positive `acrossMm`), a central bead and its last bead. */
 const FILLET_WORK_DEG = { first: 60, center: 45, last: 35 };
 const GROOVE_FILL_WORK_DEG = { first: 100, center: 90, last: 80 };
@@ -39,12 +41,14 @@ const CAP_OVERHANG_MM = 2;
 /** A layer's middle bead laps the first bead up to this fraction of the layer's half-width. */
 const MIDDLE_BEAD_REACH = { t_joint: 0.5, v_groove: 0.75 };
 
+/** Leaves about 0.4 s for the pause at each toe. */
 const WEAVE_FREQUENCY_HZ = 0.6;
-const WEAVE_HALF_WIDTH_RANGE_MM = { min: 2, max: 7 };
+const WEAVE_HALF_WIDTH_RANGE_MM = { min: 2, max: 7, step: 0.1 };
 /** The pool wets this far beyond the wire at each side of a weave. */
 const WEAVE_TOE_REACH_MM = 2.5;
 /** Standard deviation over half-width of a weave that pauses at its toes. */
 const WEAVE_SPREAD_RATIO = 0.85;
+/** The mean cross section is taken over sections this many apart. */
 const SECTION_STRIDE = 8;
 const AIM_BISECTION_COUNT = 8;
 
@@ -61,18 +65,16 @@ function createMeanSubstrate(geometry) {
   for (let index = STEADY_SECTIONS.firstIndex; index <= STEADY_SECTIONS.lastIndex; index += SECTION_STRIDE) {
     rows.push(getSectionSurfaceMm(geometry, index));
   }
-  const heightsMm = Float32Array.from(
-    { length: COLUMN_COUNT },
-    (_, column) => computeSum(rows.map((row) => row[column])) / rows.length,
+  const heightsMm = Float32Array.from({ length: COLUMN_COUNT }, (_, column) =>
+    computeMean(rows.map((row) => row[column])),
   );
   return createSubstrate(heightsMm, geometry.columnSpacingMm);
 }
 
 /** Returns which bead of which layer the pass is. A pass beyond the planned count is one more cap bead. */
 function locateBead(setup, passIndex) {
-  const { beadsPerLayer } = getDoorChartRow(setup);
-  const beadCounts =
-    computeSum(beadsPerLayer) === setup.passCount ? beadsPerLayer : BEADS_PER_LAYER[setup.passCount - 1];
+  const { passCount, beadsPerLayer } = getDoorChartRow(setup);
+  const beadCounts = passCount === setup.passCount ? beadsPerLayer : BEADS_PER_LAYER[setup.passCount - 1];
   let beadIndex = passIndex;
   for (const [layerIndex, beadCount] of beadCounts.entries()) {
     if (beadIndex < beadCount) return { beadIndex, beadCount, isCap: layerIndex === beadCounts.length - 1 };
@@ -82,9 +84,10 @@ function locateBead(setup, passIndex) {
 }
 
 /** Returns half the width of the face once the joint is filled level with `filledAreaMm2`. */
-function computeLayerHalfWidthMm({ joint, thicknessIn, rootOpeningMm }, filledAreaMm2) {
+function computeLayerHalfWidthMm(geometry, filledAreaMm2) {
+  const { joint, rootOpeningMm } = geometry;
   if (joint !== 'v_groove') return Math.sqrt(filledAreaMm2);
-  const edgeMm = rootOpeningMm / 2 + thicknessIn * MM_PER_INCH * GROOVE_BEVEL_TANGENT;
+  const edgeMm = getGrooveOpeningMm(geometry) / 2;
   const halfWidthMm = Math.sqrt((rootOpeningMm / 2) ** 2 + filledAreaMm2 * GROOVE_BEVEL_TANGENT);
   return halfWidthMm < edgeMm ? halfWidthMm : Math.max(halfWidthMm, edgeMm + CAP_OVERHANG_MM);
 }
@@ -95,8 +98,8 @@ function isWeavePass(setup, passIndex, { beadCount }) {
 }
 
 function computeWeaveHalfWidthMm(beadHalfWidthMm) {
-  const { min, max } = WEAVE_HALF_WIDTH_RANGE_MM;
-  return roundToStep(clampValue(beadHalfWidthMm - WEAVE_TOE_REACH_MM, min, max), 0.1);
+  const { min, max, step } = WEAVE_HALF_WIDTH_RANGE_MM;
+  return roundToStep(clampValue(beadHalfWidthMm - WEAVE_TOE_REACH_MM, min, max), step);
 }
 
 /**
@@ -114,7 +117,7 @@ function findAimAcrossMm(substrate, liquid, targetToeMm) {
     const chord = findWettedChord(substrate, { ...liquid, centerPathMm: getPathMm(substrate, aimAcrossMm) });
     return getColumnAcrossMm(substrate, targetToeMm < 0 ? chord.minColumn : chord.maxColumn);
   }
-  return solveIncreasing(computeToeMm, targetToeMm, {
+  return invertFunction(computeToeMm, targetToeMm, {
     min: Math.min(0, targetToeMm),
     max: Math.max(0, targetToeMm),
     iterationCount: AIM_BISECTION_COUNT,
@@ -150,7 +153,7 @@ export function planPass({ setup, machine, geometry }) {
   const isWeave = isWeavePass(setup, passIndex, bead);
   const motion = {
     speedIpm,
-    travelDeg: TRAVEL_DEG[setup.position],
+    travelDeg: TARGET_TRAVEL_DEG[setup.position],
     workDeg: getWorkDeg(setup.joint, bead),
     weaveHalfWidthMm: isWeave ? computeWeaveHalfWidthMm(layerHalfWidthMm / bead.beadCount) : 0,
     weaveFrequencyHz: isWeave ? WEAVE_FREQUENCY_HZ : 0,
@@ -162,5 +165,5 @@ export function planPass({ setup, machine, geometry }) {
   const targetToeMm = getToeReach(setup.joint, bead) * layerHalfWidthMm;
   const aimAcrossMm =
     bead.beadCount === 1 ? 0 : findAimAcrossMm(substrate, predictLiquid(machine, motion), targetToeMm);
-  return { ...motion, aimAcrossMm, aimHeightMm: getSubstrateHeightMm(substrate, aimAcrossMm) };
+  return { ...motion, aimAcrossMm, aimHeightMm: interpolateRow(substrate, substrate.heightsMm, aimAcrossMm) };
 }

@@ -1,12 +1,9 @@
-import { createChartSetup } from '../../../dev/scripted-welder/scriptedWeld.js';
+import { createChartSetup, planFirstPass } from '../../../dev/scripted-welder/scriptedWeld.js';
 import { simulateBead } from '../../../dev/testing/simulatedBead.js';
 import { getDoorChartRow } from './doorChart.js';
 import { createSetupGeometry, planPass } from './passPlan.js';
 
-function planFirstPass(options) {
-  const setup = createChartSetup(options);
-  return planPass({ setup, machine: setup.machine, geometry: createSetupGeometry(setup) });
-}
+const planRootPass = (options) => planFirstPass(createChartSetup(options));
 
 /** Returns the targets that each pass of a simulated weld was given. */
 function planEveryPass(options) {
@@ -21,12 +18,12 @@ function planEveryPass(options) {
 }
 
 test("the chart's settings give the chart's speed", () => {
-  expect(planFirstPass().speedIpm).toBe(getDoorChartRow(createChartSetup()).travelSpeedIpm);
+  expect(planRootPass().speedIpm).toBe(getDoorChartRow(createChartSetup()).travelSpeedIpm);
 });
 
 test('the target speed follows the wire speed, up to 25% from the chart', () => {
   const speedsIpm = [100, 450, 550, 700].map(
-    (wireSpeedIpm) => planFirstPass({ machine: { wireSpeedIpm } }).speedIpm,
+    (wireSpeedIpm) => planRootPass({ machine: { wireSpeedIpm } }).speedIpm,
   );
   expect(speedsIpm.map((speedIpm) => speedIpm / 8.6)).toEqual(
     [0.75, 0.9, 1.1, 1.25].map((ratio) => expect.closeTo(ratio, 1)),
@@ -38,15 +35,24 @@ test('a rushed root slows the passes after it', () => {
   expect(second.speedIpm).toBeLessThan(0.9 * root.speedIpm);
 });
 
-test('a three-pass fillet goes root, lower toe, upper toe, each with its own work angle', () => {
+describe('a three-pass fillet', () => {
   const plan = planEveryPass({ thicknessIn: 0.5 });
-  expect(plan.map(({ aimAcrossMm }) => Math.sign(aimAcrossMm))).toEqual([0, 1, -1]);
-  expect(plan.map(({ workDeg }) => workDeg)).toEqual([45, 60, 35]);
+
+  test('is aimed at the root, the lower toe and then the upper toe', () => {
+    expect(plan.map(({ aimAcrossMm }) => Math.sign(aimAcrossMm))).toEqual([0, 1, -1]);
+  });
+
+  test('has its own work angle for each pass', () => {
+    expect(plan.map(({ workDeg }) => workDeg)).toEqual([45, 60, 35]);
+  });
 });
 
-test('a heavy vertical fillet is woven, and the flat one is a stringer', () => {
-  expect(planFirstPass({ position: 'vertical_up' }).weaveHalfWidthMm).toBeGreaterThan(2);
-  expect(planFirstPass({ position: 'flat' }).weaveHalfWidthMm).toBe(0);
+test('a heavy vertical fillet is woven', () => {
+  expect(planRootPass({ position: 'vertical_up' }).weaveHalfWidthMm).toBeGreaterThan(2);
+});
+
+test('a flat fillet is a stringer', () => {
+  expect(planRootPass({ position: 'flat' }).weaveHalfWidthMm).toBe(0);
 });
 
 test.each([6, 8])('%i passes fill a 1/2 in groove to both edges, with a cap under 3/32 in', (passCount) => {

@@ -1,10 +1,8 @@
 // The solid cross section that a pass is laid on. A point on it is addressed by `pathMm`, the length along
 // the surface from the first column, because liquid spreads along a wall as it does along a floor.
 
-import { clampValue } from '../math/scalar.js';
-import { COLUMN_COUNT, ROOT_COLUMN_INDEX } from './beadGeometry.js';
-
-const LAST_COLUMN_INDEX = COLUMN_COUNT - 1;
+import { COLUMN_COUNT } from './beadGeometry.js';
+import { interpolateRow, LAST_COLUMN_INDEX } from './columnLookup.js';
 
 /** @param {Float32Array} heightsMm One height per column. */
 export function createSubstrate(heightsMm, columnSpacingMm) {
@@ -17,17 +15,6 @@ export function createSubstrate(heightsMm, columnSpacingMm) {
     cumulativeAreasMm2[column] = cumulativeAreasMm2[column - 1] + meanHeightMm * columnSpacingMm;
   }
   return { heightsMm, columnSpacingMm, pathsMm, cumulativeAreasMm2 };
-}
-
-/** Interpolates one of the substrate's arrays at a fractional `column` inside the grid. */
-export function interpolateColumns(values, column) {
-  const lowerColumn = column >= LAST_COLUMN_INDEX ? LAST_COLUMN_INDEX - 1 : column | 0;
-  return values[lowerColumn] + (values[lowerColumn + 1] - values[lowerColumn]) * (column - lowerColumn);
-}
-
-/** Returns the fractional column at `acrossMm`, clamped to the grid. */
-export function getColumnAtAcross(substrate, acrossMm) {
-  return clampValue(ROOT_COLUMN_INDEX + acrossMm / substrate.columnSpacingMm, 0, LAST_COLUMN_INDEX);
 }
 
 /** Returns the fractional column at `pathMm`, clamped to the grid. */
@@ -45,9 +32,5 @@ export function getColumnAtPath({ pathsMm }, pathMm) {
 }
 
 export function getPathMm(substrate, acrossMm) {
-  return interpolateColumns(substrate.pathsMm, getColumnAtAcross(substrate, acrossMm));
-}
-
-export function getSubstrateHeightMm(substrate, acrossMm) {
-  return interpolateColumns(substrate.heightsMm, getColumnAtAcross(substrate, acrossMm));
+  return interpolateRow(substrate, substrate.pathsMm, acrossMm);
 }

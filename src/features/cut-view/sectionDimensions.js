@@ -1,13 +1,13 @@
 // The dimension lines of a cut, in px. They lie outside the weld's bounds, so they hold still during a drag.
 
 import { projectPoint } from '../../common/grading/cut/sectionView.js';
-import { getColumnRange } from '../../common/grading/sectionMeasurements.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';
 import {
   getColumnAcrossMm,
   getSectionIndex,
   getSectionSurfaceMm,
 } from '../../common/welding/beadGeometry.js';
+import { getColumnRange } from '../../common/welding/columnLookup.js';
 import { convertFaceToPlateFrame } from '../../common/welding/jointPlates.js';
 import { getBaseHeightMm } from '../../common/welding/jointProfile.js';
 import { JOINTS } from '../../common/welding/options.js';

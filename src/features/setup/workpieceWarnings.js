@@ -1,4 +1,3 @@
-import { computeSum } from '../../common/math/statistics.js';
 import { formatPassCount } from '../../common/units/format.js';
 import { getDoorChartMachine, getDoorChartRow } from '../../common/welding/doorChart.js';
 import { predictFillFraction } from '../../common/welding/jointFill.js';
@@ -20,7 +19,7 @@ export function getSuitabilityWarning(setup) {
 
 export function getPassCountWarning(setup) {
   if (JOINTS[setup.joint].maxPassCount === 1) return null;
-  const passCount = computeSum(getDoorChartRow(setup).beadsPerLayer);
+  const { passCount } = getDoorChartRow(setup);
   const chartSetup = { ...setup, passCount, machine: getDoorChartMachine(setup) };
   const message = `The chart says ${formatPassCount(chartSetup.passCount)}, at its wire speed.`;
   const fillFraction = predictFillFraction(setup);

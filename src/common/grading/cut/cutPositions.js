@@ -1,13 +1,10 @@
 // Positions along the bead: where it ends, and which defects lie at a cut.
 
 import { computeMedian, computeSum } from '../../math/statistics.js';
-import { MM_PER_INCH } from '../../units/conversions.js';
-import { SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
+import { SECTION_SPACING_IN } from '../../welding/beadGeometry.js';
 import { DEFECT_TYPES } from '../defectTypes.js';
 import { createSeries } from '../detection/sectionSeries.js';
 import { judgeWeld } from '../judgement.js';
-
-const SECTION_SPACING_IN = SECTION_SPACING_MM / MM_PER_INCH;
 
 /** Porosity is located by its pores' centres, and a pore also shows in the next section. */
 const POROSITY_MARGIN_IN = SECTION_SPACING_IN;

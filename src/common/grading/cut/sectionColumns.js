@@ -1,13 +1,12 @@
 // One section of the bead geometry, as heights per column in the face frame.
 
-import { clampValue, interpolateLinear } from '../../math/scalar.js';
 import {
   COLUMN_COUNT,
   getColumnAcrossMm,
   getSectionRow,
   getSectionSurfaceMm,
-  ROOT_COLUMN_INDEX,
 } from '../../welding/beadGeometry.js';
+import { interpolateRow } from '../../welding/columnLookup.js';
 import { convertFaceToPlateFrame } from '../../welding/jointPlates.js';
 
 /** Thinner weld metal is rounding error from the coupon file. */
@@ -87,20 +86,8 @@ export function readSectionColumns(geometry, sectionIndex) {
   return { acrossMm, baseMm, surfaceMm, passes };
 }
 
-/** Returns the index of the column nearest to `acrossMm`, clamped to the grid. */
-export function getNearestColumnIndex(geometry, acrossMm) {
-  return clampValue(Math.round(acrossMm / geometry.columnSpacingMm) + ROOT_COLUMN_INDEX, 0, COLUMN_COUNT - 1);
-}
-
-/** Interpolates `heightsMm` between the two columns on either side of `acrossMm`. */
-export function interpolateHeightMm(geometry, heightsMm, acrossMm) {
-  const position = clampValue(acrossMm / geometry.columnSpacingMm + ROOT_COLUMN_INDEX, 0, COLUMN_COUNT - 1);
-  const index = Math.min(Math.floor(position), COLUMN_COUNT - 2);
-  return interpolateLinear(heightsMm[index], heightsMm[index + 1], position - index);
-}
-
 /** Returns the plate-frame point of `heightsMm` at `acrossMm`. */
 export function getSurfacePoint(geometry, heightsMm, acrossMm) {
-  const heightMm = interpolateHeightMm(geometry, heightsMm, acrossMm);
+  const heightMm = interpolateRow(geometry, heightsMm, acrossMm);
   return convertFaceToPlateFrame(geometry.joint, acrossMm, heightMm);
 }

@@ -1,15 +1,11 @@
 // The discontinuities that a cut exposes. Whether they count as defects is decided in ../detection.
 
 import { interpolateLinear } from '../../math/scalar.js';
-import { ROOT_COLUMN_INDEX, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
+import { ROOT_COLUMN_INDEX, SECTION_SPACING_MM, TOE_CHANNELS } from '../../welding/beadGeometry.js';
+import { getNearestColumnIndex, interpolateRow } from '../../welding/columnLookup.js';
 import { convertFaceToPlateFrame } from '../../welding/jointPlates.js';
 import { getBaseHeightMm } from '../../welding/jointProfile.js';
-import {
-  getNearestColumnIndex,
-  getSurfacePoint,
-  interpolateHeightMm,
-  MIN_METAL_MM,
-} from './sectionColumns.js';
+import { getSurfacePoint, MIN_METAL_MM } from './sectionColumns.js';
 
 /**
  * @typedef {object} Flaw
@@ -20,16 +16,6 @@ import {
  * @property {{ axis: import('./polygon.js').Point[], radiusMm: number }} [lip] An overlap's overhang.
  */
 
-const TOES = [
-  { toe: 'toeMinMm', undercut: 'undercutMinMm', coldLap: 'coldLapMinMm', overlap: 'overlapMinMm', inward: 1 },
-  {
-    toe: 'toeMaxMm',
-    undercut: 'undercutMaxMm',
-    coldLap: 'coldLapMaxMm',
-    overlap: 'overlapMaxMm',
-    inward: -1,
-  },
-];
 /** An undercut's deepest point lies within this distance of its toe. */
 const UNDERCUT_SEARCH_MM = 2;
 // An overlap's lip: its radius over the overlap's width, and at most over the bead's height.
@@ -74,8 +60,7 @@ function createLip(geometry, pass, [toe, next], offsetMm) {
     pass.toeMaxMm,
     offsetMm > 0 ? LIP_REACH_RATIO : 1 - LIP_REACH_RATIO,
   );
-  const mergeHeightMm =
-    interpolateHeightMm(geometry, pass.ceilingMm, mergeMm) - LIP_DEPTH_PER_RADIUS * radiusMm;
+  const mergeHeightMm = interpolateRow(geometry, pass.ceilingMm, mergeMm) - LIP_DEPTH_PER_RADIUS * radiusMm;
   return { axis: [nose, convertFaceToPlateFrame(geometry.joint, mergeMm, mergeHeightMm)], radiusMm };
 }
 
@@ -94,14 +79,14 @@ function findUnfusedToe(geometry, pass, type, toeMm, offsetMm) {
 
 function findToeFlaws(geometry, sectionIndex, columns, pass) {
   const { sections } = geometry.layers[pass.passIndex];
-  return TOES.flatMap(({ toe, undercut, coldLap, overlap, inward }) => {
+  return TOE_CHANNELS.flatMap(({ toe, undercut, coldLap, overlap, inwardSign }) => {
     const toeMm = sections[toe][sectionIndex];
     const coldLapMm = sections[coldLap][sectionIndex];
     const overlapMm = sections[overlap][sectionIndex];
     return [
       sections[undercut][sectionIndex] > 0 && findUndercut(geometry, columns, pass, toeMm),
-      coldLapMm > 0 && findUnfusedToe(geometry, pass, 'cold_lap', toeMm, inward * coldLapMm),
-      overlapMm > 0 && findUnfusedToe(geometry, pass, 'overlap', toeMm, inward * overlapMm),
+      coldLapMm > 0 && findUnfusedToe(geometry, pass, 'cold_lap', toeMm, inwardSign * coldLapMm),
+      overlapMm > 0 && findUnfusedToe(geometry, pass, 'overlap', toeMm, inwardSign * overlapMm),
     ];
   });
 }
@@ -161,7 +146,7 @@ export function findPores(geometry, sectionIndex, columns) {
     for (const pore of geometry.layers[passIndex].pores) {
       const offsetMm = Math.abs(pore.distanceMm - sectionDistanceMm) - SECTION_SPACING_MM / 2;
       if (offsetMm >= pore.diameterMm / 2) continue;
-      const heightMm = interpolateHeightMm(geometry, ceilingMm, pore.acrossMm) - pore.depthMm;
+      const heightMm = interpolateRow(geometry, ceilingMm, pore.acrossMm) - pore.depthMm;
       pores.push({
         center: convertFaceToPlateFrame(geometry.joint, pore.acrossMm, heightMm),
         radiusMm: Math.sqrt((pore.diameterMm / 2) ** 2 - Math.max(0, offsetMm) ** 2),

@@ -8,8 +8,9 @@ import {
   getSectionIndex,
   getSectionRow,
   getSectionSurfaceMm,
-  ROOT_COLUMN_INDEX,
+  TOE_CHANNELS,
 } from '../../welding/beadGeometry.js';
+import { getNearestColumnIndex } from '../../welding/columnLookup.js';
 import { hasDeposit } from '../sectionMeasurements.js';
 import { createBodyMask, findUnweldedExtents } from './beadExtent.js';
 import {
@@ -33,11 +34,6 @@ const MIN_MISSED_LENGTH_IN = 1 / 4;
 /** Closer pores are reported as one cluster. */
 const PORE_CLUSTER_GAP_IN = 1 / 2;
 
-const TOES = [
-  { suffix: 'MinMm', inwardSign: 1 },
-  { suffix: 'MaxMm', inwardSign: -1 },
-];
-
 /** A later pass remelts whatever lies on the surface between its toes. */
 function isCoveredByLaterPass(geometry, passIndex, sectionIndex, acrossMm) {
   return geometry.layers.some(
@@ -51,7 +47,7 @@ function isCoveredByLaterPass(geometry, passIndex, sectionIndex, acrossMm) {
 
 /** Whether a later pass melted down to the surface that this pass was laid on. */
 function isRemeltedByLaterPass(geometry, passIndex, sectionIndex, acrossMm) {
-  const columnIndex = ROOT_COLUMN_INDEX + Math.round(acrossMm / geometry.columnSpacingMm);
+  const columnIndex = getNearestColumnIndex(geometry, acrossMm);
   const getStartHeightMm = (layerIndex) =>
     getSectionSurfaceMm(geometry, sectionIndex, layerIndex)[columnIndex];
   const unfusedHeightMm = getStartHeightMm(passIndex);
@@ -67,15 +63,15 @@ function getMinSizeMm({ thicknessIn }, { sizeMm, thicknessRatio }) {
 }
 
 /**
- * `channelName` is a section channel without its toe suffix.
+ * `faultName` is `undercut`, `coldLap` or `overlap`.
  * `isRepaired` takes a section, its toe's `acrossMm`, and the size signed toward the bead's centre.
  */
-function findToeExtents(geometry, { sections }, channelName, isRepaired) {
+function findToeExtents(geometry, { sections }, faultName, isRepaired) {
   const minSizeMm = getMinSizeMm(geometry, MIN_TOE_FAULT);
-  const [minToeSizesMm, maxToeSizesMm] = TOES.map(({ suffix, inwardSign }) => {
-    const toesMm = sections[`toe${suffix}`];
-    return Array.from(sections[channelName + suffix], (sizeMm, index) =>
-      sizeMm > minSizeMm && !isRepaired(index, toesMm[index], inwardSign * sizeMm) ? sizeMm : 0,
+  const [minToeSizesMm, maxToeSizesMm] = TOE_CHANNELS.map((channels) => {
+    const toesMm = sections[channels.toe];
+    return Array.from(sections[channels[faultName]], (sizeMm, index) =>
+      sizeMm > minSizeMm && !isRepaired(index, toesMm[index], channels.inwardSign * sizeMm) ? sizeMm : 0,
     );
   });
   const sizesMm = minToeSizesMm.map((sizeMm, index) => Math.max(sizeMm, maxToeSizesMm[index]));

@@ -2,9 +2,8 @@
 
 import { roundToStep } from '../../math/scalar.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
-import { COUPON_LENGTH_IN, SECTION_COUNT, SECTION_SPACING_MM } from '../../welding/beadGeometry.js';
+import { COUPON_LENGTH_IN, SECTION_COUNT, SECTION_SPACING_IN } from '../../welding/beadGeometry.js';
 
-const SECTION_SPACING_IN = SECTION_SPACING_MM / MM_PER_INCH;
 // Stored resolution of a Defect's positions and of its size.
 const POSITION_STEP_IN = 0.01;
 const SIZE_STEP_IN = 0.0001;

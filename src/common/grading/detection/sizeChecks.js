@@ -1,7 +1,8 @@
 // When a section's size or profile counts as a defect. These thresholds are the same for every judge.
 
 import { MM_PER_INCH } from '../../units/conversions.js';
-import { computeBeadHeightMm, computeChartBead } from '../chartBead.js';
+import { computeBeadHeightMm } from '../../welding/beadWetting.js';
+import { computeChartBead } from '../chartBead.js';
 import { getWeldRequirements } from '../weldRequirements.js';
 import { applyThreshold } from './sectionSeries.js';
 

@@ -2,8 +2,8 @@
 
 import { formatCount, formatDistance } from '../../units/format.js';
 import { COUPON_LENGTH_IN } from '../../welding/beadGeometry.js';
+import { getDoorChartRow } from '../../welding/doorChart.js';
 import { isSheet } from '../../welding/jointProfile.js';
-import { getChartPassCount } from './habits.js';
 
 const RESTART_CORRECTION = 'Restart in the crater, and move on when the puddle is as wide as the bead.';
 
@@ -64,12 +64,12 @@ const ADVISERS = {
   too_few_passes: ({ coupon }) => ({
     title: 'Use more passes',
     causeText: `${formatPassCount(coupon.passCount)} did not put in enough metal for this joint.`,
-    correctionText: `Weld it in ${formatPassCount(getChartPassCount(coupon))}, as the door chart says.`,
+    correctionText: `Weld it in ${formatPassCount(getDoorChartRow(coupon).passCount)}, as the door chart says.`,
   }),
   too_many_passes: ({ coupon }) => ({
     title: 'Use fewer passes',
     causeText: `${formatPassCount(coupon.passCount)} put in more metal than this joint holds.`,
-    correctionText: `Weld it in ${formatPassCount(getChartPassCount(coupon))}, as the door chart says.`,
+    correctionText: `Weld it in ${formatPassCount(getDoorChartRow(coupon).passCount)}, as the door chart says.`,
   }),
   uneven_hand: () => ({
     title: 'Steady your hand',

@@ -1,6 +1,6 @@
 // Recognises the causes of a defect that no gauge or machine setting shows.
 
-import { computeMean, computeSum } from '../../math/statistics.js';
+import { computeMean } from '../../math/statistics.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { COUPON_LENGTH_IN, getSectionIndex } from '../../welding/beadGeometry.js';
 import { getDoorChartRow } from '../../welding/doorChart.js';
@@ -18,13 +18,9 @@ const STOP_ZONE_IN = 0.4;
 /** The run log ends about this far before the arc does. */
 const UNLOGGED_END_IN = 0.1;
 
-export function getChartPassCount(coupon) {
-  return computeSum(getDoorChartRow(coupon).beadsPerLayer);
-}
-
 /** Returns the metal that the chosen pass count deposits, over what the door chart's count would. */
 function computePassCountFillRatio(coupon) {
-  const passCount = getChartPassCount(coupon);
+  const { passCount } = getDoorChartRow(coupon);
   return predictFillFraction(coupon) / predictFillFraction({ ...coupon, passCount });
 }
 

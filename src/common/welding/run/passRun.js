@@ -4,7 +4,7 @@ import { roundToStep } from '../../math/scalar.js';
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { getSectionIndex, SECTION_COUNT, SECTION_SPACING_MM } from '../beadGeometry.js';
 import { planPass } from '../passPlan.js';
-import { createPassSimulation } from '../simulation/passSimulation.js';
+import { createPassSimulation, MAX_SAMPLE_GAP_S } from '../simulation/passSimulation.js';
 import { createRunRecorder } from './runRecorder.js';
 
 /** A shorter bead is discarded and not inspected. */
@@ -42,8 +42,9 @@ export function createPassRun({ setup, machine, geometry, seed }) {
   function addSample(sample, isArcOn) {
     simulation.addSample(sample, isArcOn);
     recorder.addSample(sample, isArcOn);
-    if (isArcOn && previous.isArcOn) {
-      arcTimeS += Math.max(0, sample.timeS - previous.timeS);
+    const elapsedS = sample.timeS - previous.timeS;
+    if (isArcOn && previous.isArcOn && elapsedS <= MAX_SAMPLE_GAP_S) {
+      arcTimeS += Math.max(0, elapsedS);
       addTravel(previous.distanceMm, sample.distanceMm);
     }
     previous.isArcOn = isArcOn;

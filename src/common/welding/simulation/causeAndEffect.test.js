@@ -31,7 +31,7 @@ const READINGS = {
   puddleShieldingLoss: ({ puddle }) => puddle.shieldingLoss,
 };
 
-function weld(work, { machine, technique } = {}) {
+function weldBead(work, { machine, technique } = {}) {
   // A straight run needs few samples; a weave needs more.
   const sampleRateHz = work === VERTICAL_FILLET ? 10 : 2;
   return simulateBead({
@@ -65,7 +65,7 @@ const CAUSES = [
 describe.each(CAUSES)('%s', (_, work, runs, risingNames, fallingNames) => {
   let beads;
   beforeAll(() => {
-    beads = runs.map((run) => weld(work, run));
+    beads = runs.map((run) => weldBead(work, run));
   });
 
   test.each([
@@ -78,25 +78,25 @@ describe.each(CAUSES)('%s', (_, work, runs, risingNames, fallingNames) => {
 });
 
 test('long stickout deposits the same metal', () => {
-  const [normal, long] = varyTechnique('stickoutIn', [0.44, 1]).map((run) => weld(PLATE, run).section);
+  const [normal, long] = varyTechnique('stickoutIn', [0.44, 1]).map((run) => weldBead(PLATE, run).section);
   expect(long.depositedAreaMm2 / normal.depositedAreaMm2).toBeCloseTo(1, 2);
 });
 
 test('undercut starts at 130% of the target speed and reaches 1/32 in at 160%', () => {
   const depthsMm = varyTechnique('speedRatio', [1.29, 1.6]).map(
-    (run) => weld(FILLET, run).section.undercutMinMm,
+    (run) => weldBead(FILLET, run).section.undercutMinMm,
   );
   expect(depthsMm).toEqual([0, expect.closeTo(MM_PER_INCH / 32, 1)]);
 });
 
 test('penetration stops rising below 70% of the target speed', () => {
-  const [slow, slower] = varyTechnique('speedRatio', [0.65, 0.45]).map((run) => weld(PLATE, run).section);
+  const [slow, slower] = varyTechnique('speedRatio', [0.65, 0.45]).map((run) => weldBead(PLATE, run).section);
   expect(slower.penetrationMm).toBeCloseTo(slow.penetrationMm, 1);
 });
 
 test('a weave undercuts only when it does not pause at the toes', () => {
   const [paused, unpaused] = varyTechnique('pausesAtToes', [true, false]).map(
-    (run) => weld(VERTICAL_FILLET, run).section,
+    (run) => weldBead(VERTICAL_FILLET, run).section,
   );
   expect(paused.undercutMinMm).toBe(0);
   expect(unpaused.undercutMinMm).toBeGreaterThan(0.5);
@@ -118,9 +118,9 @@ test.each([
 });
 
 test('an ideal puddle is forming no defect', () => {
-  expect(weld(FILLET).puddle).toMatchObject({ isArcOn: true, isFormingDefect: false, sag: 0 });
+  expect(weldBead(FILLET).puddle).toMatchObject({ isArcOn: true, isFormingDefect: false, sag: 0 });
 });
 
 test('the puddle reports burn-through while it happens', () => {
-  expect(weld(SHEET, { technique: { speedRatio: 0.45 } }).puddle.isBurningThrough).toBe(true);
+  expect(weldBead(SHEET, { technique: { speedRatio: 0.45 } }).puddle.isBurningThrough).toBe(true);
 });

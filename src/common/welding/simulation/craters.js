@@ -1,7 +1,7 @@
 // Arc pressure keeps a hollow in the pool. It travels with the pool, freezes into a crater if the arc goes
 // out before it is filled, and melts away when a later arc of the same pass covers it.
 
-import { computeRamp } from '../../math/scalar.js';
+import { evaluateRamp } from '../../math/scalar.js';
 import { isSheet } from '../jointProfile.js';
 
 // Lengths are in pool half-lengths.
@@ -10,9 +10,10 @@ const HOLLOW_LAG = 0.1;
 /** A pool covers a crater once their centres are this close. */
 const COVERING_DISTANCE = 1.2;
 
+/** Sheet would burn through in the pause that plate needs. */
 const CRATER_PAUSE_S = { sheet: 0.2, plate: 0.5 };
 /** The hollow fills as the hand slows over this range, in fractions of its travel speed. */
-const FILLING_SPEED_RATIOS = { start: 0.75, end: 0.35 };
+const FILLING_SPEED_RAMP = { start: 0.75, end: 0.35 };
 /** Tremor peaks at about this multiple of its mean, and a hand that moves no faster has stopped. */
 const TREMOR_PEAK_RATIO = 2.3;
 
@@ -24,7 +25,7 @@ export function getCraterPauseS(setup) {
 /** Returns 0 while the hand travels, and 1 once it has paused or stepped back. `travelSpeedMmPerS` must be positive. */
 export function computeCraterFill({ handSpeedMmPerS, tremorMmPerS }, travelSpeedMmPerS) {
   const speedRatio = (handSpeedMmPerS - TREMOR_PEAK_RATIO * tremorMmPerS) / travelSpeedMmPerS;
-  return computeRamp(speedRatio, FILLING_SPEED_RATIOS.start, FILLING_SPEED_RATIOS.end);
+  return evaluateRamp(speedRatio, FILLING_SPEED_RAMP);
 }
 
 /** Returns the depth at `distanceMm` of the deepest hollow in `pools`, as a fraction of a full crater's. */

@@ -53,7 +53,7 @@ const moveArbitrary = fc.record({
   }),
 });
 
-function weldErratically(pass, moves) {
+function weldMoves(pass, moves) {
   let timeS = 0;
   for (const { timeJumpS, durationS, speedMmPerS, isArcOn, pose } of moves) {
     timeS += timeJumpS;
@@ -73,7 +73,7 @@ function assertEveryPass(seed, assertPass) {
     let geometry;
     for (const moves of passMoves.slice(0, setup.passCount)) {
       const pass = startPass(setup, geometry);
-      weldErratically(pass, moves);
+      weldMoves(pass, moves);
       assertPass(pass);
       geometry = pass.geometry;
     }

@@ -8,6 +8,7 @@ import {
   SECTION_CHANNELS,
   SECTION_COUNT,
   SECTION_SPACING_MM,
+  TOE_CHANNELS,
 } from '../beadGeometry.js';
 import { getUndersideHeightMm } from '../jointPlates.js';
 import { createSubstrate } from '../substrate.js';
@@ -27,14 +28,7 @@ import { drawSurface } from './sectionSurface.js';
  * @property {Float32Array} undersideMm
  */
 
-const FAULT_CHANNELS = [
-  'undercutMinMm',
-  'undercutMaxMm',
-  'coldLapMinMm',
-  'coldLapMaxMm',
-  'overlapMinMm',
-  'overlapMaxMm',
-];
+const FAULT_CHANNELS = TOE_CHANNELS.flatMap(({ undercut, coldLap, overlap }) => [undercut, coldLap, overlap]);
 
 function createChannels(createChannel) {
   return Object.fromEntries(SECTION_CHANNELS.map((name) => [name, createChannel(name)]));
@@ -101,8 +95,8 @@ export function createPassLayer(conditions, geometry) {
     return sections[index];
   }
 
-  /** Redraws an exposed section. `pools` are the live pool and the frozen ones whose craters are open. */
-  function relaxSection(index, pools) {
+  /** `pools` are the live pool and the frozen ones whose craters are open. */
+  function redrawSection(index, pools) {
     const section = getSection(index);
     section.bead = solveSectionBead(section, getHollowFraction(pools, index * SECTION_SPACING_MM));
     drawSurface(section, section.bead);
@@ -110,11 +104,11 @@ export function createPassLayer(conditions, geometry) {
     writeChannels(layer.sections, index, section);
   }
 
-  function relaxSections({ firstIndex, lastIndex }, pools) {
+  function redrawSections({ firstIndex, lastIndex }, pools) {
     for (let index = firstIndex; index <= lastIndex; index++) {
-      if (exposures[index].dwellSPerMm > 0) relaxSection(index, pools);
+      if (exposures[index].dwellSPerMm > 0) redrawSection(index, pools);
     }
   }
 
-  return { layer, exposures, getSection, relaxSections };
+  return { layer, exposures, getSection, redrawSections };
 }

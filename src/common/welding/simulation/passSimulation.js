@@ -11,7 +11,7 @@ import { createPuddle, extinguishPuddle, measurePuddle, movePuddle } from './pud
 import { exposeSections, getPoolSections } from './sectionExposure.js';
 
 /** The torch's path is unknown across a longer gap between samples, so the arc counts as out. */
-const MAX_SAMPLE_GAP_S = 1;
+export const MAX_SAMPLE_GAP_S = 1;
 /** Gives each pass of a weld its own random sequence. Any large odd number serves. */
 const PASS_SEED_STRIDE = 7919;
 
@@ -46,7 +46,7 @@ export function createBeadSimulation({ conditions, geometry, seed }) {
     extinguishPuddle(puddle);
   }
 
-  function markExposed(exposedPool) {
+  function markPoolSections(exposedPool) {
     exposedSections = mergeRanges(exposedSections, getPoolSections(exposedPool));
   }
 
@@ -54,15 +54,15 @@ export function createBeadSimulation({ conditions, geometry, seed }) {
     const coveredPool = frozenPools.find((frozenPool) => isCraterCovered(frozenPool, pool));
     if (!coveredPool) return;
     frozenPools = frozenPools.filter((frozenPool) => frozenPool !== coveredPool);
-    markExposed(coveredPool);
+    markPoolSections(coveredPool);
   }
 
   function runStep(arc) {
     pool ??= createPool(conditions, arc);
     // The sections that the pool leaves are redrawn too, without its hollow.
-    markExposed(pool);
+    markPoolSections(pool);
     advancePool(pool, conditions, arc);
-    markExposed(pool);
+    markPoolSections(pool);
     exposeSections(passLayer.exposures, pool, arc);
     remeltCoveredCrater();
     poresAndSpatter.addStep(pool, arc);
@@ -79,9 +79,9 @@ export function createBeadSimulation({ conditions, geometry, seed }) {
   }
 
   /** A section's shape depends only on its exposure, so it is solved once a sample, not once a step. */
-  function relaxExposedSections(timeS) {
+  function redrawExposedSections(timeS) {
     const { firstIndex, lastIndex } = exposedSections;
-    passLayer.relaxSections(exposedSections, pool ? [...frozenPools, pool] : frozenPools);
+    passLayer.redrawSections(exposedSections, pool ? [...frozenPools, pool] : frozenPools);
     poresAndSpatter.placeEvents();
     const tailIndex = getSectionIndex(puddle.distanceMm - puddle.tailLengthMm) + 1;
     lastMoltenTimeS.fill(timeS, Math.min(firstIndex, tailIndex), lastIndex + 1);
@@ -98,7 +98,7 @@ export function createBeadSimulation({ conditions, geometry, seed }) {
       extinguishArc();
       stepTimeS = sample.timeS + STEP_S / 2;
     }
-    if (exposedSections) relaxExposedSections(sample.timeS);
+    if (exposedSections) redrawExposedSections(sample.timeS);
     if (!isArcOn) extinguishArc();
     previousSample = isArcOn ? { ...sample } : null;
     puddle.timeS = sample.timeS;

@@ -8,6 +8,7 @@ import {
   weldWaypoints,
 } from '../../../../dev/testing/simulatedBead.js';
 import { getSectionIndex, getSectionRow, getSectionSurfaceMm, ROOT_COLUMN_INDEX } from '../beadGeometry.js';
+import { getNearestColumnIndex } from '../columnLookup.js';
 import { JOINTS } from '../options.js';
 
 /** 500 in/min of 0.030 in wire, the chart's feed for flat 1/4 in plate, at 95% efficiency. */
@@ -140,7 +141,7 @@ test('a bead starts round: 2 mm from its tip it has over two thirds of its width
 
 test('a later pass melts into the earlier bead at its aim line', () => {
   const { geometry, layer, targets } = simulateBead({ thicknessIn: 0.5 });
-  const column = ROOT_COLUMN_INDEX + Math.round(targets.aimAcrossMm / geometry.columnSpacingMm);
+  const column = getNearestColumnIndex(geometry, targets.aimAcrossMm);
   const [baseMm, earlierMm] = [0, 2].map(
     (layerCount) => getSectionSurfaceMm(geometry, 80, layerCount)[column],
   );
@@ -168,12 +169,18 @@ describe('the live state', () => {
     expect(measureAddedVolumeMm3(finishedGeometry)).toBe(0);
   });
 
-  test('the changed sections include every welded one, and are reported once', () => {
+  test('the changed sections include every welded one', () => {
     const pass = startPlatePass();
     weldWaypoints(pass, SHORT_RUN);
     const { firstIndex, lastIndex } = pass.takeChangedSections();
     const areasMm2 = pass.geometry.layers[0].sections.depositedAreaMm2;
     expect(Math.max(...areasMm2.filter((_, index) => index < firstIndex || index > lastIndex))).toBe(0);
+  });
+
+  test('changed sections are reported once', () => {
+    const pass = startPlatePass();
+    weldWaypoints(pass, SHORT_RUN);
+    pass.takeChangedSections();
     expect(pass.takeChangedSections()).toBeNull();
   });
 
@@ -191,10 +198,15 @@ describe('the live state', () => {
   });
 });
 
-test('the seed decides where pores form', () => {
-  const [first, repeated, other] = [1, 1, 2].map(
-    (seed) => simulateBead({ seed, machine: { gasCfh: 10 }, technique: { lengthRatio: 0.3 } }).layer.pores,
-  );
-  expect(repeated).toEqual(first);
-  expect(other).not.toEqual(first);
+describe('pores', () => {
+  const simulatePores = (seed) =>
+    simulateBead({ seed, machine: { gasCfh: 10 }, technique: { lengthRatio: 0.3 } }).layer.pores;
+
+  test('are the same for the same seed', () => {
+    expect(simulatePores(1)).toEqual(simulatePores(1));
+  });
+
+  test('differ for another seed', () => {
+    expect(simulatePores(2)).not.toEqual(simulatePores(1));
+  });
 });

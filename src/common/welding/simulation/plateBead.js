@@ -4,12 +4,19 @@ import { MM_PER_INCH } from '../../units/conversions.js';
 import { COLUMN_COUNT, COUPON_LENGTH_MM, createBeadGeometry } from '../beadGeometry.js';
 import { computePlateWidthMm } from '../beadSize.js';
 import { computeNetPowerW } from '../electrical.js';
+import { TARGET_STICKOUT_IN } from '../run/bands.js';
 import { getCraterPauseS } from './craters.js';
 import { createBeadSimulation } from './passSimulation.js';
 
 /** The model interpolates its own time steps, so a straight run needs few samples. */
 const SAMPLE_INTERVAL_S = 0.25;
-const SQUARE_TORCH = { aimOffsetMm: 0, stickoutMm: 11, travelDeg: 0, workDeg: 90, trackingSource: 'camera' };
+const SQUARE_TORCH = {
+  aimOffsetMm: 0,
+  stickoutMm: TARGET_STICKOUT_IN * MM_PER_INCH,
+  travelDeg: 0,
+  workDeg: 90,
+  trackingSource: 'camera',
+};
 const AMPLE_GAS_CFH = 30;
 /** The grid is scaled to the bead, which may be much wider or narrower than any in the app. */
 const GRID_WIDTH_PER_BEAD_WIDTH = 2.5;

@@ -2,7 +2,7 @@
 // gives the same pores sooner, and then more.
 
 import { createRandom } from '../../math/random.js';
-import { clampValue, interpolateLinear } from '../../math/scalar.js';
+import { interpolateLinear } from '../../math/scalar.js';
 import { COUPON_LENGTH_MM, getColumnAcrossMm, getSectionIndex, SECTION_SPACING_MM } from '../beadGeometry.js';
 import { STEP_S } from './poolMotion.js';
 
@@ -11,6 +11,8 @@ const PORES_PER_MM = 0.45;
 /** The range for a bead of PORE_REFERENCE_AREA_MM2 or more; a smaller bead holds smaller pores. */
 const PORE_DIAMETER_RANGE_MM = { min: 0.6, max: 1.8 };
 const PORE_REFERENCE_AREA_MM2 = 10;
+const PORE_SIZE_EXPONENT = 0.25;
+/** The other pores are buried, and show only in a cut. */
 const SURFACE_PORE_FRACTION = 0.6;
 /** Pores are trapped where the pool freezes: this far behind its centre, in pool half-lengths. */
 const PORE_LAG = 0.7;
@@ -20,11 +22,14 @@ const PORE_SPAN_FRACTION = 0.7;
 /** At a spatter rate of 1. The count follows the rate squared, since a calm arc's fine spatter does not stick. */
 const SPATTER_PER_S = 9;
 const SPATTER_DIAMETER_RANGE_MM = { min: 0.4, max: 1.6 };
+/** Standard deviation of a droplet's distance from the toe, and along the joint. */
 const SPATTER_SCATTER_MM = 7;
 
 // Bound the size of a coupon, however long the arc burns.
 const MAX_PORE_COUNT = 150;
 const MAX_SPATTER_COUNT = 250;
+
+const SEED_RANGE = 2 ** 31;
 
 /** Returns a function that takes a step's expected event count, and tells whether an event occurs. */
 function createPoissonProcess(random) {
@@ -46,7 +51,7 @@ function sampleDiameterMm(random, range) {
 function samplePore(random, sectionIndex, { bead, substrate, surfaceMm, fusionDepthMm }) {
   const fraction = 0.5 + PORE_SPAN_FRACTION * (random.sampleUniform() - 0.5);
   const column = Math.round(interpolateLinear(bead.chord.minColumn, bead.chord.maxColumn, fraction));
-  const sizeRatio = Math.min(1, bead.depositedAreaMm2 / PORE_REFERENCE_AREA_MM2) ** 0.25;
+  const sizeRatio = Math.min(1, bead.depositedAreaMm2 / PORE_REFERENCE_AREA_MM2) ** PORE_SIZE_EXPONENT;
   const diameterMm = sizeRatio * sampleDiameterMm(random, PORE_DIAMETER_RANGE_MM);
   const weldMetalDepthMm = surfaceMm[column] - substrate.heightsMm[column] + fusionDepthMm[column];
   const depthFraction = (random.sampleUniform() - SURFACE_PORE_FRACTION) / (1 - SURFACE_PORE_FRACTION);
@@ -60,14 +65,15 @@ function samplePore(random, sectionIndex, { bead, substrate, surfaceMm, fusionDe
 
 /** Returns null for a droplet that lands outside the grid. */
 function sampleSpatter(random, sectionIndex, { bead, substrate }) {
-  const throwMm = SPATTER_SCATTER_MM * random.sampleGaussian();
-  const toeColumn = throwMm < 0 ? bead.chord.minColumn : bead.chord.maxColumn;
+  const offsetMm = SPATTER_SCATTER_MM * random.sampleGaussian();
+  const toeColumn = offsetMm < 0 ? bead.chord.minColumn : bead.chord.maxColumn;
   const diameterMm = sampleDiameterMm(random, SPATTER_DIAMETER_RANGE_MM);
-  const acrossMm = getColumnAcrossMm(substrate, toeColumn) + throwMm + Math.sign(throwMm) * diameterMm;
+  const acrossMm = getColumnAcrossMm(substrate, toeColumn) + offsetMm + Math.sign(offsetMm) * diameterMm;
   const distanceMm = sectionIndex * SECTION_SPACING_MM + SPATTER_SCATTER_MM * random.sampleGaussian();
   const isOnGrid =
     Math.abs(acrossMm) < -getColumnAcrossMm(substrate, 0) &&
-    distanceMm === clampValue(distanceMm, 0, COUPON_LENGTH_MM);
+    distanceMm >= 0 &&
+    distanceMm <= COUPON_LENGTH_MM;
   return isOnGrid ? { distanceMm, acrossMm, diameterMm } : null;
 }
 
@@ -76,7 +82,7 @@ export function createPoreAndSpatterSource(conditions, passLayer, seed) {
   const { pores, spatter } = passLayer.layer;
   // Each use has its own sequence, so that the sample rate cannot change the order of the draws.
   const seeds = createRandom(seed);
-  const createSequence = () => createRandom(seeds.sampleUniform() * 2 ** 31);
+  const createSequence = () => createRandom(seeds.sampleUniform() * SEED_RANGE);
   const isPoreDue = createPoissonProcess(createSequence());
   const isSpatterDue = createPoissonProcess(createSequence());
   const poreRandom = createSequence();

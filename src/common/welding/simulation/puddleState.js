@@ -1,9 +1,9 @@
-// The live puddle that the scene, the arc sound and the haptics read. It is mutated in place.
+// The puddle is what the scene, the arc sound and the haptics read of the pool. It is mutated in place.
 
 import { getSectionIndex } from '../beadGeometry.js';
 import { computeTailLengthMm } from '../beadSize.js';
+import { interpolateRow } from '../columnLookup.js';
 import { computeVoltageRatio } from '../electrical.js';
-import { getColumnAtAcross, interpolateColumns } from '../substrate.js';
 
 /** The bead has nearly its final shape this far behind the pool's centre, in pool half-lengths. */
 const FORMED_BEAD_LAG = 0.6;
@@ -55,6 +55,7 @@ export function movePuddle(puddle, conditions, pool, arc) {
   puddle.isCraterFilled = pool.craterFill === 1;
 }
 
+/** Overlap and cold lap are never wider at the min toe than at the max toe. */
 function hasToeFault({ undercutMinMm, undercutMaxMm, overlapMaxMm, coldLapMaxMm }) {
   return Math.max(undercutMinMm, undercutMaxMm, overlapMaxMm, coldLapMaxMm) > MIN_NOTICEABLE_FAULT_MM;
 }
@@ -62,7 +63,7 @@ function hasToeFault({ undercutMinMm, undercutMaxMm, overlapMaxMm, coldLapMaxMm 
 /** Reads the puddle's shape and faults back from the sections under `pool`. */
 export function measurePuddle(puddle, conditions, pool, passLayer) {
   const { surfaceMm, substrate } = passLayer.getSection(getSectionIndex(puddle.distanceMm));
-  puddle.heightMm = interpolateColumns(surfaceMm, getColumnAtAcross(substrate, puddle.acrossMm));
+  puddle.heightMm = interpolateRow(substrate, surfaceMm, puddle.acrossMm);
 
   // A travelling pool is fullest behind its centre, and a resting one at its centre.
   const centerBead = passLayer.getSection(getSectionIndex(pool.centerMm)).bead;

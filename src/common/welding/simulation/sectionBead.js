@@ -1,4 +1,5 @@
 // Turns what a section has received into the bead that rests there: its toes, lean, penetration and crater.
+// The constants are estimates, set so that a run inside the target bands leaves a sound bead.
 
 import { clampValue, evaluateRamp, interpolateLinear, RADIANS_PER_DEGREE } from '../../math/scalar.js';
 import { COLUMN_COUNT } from '../beadGeometry.js';

@@ -26,7 +26,7 @@ export function createExposure() {
     squaredAimOffsetMm2: 0,
     sustainedAimOffsetMm: 0,
     lateralSpeedMmPerS: 0,
-    squaredLateralSpeed: 0,
+    squaredLateralSpeedMm2PerS2: 0,
     /** The arc's aim offset when the pool's centre was nearest. */
     passingAimOffsetMm: 0,
   };
@@ -48,7 +48,7 @@ function addDwell(exposure, dwellSPerMm, pool, arc) {
 
   const weight = dwellSPerMm / exposure.dwellSPerMm;
   const { aimOffsetMm } = arc;
-  const lateralSpeed = Math.abs(pool.lateralSpeedMmPerS);
+  const lateralSpeedMmPerS = Math.abs(pool.lateralSpeedMmPerS);
   exposure.speedMmPerS += weight * (pool.speedMmPerS - exposure.speedMmPerS);
   exposure.amps += weight * (arc.amps - exposure.amps);
   exposure.travelDeg += weight * (arc.travelDeg - exposure.travelDeg);
@@ -57,8 +57,9 @@ function addDwell(exposure, dwellSPerMm, pool, arc) {
   exposure.aimOffsetMm += weight * (aimOffsetMm - exposure.aimOffsetMm);
   exposure.squaredAimOffsetMm2 += weight * (aimOffsetMm * aimOffsetMm - exposure.squaredAimOffsetMm2);
   exposure.sustainedAimOffsetMm += weight * (pool.sustainedAimOffsetMm - exposure.sustainedAimOffsetMm);
-  exposure.lateralSpeedMmPerS += weight * (lateralSpeed - exposure.lateralSpeedMmPerS);
-  exposure.squaredLateralSpeed += weight * (lateralSpeed * lateralSpeed - exposure.squaredLateralSpeed);
+  exposure.lateralSpeedMmPerS += weight * (lateralSpeedMmPerS - exposure.lateralSpeedMmPerS);
+  exposure.squaredLateralSpeedMm2PerS2 +=
+    weight * (lateralSpeedMmPerS * lateralSpeedMmPerS - exposure.squaredLateralSpeedMm2PerS2);
 }
 
 function recordFootprint(exposure, footprint, pool) {

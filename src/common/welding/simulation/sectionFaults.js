@@ -14,7 +14,7 @@ const MAX_UNDERCUT_UNITS = 2.1;
 const FAST_TRAVEL_UNDERCUT = { start: 1.3, end: 1.93, units: 2.1 }; // Of the target speed; 1 unit at 1.6.
 const WORK_ANGLE_UNDERCUT = { start: 10, end: 35, units: 2 }; // Degrees off target.
 const AIM_UNDERCUT = { start: 3.2, end: 7, units: 1.2 }; // Millimetres off the aim line.
-const UNPAUSED_WEAVE_UNDERCUT = { start: 0.75, end: 0.9, units: 1.5 }; // See computeUnpausedWeave.
+const UNPAUSED_WEAVE_UNDERCUT = { start: 0.75, end: 0.9, units: 1.5 }; // See computeWeaveUndercutUnits.
 const LONG_ARC_UNDERCUT_UNITS = 2;
 const VERTICAL_SAG_UNDERCUT_UNITS = 1.6;
 /** A cause that acts on both toes cuts the better-fed toe to this fraction of the depth. */
@@ -47,12 +47,12 @@ const DRAINING_RAMP = { start: 1, end: 1.15 };
  * The squared mean of the sideways speed over its mean square is the fraction of time spent crossing:
  * 1 for a zigzag, 0.81 for a sine and about 0.45 with proper pauses at the toes.
  */
-function computeUnpausedWeave(exposure) {
+function computeWeaveUndercutUnits(exposure) {
   const weaving =
     evaluateRamp(getWeaveSpreadMm(exposure), WEAVE_SPREAD_RAMP_MM) *
     evaluateRamp(exposure.lateralSpeedMmPerS, WEAVE_SPEED_RAMP_MM_PER_S);
   if (weaving === 0) return 0;
-  const crossingFraction = exposure.lateralSpeedMmPerS ** 2 / exposure.squaredLateralSpeed;
+  const crossingFraction = exposure.lateralSpeedMmPerS ** 2 / exposure.squaredLateralSpeedMm2PerS2;
   return weaving * computeUndercutUnits(crossingFraction, UNPAUSED_WEAVE_UNDERCUT);
 }
 
@@ -76,7 +76,7 @@ function estimateUndercut(conditions, exposure, voltageRatio, overheating) {
     computeUndercutUnits(speedRatio, FAST_TRAVEL_UNDERCUT) +
     LONG_ARC_UNDERCUT_UNITS * computeLongArc(voltageRatio) +
     VERTICAL_SAG_UNDERCUT_UNITS * overheating +
-    computeUnpausedWeave(exposure);
+    computeWeaveUndercutUnits(exposure);
   const minToeUnits = computeOneSidedUndercutUnits(conditions, exposure);
   const unitMm = Math.min(UNDERCUT_UNIT_MM, UNDERCUT_UNIT_PER_THICKNESS * conditions.thicknessMm);
   // Undercut fades out where the toes curve in at the bead's ends.

@@ -3,7 +3,7 @@
 
 import { clampValue, computeRamp, evaluateRamp, interpolateLinear } from '../../math/scalar.js';
 import { getConfinement, PARABOLA_FILL_FACTOR } from '../beadWetting.js';
-import { getColumnAtAcross, interpolateColumns } from '../substrate.js';
+import { getColumnAtAcross, interpolateColumns } from '../columnLookup.js';
 
 /** The bowl is 1 - |position| ** exponent: a parabola on plate, and steeper-sided in a groove. */
 const BOWL_EXPONENT_RANGE = { min: 1.7, max: 5 };
@@ -19,7 +19,7 @@ const MAX_SOUND_MELT_FRACTION = 0.8;
 const MELT_THROUGH_RAMP = { start: 0.8, end: 1 };
 
 /** Approaches `limit` smoothly, and is within 2% of `value` up to half of it. */
-function limitSmoothly(value, limit) {
+function applySoftLimit(value, limit) {
   return limit > 0 ? value / (1 + (value / limit) ** 4) ** 0.25 : 0;
 }
 
@@ -40,7 +40,7 @@ function createBowl({ substrate, undersideMm }, { chord, penetrationMm }, meltTh
   const centerColumn = (chord.minColumn + chord.maxColumn) / 2;
   const centerHeightMm = interpolateColumns(substrate.heightsMm, centerColumn);
   const metalMm = centerHeightMm - interpolateColumns(undersideMm, centerColumn);
-  const soundDepthMm = limitSmoothly(penetrationMm, meltFraction * metalMm);
+  const soundDepthMm = applySoftLimit(penetrationMm, meltFraction * metalMm);
   const centerDepthMm = interpolateLinear(soundDepthMm, metalMm, meltThrough);
   const roundedDepthMm = ROUNDED_DEPTH_RATIO * centerDepthMm;
   const valley = measureValley(substrate, chord);

@@ -3,7 +3,7 @@
 import { clampValue, computeRamp, interpolateLinear } from '../../math/scalar.js';
 import { COLUMN_COUNT } from '../beadGeometry.js';
 import { PARABOLA_FILL_FACTOR } from '../beadWetting.js';
-import { interpolateColumns } from '../substrate.js';
+import { interpolateColumns } from '../columnLookup.js';
 
 /** Half-width of the crater's hollow, as a fraction of the bead's. */
 const CRATER_HALF_WIDTH = 0.8;

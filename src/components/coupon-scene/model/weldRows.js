@@ -1,12 +1,8 @@
 // The rows of the section table (sectionTable.js) that describe all passes together.
 
 import { computeRamp } from '../../../common/math/scalar.js';
-import {
-  COLUMN_COUNT,
-  getColumnAcrossMm,
-  ROOT_COLUMN_INDEX,
-  SECTION_SPACING_MM,
-} from '../../../common/welding/beadGeometry.js';
+import { COLUMN_COUNT, getColumnAcrossMm, SECTION_SPACING_MM } from '../../../common/welding/beadGeometry.js';
+import { getNearestColumnIndex } from '../../../common/welding/columnLookup.js';
 import { getUndersideHeightMm } from '../../../common/welding/jointPlates.js';
 import { getBaseHeightMm } from '../../../common/welding/jointProfile.js';
 
@@ -47,7 +43,7 @@ function combineLayers(layers, index) {
 function measureMeltThrough(geometry, index) {
   const { sections, fusionDepthMm } = geometry.layers[0];
   const centerMm = (sections.toeMinMm[index] + sections.toeMaxMm[index]) / 2;
-  const columnIndex = ROOT_COLUMN_INDEX + Math.round(centerMm / geometry.columnSpacingMm);
+  const columnIndex = getNearestColumnIndex(geometry, centerMm);
   const depthMm = fusionDepthMm[index * COLUMN_COUNT + columnIndex];
   if (!depthMm) return 0;
   const acrossMm = getColumnAcrossMm(geometry, columnIndex);

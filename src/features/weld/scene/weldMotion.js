@@ -2,12 +2,11 @@ import { Vector3 } from 'three';
 import { clampValue, interpolateLinear } from '../../../common/math/scalar.js';
 import { START_STICKOUT_MM } from '../../../common/tracking/torch/grip.js';
 import {
-  COLUMN_COUNT,
   COUPON_LENGTH_MM,
   getSectionIndex,
   getSectionSurfaceMm,
-  ROOT_COLUMN_INDEX,
 } from '../../../common/welding/beadGeometry.js';
+import { getNearestColumnIndex } from '../../../common/welding/columnLookup.js';
 import { createFader } from './lens.js';
 import { computeGunDirection } from './weldView.js';
 
@@ -29,9 +28,8 @@ const ARC_FADE = { riseS: 0.1, fallS: 0 };
 
 /** Beside the height field, the gun stays at the height of its edge. */
 function getSurfaceHeightMm(geometry, distanceMm, acrossMm) {
-  const columnIndex = ROOT_COLUMN_INDEX + Math.round(acrossMm / geometry.columnSpacingMm);
   return getSectionSurfaceMm(geometry, getSectionIndex(distanceMm))[
-    clampValue(columnIndex, 0, COLUMN_COUNT - 1)
+    getNearestColumnIndex(geometry, acrossMm)
   ];
 }
 
