@@ -1,5 +1,5 @@
-/* global jest */
-const { configure } = require('@testing-library/react-native');
+/* global afterEach, jest */
+const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
 const { Platform, ReactNativeVersion } = require('react-native');
 
 // Jest's preset reports version 1000, for which React Navigation takes a deprecated code path.
@@ -8,6 +8,9 @@ Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // A cold transform cache makes the first render of a screen slow.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The library's own cleanup first yields to the event loop, where a pending timer would update state outside act().
+afterEach(cleanupAsync);
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
