@@ -15,8 +15,8 @@ function getLeaveMessage(weld, finishedPassCount) {
   const passesText = formatCount(finishedPassCount, 'finished pass', 'finished passes');
   const keptText = weld.hasSaveFailed
     ? `Saving failed, so your ${passesText} will last only until Hoodtime closes.`
-    : `You can keep your ${passesText} and pick up from Home.`;
-  return hasUnfinishedBead(weld) ? `${keptText} The bead you're on will be lost.` : keptText;
+    : `Finish later keeps your ${passesText} on Home. Discard deletes the whole weld.`;
+  return hasUnfinishedBead(weld) ? `The bead you're on will be lost. ${keptText}` : keptText;
 }
 
 /**
