@@ -94,6 +94,12 @@ test('penetration stops rising below 70% of the target speed', () => {
   expect(slower.penetrationMm).toBeCloseTo(slow.penetrationMm, 1);
 });
 
+test('slow travel that melts through a sheet lap leaves no cold lap', () => {
+  const { section } = weldBead({ ...SHEET, joint: 'lap' }, { technique: { speedRatio: 0.5 } });
+  expect(section.penetrationMm).toBeGreaterThan(SHEET.thicknessIn * MM_PER_INCH);
+  expect(section.coldLapMaxMm).toBe(0);
+});
+
 test('a weave undercuts only when it does not pause at the toes', () => {
   const [paused, unpaused] = varyTechnique('pausesAtToes', [true, false]).map(
     (run) => weldBead(VERTICAL_FILLET, run).section,

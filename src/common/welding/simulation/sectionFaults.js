@@ -41,6 +41,8 @@ const BURN_THROUGH_PROCEDURE_MARGIN = 1.5;
 const JOINT_HEAT_SINK_RATIO = 1.5;
 /** Above this thickness heat also spreads downward, so the limit rises with the thickness squared. */
 const MAX_THIN_PLATE_MM = MM_PER_INCH / 8;
+// In burn-through ratios: fusion nears the underside over the first, and the pool drains over the second.
+const DEEP_FUSION_RAMP = { start: 0.8, end: 0.9 };
 const DRAINING_RAMP = { start: 1, end: 1.15 };
 
 /**
@@ -108,7 +110,9 @@ function estimateToeFaults(conditions, { areaMm2, dwellRatio, stubbing, burnThro
   const widthMm =
     TOE_FAULT_WIDTH_RATIO * Math.sqrt(areaMm2) * (1 - evaluateRamp(burnThroughRatio, DRAINING_RAMP));
   const overlap = evaluateRamp(dwellRatio, OVERLAP_RAMP);
-  const floodedColdLap = evaluateRamp(dwellRatio, FLOODED_COLD_LAP_RAMP);
+  // Metal that is hot enough to melt through is not left unfused at its toes.
+  const floodedColdLap =
+    evaluateRamp(dwellRatio, FLOODED_COLD_LAP_RAMP) * (1 - evaluateRamp(burnThroughRatio, DEEP_FUSION_RAMP));
   const minToeFlooding = isFlatFillet(conditions) ? 0 : 1;
   return {
     overlapMinMm: widthMm * overlap * minToeFlooding,
