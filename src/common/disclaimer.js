@@ -1,5 +1,10 @@
 // The only source of the practice-aid disclaimer. The app, shared messages and the share server read it.
 
+export const DISCLAIMER_HEADLINES = {
+  headline: 'Practice the motion.',
+  accentHeadline: 'Prove it in the booth.',
+};
+
 export const DISCLAIMER_POINTS = [
   {
     icon: 'school-outline',

@@ -6,17 +6,23 @@ import { Text } from './Text.js';
 
 const EMBLEM_SIZE = 88;
 
-/** Fills a screen's body with an empty, loading or error state. Without `icon` it shows a spinner. */
-export function StateMessage({ icon, tone = 'accent', title, message, children }) {
+function Emblem({ icon, tone, label }) {
+  return (
+    <View style={[styles.emblem, { backgroundColor: applyOpacity(colors[tone], 0.12) }]}>
+      {icon ? <Icon name={icon} size={42} tone={tone} /> : <ActivityIndicator size={38} aria-label={label} />}
+    </View>
+  );
+}
+
+/** Fills a screen's body with an empty, loading or error state, under `picture`, `icon` or else a spinner. */
+export function StateMessage({ picture, icon, tone = 'accent', title, message, children }) {
   return (
     <View style={styles.container}>
-      <View style={[styles.emblem, { backgroundColor: applyOpacity(colors[tone], 0.12) }]}>
-        {icon ? (
-          <Icon name={icon} size={42} tone={tone} />
-        ) : (
-          <ActivityIndicator size={38} aria-label={title} />
-        )}
-      </View>
+      {picture ? (
+        <View style={styles.picture}>{picture}</View>
+      ) : (
+        <Emblem icon={icon} tone={tone} label={title} />
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -38,6 +44,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  picture: { width: '100%', aspectRatio: 1.5 },
   emblem: {
     width: EMBLEM_SIZE,
     height: EMBLEM_SIZE,

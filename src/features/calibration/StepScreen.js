@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../common/theme/theme.js';
+import { Hero } from '../../components/Hero.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
-import { Spotlight } from '../../components/Spotlight.js';
-import { Text } from '../../components/Text.js';
 import { TouchGuard } from '../../components/TouchGuard.js';
 
 function StepHeader({ index, count, onBack }) {
@@ -21,33 +20,15 @@ function StepHeader({ index, count, onBack }) {
 }
 
 /**
- * The layout of one first-launch step. `picture` gets the height that the text leaves free.
+ * The layout of one first-launch step. It also takes the props of Hero.
  *
  * @param {{ step: { index: number, count: number, onBack?: Function } }} props
  */
-export function StepScreen({
-  step,
-  picture,
-  minPictureHeight = 0,
-  headline,
-  accentHeadline,
-  footer,
-  children,
-}) {
+export function StepScreen({ step, footer, children, ...heroProps }) {
   return (
     <>
       <Screen header={<StepHeader {...step} />} footer={footer} contentStyle={styles.content}>
-        <View style={[styles.pictureArea, { minHeight: minPictureHeight }]}>
-          <Spotlight />
-          <View style={StyleSheet.absoluteFill}>{picture}</View>
-        </View>
-        <Text role="heading" variant="display">
-          {headline}
-          {'\n'}
-          <Text variant="display" tone="accent">
-            {accentHeadline}
-          </Text>
-        </Text>
+        <Hero {...heroProps} />
         {children}
       </Screen>
       <TouchGuard />
@@ -62,5 +43,4 @@ const styles = StyleSheet.create({
   bar: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.surfaceRaised },
   reachedBar: { backgroundColor: colors.accent },
   content: { gap: spacing.lg, paddingBottom: spacing.lg },
-  pictureArea: { flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card.js';
 import { GripIllustration } from '../../components/grip-illustration/GripIllustration.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Text } from '../../components/Text.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { BubbleLevel } from './BubbleLevel.js';
 import { StepScreen } from './StepScreen.js';
@@ -27,12 +28,13 @@ function getCorrection([tiltXDeg, tiltYDeg]) {
 
 function LevelConfirmation({ onComplete }) {
   const { tiltDeg } = useImuReading(createLevelFilter, INITIAL_READING);
+  const isShortScreen = useIsShortScreen();
   const totalTiltDeg = Math.hypot(...tiltDeg);
   const isSquare = totalTiltDeg <= SQUARE_TOLERANCE_DEG;
   return (
     <>
       <Card style={styles.card}>
-        <View style={styles.level}>
+        <View style={isShortScreen ? styles.smallLevel : styles.level}>
           <BubbleLevel tiltDeg={tiltDeg} toleranceDeg={SQUARE_TOLERANCE_DEG} />
         </View>
         <View style={styles.fill}>
@@ -84,6 +86,7 @@ export function TorchPositionStep({ step, onComplete }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
   level: { width: 72, height: 72 },
+  smallLevel: { width: 48, height: 48 },
   fill: { flex: 1 },
   picture: { height: '100%', aspectRatio: undefined },
 });

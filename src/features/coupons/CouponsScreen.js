@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { COUPONS_PAGE_SIZE, queryCoupons } from '../../common/storage/screenQueries.js';
 import { spacing } from '../../common/theme/theme.js';
 import { Button } from '../../components/Button.js';
+import { CouponImage } from '../../components/coupon/CouponImage.js';
 import { DeleteCouponSheet } from '../../components/coupon/DeleteCouponSheet.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
@@ -81,7 +82,7 @@ export function CouponsScreen({ navigation }) {
       {status === 'failed' && <StorageFailureMessage onRetry={reload} />}
       {isEmpty && (
         <StateMessage
-          icon="cube-outline"
+          picture={<CouponImage />}
           title="No coupons yet"
           message="Every weld you finish is kept here, to turn over, cut open or send to another welder."
         />

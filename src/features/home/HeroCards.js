@@ -1,11 +1,12 @@
 // The cards that can stand at the top of Home.
 
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../common/theme/theme.js';
 import { Card } from '../../components/Card.js';
 import { CouponScene } from '../../components/coupon-scene/CouponScene.js';
 import { CouponCaption, describeCoupon } from '../../components/coupon/CouponCaption.js';
 import { CardPicture, CouponCard } from '../../components/coupon/CouponCard.js';
+import { CouponImage } from '../../components/coupon/CouponImage.js';
 import { IconButton } from '../../components/IconButton.js';
 import { JointIcon } from '../../components/JointIcon.js';
 import { Row } from '../../components/Row.js';
@@ -13,13 +14,11 @@ import { Text } from '../../components/Text.js';
 import { useCoupon } from '../../hooks/useCoupon.js';
 import { formatDraftProgress, hasPassesLeft } from './draftProgress.js';
 
-const HERO_IMAGE = require('../../../assets/hero-coupon.png');
-
 export function FirstWeldCard() {
   return (
     <Card style={styles.hero}>
       <CardPicture>
-        <Image aria-hidden source={HERO_IMAGE} resizeMode="contain" style={styles.image} />
+        <CouponImage />
       </CardPicture>
       <Text role="heading" variant="display">
         No welds yet — run your first bead.
@@ -92,7 +91,6 @@ export function DraftCard({ draft, onInspect, onDiscard }) {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: spacing.sm },
   heading: { flexWrap: 'wrap' },
-  image: { position: 'absolute', width: '100%', height: '100%' },
   passSegment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.outline },
   completedSegment: { backgroundColor: colors.accent },
 });

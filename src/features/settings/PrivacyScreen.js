@@ -1,6 +1,10 @@
+import { Image, StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
+import { Hero } from '../../components/Hero.js';
 import { IconList } from '../../components/IconList.js';
 import { Screen } from '../../components/Screen.js';
+
+const HOOD_IMAGE = require('../../../assets/adaptive-icon.png');
 
 const PRIVACY_POINTS = [
   {
@@ -21,16 +25,27 @@ const PRIVACY_POINTS = [
   {
     icon: 'credit-card-outline',
     title: 'The store handles payment',
-    text: 'Hoodtime only learns whether Remove ads was bought.',
+    text: 'Hoodtime only learns whether you paid to remove ads.',
   },
 ];
 
 export function PrivacyScreen() {
   return (
     <Screen title="Privacy">
+      <Hero
+        picture={<Image aria-hidden source={HOOD_IMAGE} resizeMode="contain" style={styles.picture} />}
+        minPictureHeight={120}
+        headline="Your practice stays"
+        accentHeadline="under your hood."
+      />
       <Card>
         <IconList items={PRIVACY_POINTS} />
       </Card>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The scale offsets the transparent margin of an adaptive icon.
+  picture: { width: '100%', height: '100%', transform: [{ scale: 1.4 }] },
+});
