@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingVertical: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   value: { maxWidth: '62%' },
 });

@@ -46,7 +46,7 @@ export function Screen({
         </TitleBar>
       )}
       {isScrollable ? (
-        <ScrollArea style={styles.fill} contentStyle={bodyStyle}>
+        <ScrollArea hasCue={Boolean(footer)} style={styles.fill} contentStyle={bodyStyle}>
           {children}
         </ScrollArea>
       ) : (

@@ -8,7 +8,7 @@ import { Icon } from './Icon.js';
 const CUE_HEIGHT = 36;
 
 /** Fades the bottom of its parent and points down, to show that there is more to scroll to. */
-export function OverflowCue() {
+function OverflowCue() {
   const gradientId = useId();
   return (
     <View testID="overflow-cue" style={styles.cue}>
@@ -16,8 +16,8 @@ export function OverflowCue() {
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-            <Stop offset="0.55" stopColor={colors.background} stopOpacity={0.8} />
-            <Stop offset="0.85" stopColor={colors.background} stopOpacity={1} />
+            <Stop offset="0.45" stopColor={colors.background} stopOpacity={0.8} />
+            <Stop offset="0.7" stopColor={colors.background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -27,8 +27,11 @@ export function OverflowCue() {
   );
 }
 
-/** A vertical ScrollView on the screen's background, with an OverflowCue until its end is reached. */
-export function ScrollArea({ style, contentStyle, children }) {
+/**
+ * A vertical ScrollView on the screen's background, with an OverflowCue until its end is reached.
+ * Pass `hasCue={false}` where it reaches the bottom of the screen, which the home indicator occupies.
+ */
+export function ScrollArea({ hasCue = true, style, contentStyle, children }) {
   const [hasOverflow, scrollProps] = useScrollOverflow();
   return (
     <View style={[styles.area, style]}>
@@ -40,7 +43,7 @@ export function ScrollArea({ style, contentStyle, children }) {
       >
         {children}
       </ScrollView>
-      {hasOverflow && <OverflowCue />}
+      {hasCue && hasOverflow && <OverflowCue />}
     </View>
   );
 }

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control - 3,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: 'transparent',
   },
   selectedFace: { backgroundColor: colors.surfaceRaised, borderColor: colors.accent },

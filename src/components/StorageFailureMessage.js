@@ -8,7 +8,7 @@ export function StorageFailureMessage({ onRetry }) {
       icon="database-alert-outline"
       tone="error"
       title="Can't open your coupons"
-      message="Check that your phone has free space and that Hoodtime is up to date. As a last resort, Delete all data in Settings starts afresh."
+      message="Check that your phone has free space and that Hoodtime is up to date. As a last resort, delete all data in Settings to start over."
     >
       <Button variant="text" icon="refresh" label="Try again" onPress={onRetry} />
     </StateMessage>

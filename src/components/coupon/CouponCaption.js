@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCouponSize, formatDateTime, formatJointTitle } from '../../common/couponLabels.js';
 import { spacing } from '../../common/theme/theme.js';
+import { NO_BREAK_SPACE } from '../../common/units/attachUnits.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { GradeBadge } from '../GradeBadge.js';
 import { Row } from '../Row.js';
 import { Text } from '../Text.js';
 import { CouponTags, getCouponTags } from './CouponTags.js';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** The accessible name of a control that stands for a finished coupon. */
 export function describeCoupon(coupon) {
@@ -18,6 +17,12 @@ export function describeCoupon(coupon) {
     formatDateTime(coupon.createdAt),
     ...tagLabels,
   ].join(', ');
+}
+
+/** "Bead on plate, vertical up". The position wraps as a whole. */
+export function formatCouponHeading(coupon) {
+  const [jointLabel, positionLabel] = formatJointTitle(coupon).split(', ');
+  return `${jointLabel}, ${positionLabel.replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 /** "1/4 in · 1 pass · Today, 4:12 PM". The date wraps as a whole. */
@@ -35,7 +40,7 @@ export function CouponCaption({ coupon, hasTags, style, children }) {
   return (
     <Row gap="md" style={style}>
       <View style={styles.texts}>
-        <Text variant="title">{formatJointTitle(coupon)}</Text>
+        <Text variant="title">{formatCouponHeading(coupon)}</Text>
         <CouponSubtitle coupon={coupon} />
         {hasTags && <CouponTags coupon={coupon} style={styles.tags} />}
       </View>

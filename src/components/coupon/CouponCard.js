@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
   heading: { flexWrap: 'wrap' },
   picture: {
     flexGrow: 1,
-    minHeight: 116,
-    marginHorizontal: -spacing.lg,
+    minHeight: 100,
+    marginHorizontal: -spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
   },

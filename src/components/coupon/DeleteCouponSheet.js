@@ -13,7 +13,9 @@ const FAILURE_TEXTS = {
 function describeDeletion(coupon) {
   if (!coupon) return 'It will be removed from this phone and from your records.';
   const summary = `${formatJointTitle(coupon)} · Grade ${coupon.grade} · ${formatDateTime(coupon.createdAt)}`;
-  const effect = coupon.received ? 'The sender keeps their copy.' : 'It leaves your records too.';
+  const effect = coupon.received
+    ? 'The sender keeps their copy.'
+    : 'It will no longer count toward your records.';
   return `${summary}\n${effect}`;
 }
 

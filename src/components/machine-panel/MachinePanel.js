@@ -59,8 +59,8 @@ export function MachinePanel({ setup, machine, onChange }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, paddingHorizontal: spacing.xs },
-  header: { paddingVertical: spacing.xs, paddingLeft: spacing.md },
-  titles: { flex: 1, flexWrap: 'wrap', rowGap: 0 },
+  header: { paddingVertical: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  titles: { flex: 1, flexWrap: 'wrap', rowGap: 0, paddingVertical: spacing.xs },
   divider: { height: 1, marginHorizontal: spacing.md, backgroundColor: colors.surfaceRaised },
   dials: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: spacing.md },
 });

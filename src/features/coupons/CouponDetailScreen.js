@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { formatJointTitle } from '../../common/couponLabels.js';
+import { StyleSheet, View } from 'react-native';
 import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/cutPositions.js';
 import { colors, spacing } from '../../common/theme/theme.js';
 import { formatDistance } from '../../common/units/format.js';
@@ -11,13 +10,14 @@ import { BeadSlider } from '../../components/bead-slider/BeadSlider.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { CouponViewer } from '../../components/coupon-scene/CouponViewer.js';
-import { CouponSubtitle } from '../../components/coupon/CouponCaption.js';
+import { CouponSubtitle, formatCouponHeading } from '../../components/coupon/CouponCaption.js';
 import { CouponGate } from '../../components/coupon/CouponGate.js';
 import { CouponTags } from '../../components/coupon/CouponTags.js';
 import { DeleteCouponSheet } from '../../components/coupon/DeleteCouponSheet.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
+import { ScrollArea } from '../../components/ScrollArea.js';
 import { ShortDisclaimer } from '../../components/ShortDisclaimer.js';
 import { Spotlight } from '../../components/Spotlight.js';
 import { useCouponDeletion } from '../../hooks/useCouponDeletion.js';
@@ -80,7 +80,7 @@ function CouponDetail({ weld }) {
   const { coupon } = weld;
   return (
     <Screen
-      title={formatJointTitle(coupon)}
+      title={formatCouponHeading(coupon)}
       titleAccessory={
         <IconButton
           icon="trash-can-outline"
@@ -91,19 +91,19 @@ function CouponDetail({ weld }) {
         />
       }
       isScrollable={false}
-      footer={<CouponActions couponId={coupon.id} cut={cut} />}
+      footer={
+        <>
+          <ShortDisclaimer />
+          <CouponActions couponId={coupon.id} cut={cut} />
+        </>
+      }
     >
       <ViewerCard weld={weld} cut={cut} onToggleCut={() => setCut({ ...cut, isOpen: !cut.isOpen })} />
       {/* The viewer takes every drag, so only the part below it scrolls. */}
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.details}
-        contentContainerStyle={styles.detailsContent}
-      >
+      <ScrollArea contentStyle={styles.details}>
         <CutControl weld={weld} cut={cut} onMove={(distanceIn) => setCut({ isOpen: true, distanceIn })} />
         <CouponLinks weld={weld} />
-        <ShortDisclaimer />
-      </ScrollView>
+      </ScrollArea>
       <DeleteCouponSheet {...deletionSheetProps} onDeleted={() => navigation.goBack()} />
     </Screen>
   );
@@ -120,7 +120,7 @@ export function CouponDetailScreen({ route }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   deleteButton: { marginRight: -spacing.md },
-  viewerCard: { flex: 1, minHeight: 260, padding: 0 },
+  viewerCard: { flex: 1, minHeight: 220, padding: 0 },
   viewerHeading: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
@@ -129,6 +129,5 @@ const styles = StyleSheet.create({
   },
   subtitle: { flex: 1, paddingVertical: spacing.xs },
   tags: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
-  details: { flexGrow: 0 },
-  detailsContent: { gap: spacing.md },
+  details: { gap: spacing.md },
 });

@@ -78,7 +78,7 @@ export function WeldSettingsSheet({ weld: { coupon, passes }, isVisible, onClose
         <ListRow title="Judge" value={JUDGES[coupon.judge].label} />
         <ListRow title="Difficulty" value={DIFFICULTIES[coupon.difficulty].label} />
         <ListRow title="Torch" value={formatTorch(coupon.torch, units)} />
-        <ListRow title="Hand" value={HANDS[coupon.hand].label} />
+        <ListRow title="Welding hand" value={HANDS[coupon.hand].label} />
       </ListCard>
     </Sheet>
   );

@@ -55,7 +55,6 @@ function HomeContent({ lastCoupon, drafts, trend, couponCount, passedJointCount,
       {lastCoupon && !draft && <FocusCard coupon={lastCoupon} trend={trend} />}
       <HomeLinks couponCount={couponCount} passedJointCount={passedJointCount} />
       {lastCoupon && draft && <CompactLastCouponCard coupon={lastCoupon} onPress={openLastCoupon} />}
-      <ShortDisclaimer />
       <DeleteCouponSheet {...deletionSheetProps} />
     </>
   );
@@ -66,7 +65,12 @@ export function HomeScreen() {
   return (
     <Screen
       header={<HomeHeader />}
-      footer={<HomeActions repeatableCoupon={data?.repeatableCoupon} draft={data?.drafts[0]} />}
+      footer={
+        <>
+          <ShortDisclaimer />
+          <HomeActions repeatableCoupon={data?.repeatableCoupon} draft={data?.drafts[0]} />
+        </>
+      }
     >
       {status === 'loading' && <Card style={styles.placeholder} />}
       {status === 'failed' && <StorageFailureMessage onRetry={reload} />}

@@ -13,6 +13,8 @@ import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 
+const BADGE_SIZE = 44;
+
 function UntriedPosition({ joint, position }) {
   return (
     <View
@@ -20,10 +22,10 @@ function UntriedPosition({ joint, position }) {
       aria-label={`${formatJointTitle({ joint, position })}: not tried yet`}
       style={styles.position}
     >
-      <GradeBadge grade={null} size={sizes.touchTarget} />
-      <View style={styles.texts}>
+      <GradeBadge grade={null} size={BADGE_SIZE} />
+      <View>
         <Text variant="captionStrong">{POSITIONS[position].label}</Text>
-        <Text variant="caption" tone="textMuted">
+        <Text variant="footnote" tone="textMuted">
           Not tried yet
         </Text>
       </View>
@@ -43,8 +45,8 @@ function PositionRecord({ joint, position, record }) {
       onPress={() => navigation.navigate('CouponDetail', { couponId: record.bestCouponId })}
       style={styles.position}
     >
-      <GradeBadge grade={record.bestGrade} size={sizes.touchTarget} />
-      <View style={styles.texts}>
+      <GradeBadge grade={record.bestGrade} size={BADGE_SIZE} />
+      <View>
         <Row style={styles.positionTitle}>
           <Text variant="captionStrong">{POSITIONS[position].label}</Text>
           <Icon name="chevron-right" size={16} />
@@ -88,9 +90,20 @@ export function JointCard({ joint, jointRecords }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md },
-  positions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', rowGap: spacing.md },
+  positions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    rowGap: spacing.md,
+    marginRight: -spacing.lg,
+  },
   // Just under half, so that rounding cannot wrap the second position. Text that needs more room still does.
-  position: { minWidth: '49%', flexDirection: 'row', gap: spacing.sm },
+  position: {
+    minWidth: '47%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   positionTitle: { gap: 0 },
-  texts: { justifyContent: 'center', marginTop: -2 },
 });

@@ -38,7 +38,7 @@ export function DeleteAllData() {
       <ConfirmSheet
         isVisible={status === 'confirming'}
         title="Delete all data?"
-        message="This removes every coupon, your records, your settings and the calibration from this phone. It can't be undone. Your Remove ads purchase is kept, and links you have sent keep working."
+        message="This removes every coupon, your records, your settings and the calibration from this phone. It can't be undone. Any purchase is kept, and links you have sent keep working."
         confirmLabel="Delete everything"
         cancelLabel="Keep my data"
         onConfirm={deleteAllData}

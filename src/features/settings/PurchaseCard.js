@@ -8,9 +8,9 @@ import { usePurchase } from './usePurchase.js';
 
 const STATE_SUMMARIES = {
   none: {
-    icon: 'advertisements-off',
+    icon: 'bullhorn-variant-outline',
     title: 'Weld without ads',
-    text: 'An ad can follow a graded weld, never interrupt one. One payment removes them for good.',
+    text: 'Ads only appear after a graded weld. One payment removes them for good.',
   },
   pending: {
     icon: 'clock-outline',
@@ -38,7 +38,7 @@ const OUTCOME_NOTICES = {
   restored: { tone: 'success', title: 'Purchase restored', message: 'You will see no more ads.' },
   nothing_to_restore: {
     title: 'Nothing to restore',
-    message: 'This store account has not bought Remove ads. Check that you are signed in to the right one.',
+    message: 'This store account has no purchase. Check that you are signed in to the right one.',
   },
 };
 

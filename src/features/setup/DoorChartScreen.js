@@ -30,8 +30,8 @@ export function DoorChartScreen({ navigation }) {
 
   return (
     <Screen title="Door chart">
-      <Text tone="textMuted">
-        Mild steel, {WIRE_SIZES[units]} ER70S-6 wire and 75/25 gas. Tap a row to use it.
+      <Text variant="caption" tone="textMuted">
+        Mild steel, {WIRE_SIZES[units]} ER70S-6 wire and 75/25 gas.{'\n'}Tap a row to use it.
       </Text>
       <JointPicker value={joint} onChange={setJoint} />
       <SegmentedControl

@@ -25,10 +25,15 @@ function formatRow(chartRow, units) {
   return COLUMNS.map(({ title, field, formatValue }) => ({ title, ...formatValue(chartRow[field], units) }));
 }
 
-function Cell({ text, note, variant = 'readoutSmall', tone }) {
+function Cell({ text, note, isHeading, tone }) {
   return (
     <View style={styles.cell}>
-      <Text variant={variant} tone={tone} allowFontScaling={false}>
+      <Text
+        variant="readoutSmall"
+        tone={tone}
+        allowFontScaling={false}
+        style={isHeading ? styles.heading : styles.value}
+      >
         {text}
       </Text>
       {note && (
@@ -67,9 +72,9 @@ export function DoorChartTable({ chartRows, selectedThicknessIn, onSelect }) {
     <Card style={styles.card}>
       <View aria-hidden style={[styles.row, styles.headingRow]}>
         {headings.map(({ title, unit }) => (
-          <Cell key={title} variant="captionStrong" text={title} note={unit} />
+          <Cell key={title} isHeading text={title} note={unit} />
         ))}
-        <Cell variant="captionStrong" text="Passes" />
+        <Cell isHeading text="Passes" />
       </View>
       {chartRows.map((chartRow) => (
         <ChartRow
@@ -90,7 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     borderRadius: radii.control,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: 'transparent',
   },
   headingRow: {
@@ -100,4 +105,7 @@ const styles = StyleSheet.create({
   },
   selectedRow: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, 0.08) },
   cell: { flex: 1, alignItems: 'center' },
+  // Six columns must fit the narrowest phone.
+  heading: { fontSize: 16, lineHeight: 20 },
+  value: { fontSize: 20, lineHeight: 24 },
 });

@@ -25,7 +25,7 @@ export function EstimatesCard({ setup }) {
   const estimates = [
     { label: 'Target speed', ...formatTravelSpeed(speedIpm, units) },
     { label: 'Required size', ...formatRequiredSize(setup, units) },
-    { label: 'Amps, about', value: String(Math.round(amps)), unit: 'A' },
+    { label: 'Approx. amps', value: String(Math.round(amps)), unit: 'A' },
     { label: 'Heat input', ...formatHeatInput(heatInputKjPerIn, units) },
   ];
   return (

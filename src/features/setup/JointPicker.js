@@ -30,10 +30,13 @@ export function JointPicker({ value, onChange }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    // A tile widens for a long label instead of wrapping it.
+    flexGrow: 1,
+    minWidth: '20%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
+    paddingHorizontal: 2,
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: 'transparent',

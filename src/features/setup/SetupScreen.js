@@ -38,11 +38,7 @@ export function SetupScreen({ navigation }) {
       />
       <EstimatesCard setup={setup} />
       <WeldOptions setup={setup} />
-      <Button
-        icon="table"
-        label="See the whole door chart"
-        onPress={() => navigation.navigate('DoorChart')}
-      />
+      <Button label="See the whole door chart" onPress={() => navigation.navigate('DoorChart')} />
       <ShortDisclaimer />
     </Screen>
   );

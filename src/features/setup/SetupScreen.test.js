@@ -32,7 +32,7 @@ test('too few passes for a groove cause a warning', async () => {
 test('the estimated current follows the wire speed', async () => {
   await renderScreen('Setup');
   await pressControl('1/4', 'radio');
-  expect(screen.getByLabelText('Amps, about: 200 A')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Approx. amps: 200 A')).toBeOnTheScreen();
 });
 
 test('a row of the whole door chart becomes the setup', async () => {

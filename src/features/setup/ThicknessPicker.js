@@ -23,7 +23,7 @@ export function ThicknessPicker({ setup, onChange }) {
   return (
     <View style={styles.container}>
       <Text variant="label" tone="textMuted">
-        Thickness, {units}
+        Thickness ({units})
       </Text>
       <SegmentedControl
         label="Thickness"
@@ -43,5 +43,5 @@ export function ThicknessPicker({ setup, onChange }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  quarterSegment: { flexBasis: '25%' },
+  quarterSegment: { flexGrow: 0, flexBasis: '25%' },
 });

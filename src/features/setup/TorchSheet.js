@@ -20,7 +20,7 @@ export function TorchSheet({ isVisible, torch, onChange, onClose }) {
       <Card>
         <TorchPicture torch={torch} />
         <Text variant="caption" tone="textMuted">
-          A longer neck swings the tip further when your wrist turns.
+          A longer neck swings the tip farther when your wrist turns.
         </Text>
       </Card>
       <Text variant="label" tone="textMuted">
