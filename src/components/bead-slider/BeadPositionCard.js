@@ -10,7 +10,7 @@ function summarizeDefects(defects) {
   if (defects.length === 0) return 'No defect here';
   const allLabels = defects.map(({ label }) => label).join(', ');
   const isShort = defects.length === 1 || allLabels.length <= MAX_SUMMARY_LENGTH;
-  return isShort ? allLabels : `${defects[0].label} +${defects.length - 1}`;
+  return isShort ? allLabels : `${defects[0].label} +${defects.length - 1} more`;
 }
 
 /**

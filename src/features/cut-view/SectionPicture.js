@@ -104,7 +104,6 @@ export function SectionPicture(cut) {
       style={styles.picture}
     >
       {size && <SectionDrawing size={size} {...cut} />}
-      <View style={[StyleSheet.absoluteFill, styles.frame]} />
     </View>
   );
 }
@@ -117,16 +116,18 @@ const styles = StyleSheet.create({
     backgroundColor: ETCH_COLORS.void,
     overflow: 'hidden',
   },
-  frame: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.surfaceRaised },
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   labelArea: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: -LABEL_OVERFLOW },
   atLeftEdge: { alignItems: 'flex-start', marginLeft: 0 },
   atRightEdge: { alignItems: 'flex-end', marginRight: 0 },
   label: {
-    paddingHorizontal: LABEL_PADDING_PX.horizontal,
-    paddingVertical: LABEL_PADDING_PX.vertical,
+    paddingHorizontal: LABEL_PADDING_PX.horizontal - 1,
+    paddingVertical: LABEL_PADDING_PX.vertical - 1,
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderRadius: radii.tag,
-    backgroundColor: ETCH_COLORS.void,
+    // In the picture's own background colour, a label over a plate would read as a notch in the metal.
+    backgroundColor: colors.surfaceRaised,
   },
   passNumber: { borderRadius: PASS_NUMBER_SIZE_PX / 2, backgroundColor: colors.outline },
   scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textMuted },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../common/theme/theme.js';
+import { colors, spacing } from '../../common/theme/theme.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';
 import { formatMeasurement, formatShopLength } from '../../common/units/format.js';
 import { Card } from '../../components/Card.js';
@@ -25,7 +25,7 @@ function SizeStatus({ size: { sizeMm, minMm, defect } }) {
   );
 }
 
-/** `defects` are those at the cut. The compact form is one row of bare numbers. */
+/** `defects` are those at the cut. The compact form is one row of bare numbers, with faults underlined. */
 export function SectionReadouts({ measurements, requirements, defects, isCompact }) {
   const units = useUnits();
   const fontScale = useFontScale();
@@ -44,6 +44,9 @@ export function SectionReadouts({ measurements, requirements, defects, isCompact
           style={isGrid ? styles.halfWidth : { minWidth }}
         >
           {!isCompact && <SizeStatus size={size} />}
+          {isCompact && size.defect && (
+            <View style={[styles.underline, { backgroundColor: colors[size.defect.tone] }]} />
+          )}
         </Readout>
       ))}
       {!isCompact && requirements.legMm !== null && (
@@ -62,10 +65,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: 6,
-    rowGap: 2,
+    rowGap: spacing.sm,
     paddingVertical: spacing.md,
   },
   compactCard: { paddingHorizontal: spacing.md },
   halfWidth: { width: '48%' },
+  underline: { position: 'absolute', bottom: -3, width: MIN_COLUMN_WIDTH.compact, height: 2 },
   status: { width: ICON_SIZE },
 });

@@ -6,9 +6,11 @@ import { GradeBadge } from '../../components/GradeBadge.js';
 import { Row } from '../../components/Row.js';
 import { Tag } from '../../components/Tag.js';
 import { Text } from '../../components/Text.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useUnits } from '../../hooks/useUnits.js';
 
 const BADGE_SIZE = 76;
+const SHORT_SCREEN_BADGE_SIZE = 64;
 
 function getHeadline({ isDraft, completedPassCount }, { passed, rows }) {
   if (!isDraft) return passed ? 'Passed' : 'Failed';
@@ -18,9 +20,10 @@ function getHeadline({ isDraft, completedPassCount }, { passed, rows }) {
 
 export function GradeSummary({ coupon, report, judge }) {
   const units = useUnits();
+  const badgeSize = useIsShortScreen() ? SHORT_SCREEN_BADGE_SIZE : BADGE_SIZE;
   return (
-    <Row gap="lg">
-      <GradeBadge grade={report.grade} size={BADGE_SIZE} />
+    <Row gap="md">
+      <GradeBadge grade={report.grade} size={badgeSize} />
       <View style={styles.texts}>
         <View style={styles.headline}>
           <Text role="heading" aria-live="polite" variant="display">
@@ -36,7 +39,7 @@ export function GradeSummary({ coupon, report, judge }) {
           </Text>
         </View>
         <Text variant="caption" tone="textMuted">
-          {JUDGES[judge].label} · Not official
+          {JUDGES[judge].label} · Not&nbsp;official
         </Text>
       </View>
     </Row>

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createScriptedWeld } from '../../../dev/scripted-welder/scriptedWeld.js';
 import { pressControl, stepSlider } from '../../../dev/testing/renderApp.js';
 import { renderCouponScreen } from '../../../dev/testing/renderWithCoupons.js';
+import { attachUnits } from '../../common/units/attachUnits.js';
 
 const coveredWeld = createScriptedWeld({
   thicknessIn: 0.125,
@@ -28,7 +29,7 @@ test('each of the five variables has a graph with its time in band', async () =>
 
 test('a gyro stretch is named with its position', async () => {
   await renderRunLog(coveredWeld, 4);
-  expect(screen.getByText('Gyro only, 2.0–3.0 in')).toBeOnTheScreen();
+  expect(screen.getByText(attachUnits('Gyro only, 2.0–3.0 in'))).toBeOnTheScreen();
 });
 
 test('in a gyro stretch speed is estimated and the angles are measured', async () => {

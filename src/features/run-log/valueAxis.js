@@ -17,6 +17,14 @@ const READING_FORMATTERS = {
   aim: (aimOffsetIn, units) => formatShopLength(Math.abs(aimOffsetIn), units),
 };
 
+/** Positive aim is drawn below the line, so it takes the minus sign. */
+function formatAimTick(aimOffsetIn, units) {
+  return { value: `${aimOffsetIn > 0 ? '−' : '+'}${READING_FORMATTERS.aim(aimOffsetIn, units).value}` };
+}
+
+/** An axis has no room for "drag" or "high", so it shows a sign. */
+const TICK_FORMATTERS = { ...READING_FORMATTERS, travel_angle: formatAngle, aim: formatAimTick };
+
 /** Returns `{ value, unit }`. An aim off the line has its side in `unit`: "in high". */
 export function formatReading(variable, reading, { units, setup }) {
   const { value, unit } = READING_FORMATTERS[variable](reading, units);
@@ -26,11 +34,9 @@ export function formatReading(variable, reading, { units, setup }) {
 
 /** Returns `{ text, yPx, isBandEdge }` for both band edges, and for each end of the axis that has room. */
 export function createAxisTicks({ variable, band, range, heightPx, units }) {
-  // An axis has no room for "drag", so it keeps the angle's sign.
-  const formatValue = variable === 'travel_angle' ? formatAngle : READING_FORMATTERS[variable];
   const createTicks = (values, isBandEdge) =>
     values.map((value) => ({
-      text: formatValue(value, units).value,
+      text: TICK_FORMATTERS[variable](value, units).value,
       yPx: getValueYPx(value, range, heightPx),
       isBandEdge,
     }));

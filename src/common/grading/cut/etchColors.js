@@ -3,5 +3,5 @@ export const ETCH_COLORS = {
   baseMetal: '#AEB6BF',
   heatAffectedZone: '#656C75',
   weldMetal: '#E6E3DC',
-  void: '#000000',
+  void: '#171B20',
 };
