@@ -91,6 +91,11 @@ export function formatVolts(volts) {
   return createQuantity(formatDecimal(volts, 1), 'V');
 }
 
+export function formatAngle(angleDeg) {
+  const value = `${Math.round(angleDeg)}°`;
+  return { value, unit: '', text: value };
+}
+
 /** Positive `travelDeg` is push: "11° push" or "4° drag". */
 export function formatTravelAngle(travelDeg) {
   const roundedDeg = Math.round(travelDeg);

@@ -1,13 +1,14 @@
 import { getAimSideName } from '../../common/aimLabels.js';
-import { formatShopLength, formatTravelAngle, formatTravelSpeed } from '../../common/units/format.js';
+import {
+  formatAngle,
+  formatShopLength,
+  formatTravelAngle,
+  formatTravelSpeed,
+} from '../../common/units/format.js';
 import { getValueYPx } from './runTrace.js';
 
 export const TICK_HEIGHT_PX = 13;
 const MIN_END_TICK_GAP_PX = 16;
-
-function formatAngle(angleDeg) {
-  return { value: `${Math.round(angleDeg)}°`, unit: '' };
-}
 
 const READING_FORMATTERS = {
   speed: formatTravelSpeed,

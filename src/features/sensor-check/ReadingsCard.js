@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../common/theme/theme.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';
 import {
+  formatAngle,
   formatDistance,
   formatShopLength,
   formatTravelAngle,
@@ -15,7 +16,7 @@ import { useUnits } from '../../hooks/useUnits.js';
 const READING_ROWS = [
   [
     { label: 'Travel angle', formatReading: ({ torch }) => formatTravelAngle(torch.travelDeg) },
-    { label: 'Work angle', formatReading: ({ torch }) => ({ value: `${Math.round(torch.workDeg)}°` }) },
+    { label: 'Work angle', formatReading: ({ torch }) => formatAngle(torch.workDeg) },
   ],
   [
     {

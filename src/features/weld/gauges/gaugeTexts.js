@@ -1,5 +1,10 @@
 import { getAimSideName } from '../../../common/aimLabels.js';
-import { formatShopLength, formatTravelAngle, formatTravelSpeed } from '../../../common/units/format.js';
+import {
+  formatAngle,
+  formatShopLength,
+  formatTravelAngle,
+  formatTravelSpeed,
+} from '../../../common/units/format.js';
 import { getBandSide, isReadingEstimated, RUN_VARIABLES } from '../../../common/welding/run/bands.js';
 
 const GAUGE_DENOMINATOR = 16;
@@ -20,7 +25,7 @@ function formatStickout(stickoutIn, units) {
 const FORMATTERS = {
   speed: formatTravelSpeed,
   travel_angle: formatTravelAngle,
-  work_angle: (workDeg) => ({ value: `${Math.round(workDeg)}°`, unit: '' }),
+  work_angle: formatAngle,
   stickout: formatStickout,
   aim: formatAim,
 };

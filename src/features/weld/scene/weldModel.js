@@ -47,7 +47,7 @@ export function createWeldModel(setup, { targets, simulation }) {
     },
 
     /** Call `centerOnDistance` first: the shaders take the arc's ends in view space. */
-    placeGun(motion, camera, isVisible) {
+    updateGun(motion, camera, isVisible) {
       const gapMm = Math.min(getArcLengthMm(simulation.puddle), motion.stickoutMm / 2) * motion.arcLevel;
       gun.object.visible = isVisible;
       gun.setPose(motion, gapMm);

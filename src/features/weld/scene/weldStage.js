@@ -50,7 +50,7 @@ export function createWeldStage(setup, passRun) {
     stage.requestDraw();
   }
 
-  function placeGuides({ mmPerPx, centerDistanceMm }, { widthPx, heightPx }) {
+  function updateGuides({ mmPerPx, centerDistanceMm }, { widthPx, heightPx }) {
     const { paceDistanceMm } = options.frame;
     const alongJointPx = setup.position === 'vertical_up' ? heightPx : widthPx;
     const maxOffsetMm = Math.max(0, alongJointPx / 2 - PACE_MARGIN_PX) * mmPerPx;
@@ -84,9 +84,9 @@ export function createWeldStage(setup, passRun) {
     const framing = weldCamera.getFraming(uncovered, motion.followedDistanceMm);
     stage.setFraming(framing.mmPerPx, uncovered.widthPx / 2, insets.top + uncovered.heightPx / 2);
     model.centerOnDistance(framing.centerDistanceMm);
-    model.placeGun(motion, stage.camera, !options.isReviewing);
+    model.updateGun(motion, stage.camera, !options.isReviewing);
     model.setLight(motion, options);
-    placeGuides(framing, uncovered);
+    updateGuides(framing, uncovered);
     reportTip(size);
   }
 

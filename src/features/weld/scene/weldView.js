@@ -12,7 +12,7 @@ const EYE_ASIDE_DEG = 17;
 const GUN_LEAN_DEG = 30;
 
 /** Returns the sign of `acrossMm` toward which the gun appears: up the screen, or toward the hand. */
-export function getGunSide({ position }) {
+function getGunSide({ position }) {
   return position === 'vertical_up' ? 1 : -1;
 }
 
