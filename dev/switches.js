@@ -13,8 +13,3 @@ export function createSwitches(initialValues) {
     subscribe,
   };
 }
-
-/** Returns a promise that never settles. */
-export function hangForever() {
-  return new Promise(() => {});
-}

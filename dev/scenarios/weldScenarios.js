@@ -41,7 +41,7 @@ export const WELD_SCENARIOS = {
     await preview.phone.advanceClock(2.5);
   }),
   'weld-touch-off-retry': createScenario(
-    { setup: VERTICAL_WEAVE, switches: { isTouchOffSpoiled: true } },
+    { setup: VERTICAL_WEAVE, switches: { isTouchOffSuppressed: true } },
     prepareWeld,
   ),
   'weld-ready': createScenario({}, prepareWeld),

@@ -22,7 +22,7 @@ const INITIAL_SWITCHES = {
   isShaking: false,
   // The touch-off motion, which is otherwise made only when the Weld screen asks for it.
   isDipping: false,
-  isTouchOffSpoiled: false,
+  isTouchOffSuppressed: false,
   hasGyroscope: true,
   isClockHeld: false,
 };

@@ -80,17 +80,17 @@ export function createSimulatedUser({ switches, manualInput, thumb, getWeldState
   /** Returns the phone's Pose. Call it once per IMU interval. */
   function getPose(timeS) {
     const weld = getWeld();
-    const { isSetDown, isShaking, isDipping, isTouchOffSpoiled } = switches.getValues();
-    const isLying = isSetDown || (weld.phase === 'closed' && isAskedToLayFlat());
+    const { isSetDown, isShaking, isDipping, isTouchOffSuppressed } = switches.getValues();
+    const isOnTable = isSetDown || (weld.phase === 'closed' && isAskedToLayFlat());
     const welder = script ?? getManualWelder(weld);
-    const gun = welder.advanceGun(isLying ? 0 : IMU_INTERVAL_S, weld);
+    const gun = welder.advanceGun(isOnTable ? 0 : IMU_INTERVAL_S, weld);
     const pose = computeGunPose(weld, gun);
     handDistanceMm = gun.distanceMm;
     return hand.getPose(timeS, {
-      posture: isLying ? 'lying' : welder,
-      pose: isLying ? { position: pose.position.setZ(0), orientation: new Quaternion() } : pose,
-      isHandHeld: !isLying,
-      isTouchingOff: !isLying && (isDipping || (weld.phase === 'touch_off' && !isTouchOffSpoiled)),
+      posture: isOnTable ? 'lying' : welder,
+      pose: isOnTable ? { position: pose.position.setZ(0), orientation: new Quaternion() } : pose,
+      isHandHeld: !isOnTable,
+      isTouchingOff: !isOnTable && (isDipping || (weld.phase === 'touch_off' && !isTouchOffSuppressed)),
       isShaking,
     });
   }

@@ -39,19 +39,20 @@ export function createVirtualClock({ advanceStep, isIdle, getScreenState }) {
     timer = isEnabled ? setInterval(handleTick, TICK_INTERVAL_MS) : null;
   }
 
+  function advanceOneBatch(isDone) {
+    const screenState = getScreenState();
+    for (let stepCount = 0; stepCount < STEPS_PER_YIELD; stepCount++) {
+      if (isDone() || getScreenState() !== screenState) return;
+      advanceStep();
+    }
+  }
+
   /** Advances as fast as the machine allows, until `isDone()`. */
   async function fastForwardUntil(isDone) {
     isFastForwarding = true;
     try {
       while (!isDone()) {
-        const screenState = getScreenState();
-        for (
-          let count = 0;
-          count < STEPS_PER_YIELD && !isDone() && getScreenState() === screenState;
-          count++
-        ) {
-          advanceStep();
-        }
+        advanceOneBatch(isDone);
         await yieldToBrowser();
       }
     } finally {

@@ -48,6 +48,15 @@ async function renderTracker({ isActive = true, permissionStatus = 'granted' } =
   };
 }
 
+/** Returns the tracking source of each update. */
+async function trackThroughCameraError() {
+  const { camera, playMotion, sources } = await renderTracker();
+  await playMotion({ durationS: 1 });
+  await act(async () => camera.emitError(new Error('The session was interrupted')));
+  await playMotion({ durationS: 1, hasFrames: false });
+  return sources;
+}
+
 function expectCameraStatus(status) {
   expect(screen.getByTestId('camera-status')).toHaveTextContent(status);
 }
@@ -92,19 +101,20 @@ test('the camera does not run without the permission', async () => {
   expect(getRunningDevices()).toEqual(['motionSensors']);
 });
 
+test('tracking falls back to the gyro after a camera error', async () => {
+  const sources = await trackThroughCameraError();
+  expect(sources.at(-1)).toBe('gyro');
+});
+
 describe('cameraStatus', () => {
   test('is "starting" until the first frame', async () => {
     await renderTracker();
     expectCameraStatus('starting');
   });
 
-  test('is "error" after a camera error, and tracking falls back to the gyro', async () => {
-    const { camera, playMotion, sources } = await renderTracker();
-    await playMotion({ durationS: 1 });
-    await act(async () => camera.emitError(new Error('The session was interrupted')));
-    await playMotion({ durationS: 1, hasFrames: false });
+  test('is "error" after a camera error', async () => {
+    await trackThroughCameraError();
     expectCameraStatus('error');
-    expect(sources.at(-1)).toBe('gyro');
   });
 
   test('returns to "on" when frames follow an error', async () => {

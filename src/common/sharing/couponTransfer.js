@@ -8,7 +8,7 @@ import { parseShareId } from './shareLink.js';
 const TRANSFER_TIMEOUT_MS = 20_000;
 
 /** Returns a `catch` handler that rethrows any error as a ShareError of `kind`. */
-function rethrowAs(kind) {
+function wrapErrorAs(kind) {
   return (error) => {
     throw new ShareError(kind, error);
   };
@@ -43,12 +43,12 @@ export async function uploadWeld(services, weld, { signal, onProgress } = {}) {
   const { url } = await runRequest(services, signal, (requestSignal) =>
     services.shareClient.uploadCoupon(encodeCouponFile(weld), { signal: requestSignal, onProgress }),
   );
-  await services.repository.setShareUrl(weld.coupon.id, url).catch(rethrowAs('save_failed'));
+  await services.repository.setShareUrl(weld.coupon.id, url).catch(wrapErrorAs('save_failed'));
   return url;
 }
 
 function saveCouponFile({ repository }, bytes) {
-  return repository.saveReceivedWeld(decodeCouponFile(bytes)).catch(rethrowAs('save_failed'));
+  return repository.saveReceivedWeld(decodeCouponFile(bytes)).catch(wrapErrorAs('save_failed'));
 }
 
 /** Downloads the coupon that `text` links to. Returns `{ couponId, isDuplicate }`. */
@@ -63,11 +63,11 @@ export async function importFromLink(services, text, { signal, onProgress } = {}
 
 /** Imports the file that the user picks. Returns `{ couponId, isDuplicate }`, or null if they pick none. */
 export async function importPickedFile(services) {
-  const file = await services.documentPicker.pickFile().catch(rethrowAs('file_unreadable'));
+  const file = await services.documentPicker.pickFile().catch(wrapErrorAs('file_unreadable'));
   if (!file) return null;
   try {
     if (file.sizeBytes > MAX_COUPON_FILE_BYTES) throw new ShareError('too_large');
-    return saveCouponFile(services, await file.readBytes().catch(rethrowAs('file_unreadable')));
+    return saveCouponFile(services, await file.readBytes().catch(wrapErrorAs('file_unreadable')));
   } finally {
     await file.deleteCopy();
   }

@@ -36,7 +36,8 @@ function createCouponReaders({ getDatabase }) {
 }
 
 function createWeldReaders({ enqueueTask }, cache) {
-  function takeCachedWeld(couponId) {
+  /** Also marks the weld as the most recently used. */
+  function readCachedWeld(couponId) {
     const entry = cache.getEntry(couponId);
     if (entry) cache.setEntry(entry.weld, entry.status);
     return entry?.weld;
@@ -44,15 +45,15 @@ function createWeldReaders({ enqueueTask }, cache) {
 
   async function loadWeld(storage, couponId) {
     // Another load or a save can fill the cache while this task is queued, and while it reads.
-    const weld = takeCachedWeld(couponId) ?? (await readWeld(storage, couponId));
+    const weld = readCachedWeld(couponId) ?? (await readWeld(storage, couponId));
     if (weld && !cache.getEntry(couponId)) cache.setEntry(weld, 'stored');
-    return takeCachedWeld(couponId) ?? null;
+    return readCachedWeld(couponId) ?? null;
   }
 
   return {
     /** Resolves to null if there is no such coupon, and rejects if it is unreadable. */
     getWeld: async (couponId) =>
-      takeCachedWeld(couponId) ?? enqueueTask((storage) => loadWeld(storage, couponId)),
+      readCachedWeld(couponId) ?? enqueueTask((storage) => loadWeld(storage, couponId)),
     /** Returns the weld if it is in memory, or null. */
     getCachedWeld: (couponId) => cache.getEntry(couponId)?.weld ?? null,
     /** Reads no rows and evicts no cached weld. */

@@ -113,11 +113,13 @@ test.each([
   });
 });
 
-test('a diagonal line crosses a box on its path, and not one beside it', () => {
+test.each([
+  [{ left: 40, top: 45 }, true],
+  [{ left: 70, top: 10 }, false],
+])('a diagonal line crosses a box at %j: %p', (corner, expected) => {
   const line = [
     [0, 0],
     [100, 100],
   ];
-  expect(isLineCrossingBox(line, { left: 40, top: 45, width: 20, height: 10 })).toBe(true);
-  expect(isLineCrossingBox(line, { left: 70, top: 10, width: 20, height: 10 })).toBe(false);
+  expect(isLineCrossingBox(line, { ...corner, width: 20, height: 10 })).toBe(expected);
 });
