@@ -4,9 +4,9 @@ import { colors } from '../common/theme/theme.js';
 import { Card } from './Card.js';
 
 /** A card with a divider between its children. */
-export function ListCard({ children, style }) {
+export function ListCard({ children }) {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <View style={styles.divider} />}

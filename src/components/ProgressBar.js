@@ -5,7 +5,7 @@ import { colors } from '../common/theme/theme.js';
 const HEIGHT = 6;
 
 /** `progress` is from 0 to 1. */
-export function ProgressBar({ label, progress, tone = 'accent', style }) {
+export function ProgressBar({ label, progress, tone = 'accent' }) {
   const percent = Math.round(100 * clampValue(progress, 0, 1));
   return (
     <View
@@ -15,7 +15,7 @@ export function ProgressBar({ label, progress, tone = 'accent', style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../common/theme/theme.js';
+import { useBottomPadding } from '../hooks/useBottomPadding.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
 import { ScrollArea } from './ScrollArea.js';
 import { Text } from './Text.js';
 
-function TitleBar({ title, onBack, children }) {
+function TitleBar({ title, children }) {
   const navigation = useNavigation();
   return (
     <Row gap="xs" style={styles.titleBar}>
-      <IconButton icon="chevron-left" label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
       <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
         {title}
       </Text>
@@ -27,7 +28,6 @@ function TitleBar({ title, onBack, children }) {
 export function Screen({
   title,
   titleAccessory,
-  onBack,
   header,
   footer,
   isScrollable = true,
@@ -35,16 +35,12 @@ export function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.md) };
+  const bottomPadding = { paddingBottom: useBottomPadding() };
   const bodyStyle = [styles.content, !footer && bottomPadding, contentStyle];
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      {title && (
-        <TitleBar title={title} onBack={onBack}>
-          {titleAccessory}
-        </TitleBar>
-      )}
+      {title && <TitleBar title={title}>{titleAccessory}</TitleBar>}
       {isScrollable ? (
         <ScrollArea hasCue={Boolean(footer)} style={styles.fill} contentStyle={bodyStyle}>
           {children}

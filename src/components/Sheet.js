@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../common/theme/theme.js';
+import { useBottomPadding } from '../hooks/useBottomPadding.js';
 import { ScrollArea } from './ScrollArea.js';
 import { Text } from './Text.js';
 import { TouchGuard } from './TouchGuard.js';
@@ -18,7 +19,7 @@ export function Sheet({ isVisible, title, onDismiss, footer, children }) {
   const sizeStyle = {
     // On iOS, Paper splits the sheet into two views, and flexShrink reaches only the outer one.
     maxHeight: useWindowDimensions().height - insets.top,
-    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingBottom: useBottomPadding(),
   };
   return (
     <Portal>

@@ -6,9 +6,9 @@ import { Text } from './Text.js';
 const DISCLAIMER_TEXT = SHORT_DISCLAIMER.replace(/([^.]) /g, `$1${NO_BREAK_SPACE}`);
 
 /** Stands once on each screen that shows a grade or a choice of judge. */
-export function ShortDisclaimer({ style }) {
+export function ShortDisclaimer() {
   return (
-    <Text variant="footnote" tone="textMuted" align="center" style={style}>
+    <Text variant="footnote" tone="textMuted" align="center">
       {DISCLAIMER_TEXT}
     </Text>
   );

@@ -4,9 +4,9 @@ import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
-export function Tag({ label, icon, tone = 'textMuted', style }) {
+export function Tag({ label, icon, tone = 'textMuted' }) {
   return (
-    <Row gap="xs" style={[styles.tag, style]}>
+    <Row gap="xs" style={styles.tag}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text variant="small" tone={tone}>
         {label}

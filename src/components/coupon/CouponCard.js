@@ -23,12 +23,12 @@ export function CardPicture({ children }) {
  *
  * @param {{ weld: { coupon: object, geometry?: object } }} props Without `geometry`, `placeholder` is drawn.
  */
-export function CouponCard({ weld: { coupon, geometry }, caption, placeholder, onPress, style }) {
+export function CouponCard({ weld: { coupon, geometry }, caption, placeholder, onPress }) {
   return (
     <Card
       label={[caption, describeCoupon(coupon)].filter(Boolean).join(': ')}
       onPress={onPress}
-      style={[styles.card, style]}
+      style={styles.card}
     >
       <Row justify="space-between" style={styles.heading}>
         {caption && (

@@ -35,7 +35,7 @@ export function PanelTitle({ text }) {
   );
 }
 
-export function Annotation({ x, y, text, tone = 'text', anchor = 'middle' }) {
+export function Annotation({ x, y, text, tone = 'text' }) {
   return (
     <Text
       x={x}
@@ -43,7 +43,7 @@ export function Annotation({ x, y, text, tone = 'text', anchor = 'middle' }) {
       fill={colors[tone]}
       fontFamily={fontFamilies.condensed}
       fontSize={17}
-      textAnchor={anchor}
+      textAnchor="middle"
     >
       {text}
     </Text>

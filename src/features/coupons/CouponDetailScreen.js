@@ -8,6 +8,7 @@ import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
 import { BeadPositionCard } from '../../components/bead-slider/BeadPositionCard.js';
 import { BeadSlider } from '../../components/bead-slider/BeadSlider.js';
 import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { Card } from '../../components/Card.js';
 import { CouponViewer } from '../../components/coupon-scene/CouponViewer.js';
 import { CouponSubtitle, formatCouponHeading } from '../../components/coupon/CouponCaption.js';
@@ -60,16 +61,11 @@ function CouponActions({ couponId, cut }) {
   const navigation = useNavigation();
   const params = cut.isOpen ? { couponId, distanceIn: cut.distanceIn } : { couponId };
   return (
-    <Row>
-      <Button label="Cut" onPress={() => navigation.navigate('CutView', params)} style={styles.fill} />
-      <Button label="Run log" onPress={() => navigation.navigate('RunLog', params)} style={styles.fill} />
-      <Button
-        variant="primary"
-        label="Share"
-        onPress={() => navigation.navigate('Share', { couponId })}
-        style={styles.fill}
-      />
-    </Row>
+    <ButtonRow>
+      <Button label="Cut" onPress={() => navigation.navigate('CutView', params)} />
+      <Button label="Run log" onPress={() => navigation.navigate('RunLog', params)} />
+      <Button variant="primary" label="Share" onPress={() => navigation.navigate('Share', { couponId })} />
+    </ButtonRow>
   );
 }
 

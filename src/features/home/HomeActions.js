@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
-import { Row } from '../../components/Row.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useRepeatSetup } from '../../hooks/useRepeatSetup.js';
 import { hasPassesLeft } from './draftProgress.js';
 
-function RepeatButton({ coupon, ...buttonProps }) {
+function RepeatButton({ coupon, icon }) {
   const navigation = useNavigation();
   const setup = useRepeatSetup(coupon);
-  return (
-    <Button {...buttonProps} label="Run it again" onPress={() => navigation.navigate('Weld', { setup })} />
-  );
+  return <Button icon={icon} label="Run it again" onPress={() => navigation.navigate('Weld', { setup })} />;
 }
 
 /** Home's footer. The main action resumes `draft` if there is one. */
@@ -19,23 +16,23 @@ export function HomeActions({ repeatableCoupon, draft }) {
   const navigation = useNavigation();
   const isShortScreen = useIsShortScreen();
   const isSideBySide = Boolean(repeatableCoupon && (draft || isShortScreen));
-  const getLayoutProps = (icon) => (isSideBySide ? { style: styles.halfWidth } : { icon });
 
-  const startButtons = (
-    <>
-      {repeatableCoupon && <RepeatButton {...getLayoutProps('restart')} coupon={repeatableCoupon} />}
-      <Button
-        {...getLayoutProps('flash')}
-        variant={draft ? 'secondary' : 'primary'}
-        label="New weld"
-        onPress={() => navigation.navigate('Setup')}
-      />
-    </>
-  );
+  const startButtons = [
+    repeatableCoupon && (
+      <RepeatButton key="repeat" icon={isSideBySide ? undefined : 'restart'} coupon={repeatableCoupon} />
+    ),
+    <Button
+      key="new"
+      icon={isSideBySide ? undefined : 'flash'}
+      variant={draft ? 'secondary' : 'primary'}
+      label="New weld"
+      onPress={() => navigation.navigate('Setup')}
+    />,
+  ];
 
   return (
     <>
-      {isSideBySide ? <Row>{startButtons}</Row> : startButtons}
+      {isSideBySide ? <ButtonRow>{startButtons}</ButtonRow> : startButtons}
       {draft && (
         <Button
           variant="primary"
@@ -47,7 +44,3 @@ export function HomeActions({ repeatableCoupon, draft }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  halfWidth: { flex: 1 },
-});

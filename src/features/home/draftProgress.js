@@ -1,4 +1,4 @@
-import { formatCount } from '../../common/units/format.js';
+import { formatPassCount } from '../../common/units/format.js';
 
 export function hasPassesLeft({ completedPassCount, passCount }) {
   return completedPassCount < passCount;
@@ -6,5 +6,5 @@ export function hasPassesLeft({ completedPassCount, passCount }) {
 
 /** "1 of 3 passes done" */
 export function formatDraftProgress({ completedPassCount, passCount }) {
-  return `${completedPassCount} of ${formatCount(passCount, 'pass', 'passes')} done`;
+  return `${completedPassCount} of ${formatPassCount(passCount)} done`;
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
-import { Row } from '../../components/Row.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { useRepeatSetup } from '../../hooks/useRepeatSetup.js';
 import { useInterstitial } from './useInterstitial.js';
 
@@ -15,15 +14,10 @@ function DraftActions({ coupon: { id, completedPassCount } }) {
   }
 
   return (
-    <Row>
-      <Button label="Redo pass" onPress={() => openPass(completedPassCount - 1)} style={styles.button} />
-      <Button
-        variant="primary"
-        label="Next pass"
-        onPress={() => openPass(completedPassCount)}
-        style={styles.button}
-      />
-    </Row>
+    <ButtonRow>
+      <Button label="Redo pass" onPress={() => openPass(completedPassCount - 1)} />
+      <Button variant="primary" label="Next pass" onPress={() => openPass(completedPassCount)} />
+    </ButtonRow>
   );
 }
 
@@ -49,13 +43,9 @@ export function InspectionActions({ coupon, isNewWeld, ensureSaved }) {
     return <Button variant="primary" icon="restart" label={label} onPress={repeatWeld} />;
   }
   return (
-    <Row>
-      <Button label="Run it again" onPress={repeatWeld} style={styles.button} />
-      <Button variant="primary" label="Save" onPress={saveAndLeave} style={styles.button} />
-    </Row>
+    <ButtonRow>
+      <Button label="Run it again" onPress={repeatWeld} />
+      <Button variant="primary" label="Save" onPress={saveAndLeave} />
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

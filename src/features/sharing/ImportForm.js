@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, MAX_FONT_SCALE, radii, spacing } from '../../common/theme/theme.js';
 import { Button } from '../../components/Button.js';
+import { ButtonRow } from '../../components/ButtonRow.js';
 import { Card } from '../../components/Card.js';
 import { CouponImage } from '../../components/coupon/CouponImage.js';
 import { Hero } from '../../components/Hero.js';
 import { IconList } from '../../components/IconList.js';
 import { Notice } from '../../components/Notice.js';
-import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -56,14 +56,10 @@ export function ImportForm({ text, error, onChangeText, onOpenLink, onChooseFile
           outlineColor={colors.steel}
           outlineStyle={styles.inputOutline}
         />
-        <Row>
-          <Button
-            label="Paste"
-            onPress={async () => onChangeText(await clipboard.getText())}
-            style={styles.button}
-          />
-          <Button variant="primary" label="Open link" onPress={onOpenLink} style={styles.button} />
-        </Row>
+        <ButtonRow>
+          <Button label="Paste" onPress={async () => onChangeText(await clipboard.getText())} />
+          <Button variant="primary" label="Open link" onPress={onOpenLink} />
+        </ButtonRow>
       </Card>
       <Card style={styles.card}>
         <IconList items={[FILE_HEADING]} />
@@ -79,5 +75,4 @@ export function ImportForm({ text, error, onChangeText, onOpenLink, onChooseFile
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   inputOutline: { borderRadius: radii.control },
-  button: { flex: 1 },
 });

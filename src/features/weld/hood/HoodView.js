@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
 import { colors, radii, spacing } from '../../../common/theme/theme.js';
 import { TouchGuard } from '../../../components/TouchGuard.js';
+import { useBottomPadding } from '../../../hooks/useBottomPadding.js';
 import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { useSettings } from '../../../hooks/useSettings.js';
 import { isCameraOff } from '../../../hooks/useTracker.js';
@@ -60,6 +61,7 @@ export function HoodView({ session, cameraStatus, isActive, topHeightPx, onTopLa
   const { phase, setup } = useSelector(selectWeld);
   const { coachingOn } = useSettings();
   const safeArea = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
   const [bottomSize, handleBottomLayout] = useLayoutSize();
   const [isTipVisible, setIsTipVisible] = useState(true);
   // The session dispatches a pass plan whenever it replaces its attempt.
@@ -90,10 +92,7 @@ export function HoodView({ session, cameraStatus, isActive, topHeightPx, onTopLa
           <SceneOverlay session={session} cameraStatus={cameraStatus} isTipVisible={isTipVisible} />
         )}
       </View>
-      <View
-        onLayout={handleBottomLayout}
-        style={[styles.bottomPanel, { paddingBottom: Math.max(safeArea.bottom, spacing.md) }]}
-      >
+      <View onLayout={handleBottomLayout} style={[styles.bottomPanel, { paddingBottom }]}>
         <BottomPanel session={session} />
         <TouchGuard key={hasTrigger} />
       </View>

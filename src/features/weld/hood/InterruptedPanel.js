@@ -2,9 +2,9 @@ import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
 import { formatDistance } from '../../../common/units/format.js';
 import { Button } from '../../../components/Button.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { Text } from '../../../components/Text.js';
 import { useUnits } from '../../../hooks/useUnits.js';
-import { ButtonRow } from '../ButtonRow.js';
 import { DecisionPanel } from './DecisionPanel.js';
 
 export function InterruptedPanel({ session }) {
@@ -15,7 +15,7 @@ export function InterruptedPanel({ session }) {
       <Text tone="textMuted">
         {`The arc stopped after ${lengthText}. Pick up in the crater, or run the pass again.`}
       </Text>
-      <ButtonRow>
+      <ButtonRow canWrap>
         <Button label="Discard pass" onPress={() => session.beginPass(passIndex)} />
         <Button variant="primary" label="Continue pass" onPress={session.continuePass} />
       </ButtonRow>

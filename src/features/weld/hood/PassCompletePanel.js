@@ -6,12 +6,12 @@ import { selectWeld } from '../../../common/store/weldSlice.js';
 import { formatDistance, formatPercent } from '../../../common/units/format.js';
 import { getFillFraction } from '../../../common/welding/jointFill.js';
 import { Button } from '../../../components/Button.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { Icon } from '../../../components/Icon.js';
 import { Readout } from '../../../components/Readout.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
 import { useUnits } from '../../../hooks/useUnits.js';
-import { ButtonRow } from '../ButtonRow.js';
 import { DecisionPanel } from './DecisionPanel.js';
 
 function PassSummary({ session: { setup, draft }, passIndex }) {
@@ -68,14 +68,14 @@ export function PassCompletePanel({ session }) {
     >
       <PassSummary session={session} passIndex={passIndex} />
       {hasSaveFailed && <SaveFailure onRetry={() => session.draft.savePasses()} />}
-      <ButtonRow>
+      <ButtonRow canWrap>
         <Button label="Redo pass" onPress={() => session.beginPass(passIndex)} />
         <Button label="Restart in crater" onPress={session.continuePass} />
       </ButtonRow>
       {isLastPass ? (
         <Button variant="primary" label="Done" onPress={finishWeld} />
       ) : (
-        <ButtonRow>
+        <ButtonRow canWrap>
           <Button label="Inspect" onPress={() => navigation.navigate('Inspection', { couponId })} />
           <Button variant="primary" label="Next pass" onPress={() => session.beginPass(passIndex + 1)} />
         </ButtonRow>

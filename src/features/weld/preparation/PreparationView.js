@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
 import { Button } from '../../../components/Button.js';
+import { ButtonRow } from '../../../components/ButtonRow.js';
 import { Notice } from '../../../components/Notice.js';
 import { Screen } from '../../../components/Screen.js';
 import { isCameraOff } from '../../../hooks/useTracker.js';
-import { ButtonRow } from '../ButtonRow.js';
 import { WeldHeader } from '../WeldHeader.js';
 import { GripGuide } from './GripGuide.js';
 import { SurfaceCard } from './SurfaceCard.js';
@@ -19,7 +19,7 @@ const TOUCH_OFF_LABELS = {
 function GyroOnlyPreparation({ session, tracking: { cameraStatus, requestCamera } }) {
   const isDenied = cameraStatus === 'denied';
   const buttons = (
-    <ButtonRow>
+    <ButtonRow canWrap>
       {isDenied && <Button label="Use camera" onPress={requestCamera} />}
       <Button variant="primary" label="Start welding" onPress={session.finishPreparation} />
     </ButtonRow>
@@ -47,7 +47,7 @@ function CameraPreparation({ session, tracking: { cameraStatus } }) {
     </>
   );
   const buttons = (
-    <ButtonRow>
+    <ButtonRow canWrap>
       <Button label="Skip" onPress={session.finishPreparation} />
       <Button
         variant="primary"
