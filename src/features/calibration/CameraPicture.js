@@ -8,17 +8,9 @@ const BENCH_GRAIN =
 // prettier-ignore
 const FEATURE_POINTS = [[-44, -30], [-10, -36], [30, -28], [48, -6], [-50, 4], [-18, -4], [14, 8], [-34, 32], [6, 36], [42, 26]];
 
-/** A phone above a bench. With `isCameraOn`, its camera's view and the points it tracks are lit. */
-export function CameraPicture({ isCameraOn }) {
-  const viewColor = isCameraOn ? colors.info : colors.steelDark;
+function Bench({ isCameraOn, viewColor }) {
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 340 250">
-      <Defs>
-        <LinearGradient id="cameraView" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={viewColor} stopOpacity={0.55} />
-          <Stop offset="1" stopColor={viewColor} stopOpacity={0.04} />
-        </LinearGradient>
-      </Defs>
+    <>
       <G transform={`translate(170 202) ${OBLIQUE_PROJECTION}`}>
         <Rect x={-126} y={-68} width={252} height={136} rx={8} fill={colors.surface} />
       </G>
@@ -40,7 +32,13 @@ export function CameraPicture({ isCameraOn }) {
             <Ellipse key={x} cx={x} cy={y} rx={3.5} ry={5} fill={colors.success} />
           ))}
       </G>
-      <Path d="M176 52L81 207L209 223L259 181z" fill="url(#cameraView)" />
+    </>
+  );
+}
+
+function Phone() {
+  return (
+    <>
       <G transform={`translate(170 57) ${OBLIQUE_PROJECTION}`}>
         <Rect x={-40} y={-78} width={80} height={156} rx={14} fill={colors.steelDark} />
       </G>
@@ -69,6 +67,24 @@ export function CameraPicture({ isCameraOn }) {
           strokeWidth={2}
         />
       </G>
+    </>
+  );
+}
+
+/** A phone above a bench. With `isCameraOn`, its camera's view and the points it tracks are lit. */
+export function CameraPicture({ isCameraOn }) {
+  const viewColor = isCameraOn ? colors.info : colors.steelDark;
+  return (
+    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 340 250">
+      <Defs>
+        <LinearGradient id="cameraView" x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={viewColor} stopOpacity={0.55} />
+          <Stop offset="1" stopColor={viewColor} stopOpacity={0.04} />
+        </LinearGradient>
+      </Defs>
+      <Bench isCameraOn={isCameraOn} viewColor={viewColor} />
+      <Path d="M176 52L81 207L209 223L259 181z" fill="url(#cameraView)" />
+      <Phone />
       <Path
         d="M86 43L44 38m11-7l-11 7l9 9"
         stroke={colors.accent}

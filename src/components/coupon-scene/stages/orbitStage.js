@@ -3,26 +3,28 @@ import { clampValue } from '../../../common/math/scalar.js';
 import { COUPON_LENGTH_MM } from '../../../common/welding/beadGeometry.js';
 import { createCouponModel } from '../model/couponModel.js';
 import { STUDIO_LIGHTING } from '../shaders/studioLighting.js';
-import {
-  blendView,
-  createCutFaceView,
-  createOverview,
-  isViewSettled,
-  ORBIT_DISTANCE_MM,
-  UPRIGHT_SCALE,
-} from './orbitViews.js';
+import { createCutFaceView, createOverview, ORBIT_DISTANCE_MM, UPRIGHT_SCALE } from './orbitViews.js';
 import { createStage } from './stage.js';
+import { createViewAnimation } from './viewAnimation.js';
 
 export const ZOOM_RANGE = { min: 1, max: 6 };
 
 const RADIANS_PER_DRAG_PX = 0.011;
-const EASING_TIME_CONSTANT_S = 0.09;
-
-/** The first frame after an idle period reports the whole period, which would skip the animation. */
-const MAX_FRAME_DURATION_S = 0.06;
 
 const HALF_TURN_ABOUT_JOINT = new Quaternion(1, 0, 0, 0);
 const ROTATION_STEP = new Quaternion().setFromEuler(new Euler(0, Math.PI / 4));
+
+/** Fits the view's frame into an area at the top left of the canvas, then applies its zoom. */
+function computeFraming({ frameMm, zoom }, widthPx, heightPx) {
+  const sizeMm = frameMm.getSize(new Vector2());
+  const fittedMmPerPx = Math.max(sizeMm.x / widthPx, sizeMm.y / heightPx);
+  const centerPx = frameMm.getCenter(new Vector2()).divideScalar(fittedMmPerPx);
+  return {
+    mmPerPx: fittedMmPerPx / zoom,
+    originXPx: widthPx / 2 - centerPx.x,
+    originYPx: heightPx / 2 + centerPx.y,
+  };
+}
 
 /**
  * The coupon in three dimensions, with the commands that turn, zoom and cut it.
@@ -37,27 +39,22 @@ export function createOrbitStage(
   const pivot = new Group().add(model.object);
   pivot.scale.copy(UPRIGHT_SCALE);
   const view = createOverview(geometry);
-  let goal = createOverview(geometry);
-  let isAnimating = false;
+  const goal = createOverview(geometry);
+  const { jumpToGoal, animateToGoal, advanceAnimation } = createViewAnimation({
+    view,
+    goal,
+    isMotionReduced,
+    requestDraw: () => stage.requestDraw(),
+  });
   let cutDistanceMm = null;
   let mmPerPx = 1;
-
-  function advanceAnimation(elapsedS) {
-    if (!isAnimating) return;
-    blendView(view, goal, 1 - Math.exp(-Math.min(elapsedS, MAX_FRAME_DURATION_S) / EASING_TIME_CONSTANT_S));
-    if (isMotionReduced || isViewSettled(view, goal)) jumpToGoal();
-    else stage.requestDraw();
-  }
 
   function applyView({ width, height }) {
     pivot.quaternion.copy(view.rotation);
     model.object.position.copy(view.target).negate();
-    const freeHeightPx = Math.max(1, height - bottomInsetPx);
-    const sizeMm = view.frameMm.getSize(new Vector2());
-    const fittedMmPerPx = Math.max(sizeMm.x / width, sizeMm.y / freeHeightPx);
-    const centerPx = view.frameMm.getCenter(new Vector2()).divideScalar(fittedMmPerPx);
-    mmPerPx = fittedMmPerPx / view.zoom;
-    stage.setFraming(mmPerPx, width / 2 - centerPx.x, freeHeightPx / 2 + centerPx.y);
+    const framing = computeFraming(view, width, Math.max(1, height - bottomInsetPx));
+    mmPerPx = framing.mmPerPx;
+    stage.setFraming(mmPerPx, framing.originXPx, framing.originYPx);
   }
 
   const stage = createStage({
@@ -68,19 +65,10 @@ export function createOrbitStage(
   });
   stage.scene.add(pivot);
 
-  function jumpToGoal() {
-    blendView(view, goal, 1);
-    isAnimating = false;
-    stage.requestDraw();
-  }
-
-  function animateToGoal() {
-    isAnimating = true;
-    stage.requestDraw();
-  }
-
   function resetView() {
-    goal = cutDistanceMm === null ? createOverview(geometry) : createCutFaceView(geometry, cutDistanceMm);
+    const defaultView =
+      cutDistanceMm === null ? createOverview(geometry) : createCutFaceView(geometry, cutDistanceMm);
+    Object.assign(goal, defaultView);
     onZoomChange?.(goal.zoom);
     animateToGoal();
   }

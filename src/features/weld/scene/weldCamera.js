@@ -1,3 +1,4 @@
+import { MathUtils } from 'three';
 import { computeRamp, interpolateLinear } from '../../../common/math/scalar.js';
 import { COUPON_LENGTH_MM } from '../../../common/welding/beadGeometry.js';
 
@@ -10,10 +11,6 @@ const WIDEST_SPAN_THICKNESS_IN = 0.375;
 const REVIEW_SPAN_MM = 1.2 * COUPON_LENGTH_MM;
 
 const ZOOM_DURATION_S = 0.45;
-
-function easeInOut(fraction) {
-  return fraction * fraction * (3 - 2 * fraction);
-}
 
 function moveToward(value, goal, maxStep) {
   return Math.abs(goal - value) <= maxStep ? goal : value + Math.sign(goal - value) * maxStep;
@@ -40,9 +37,13 @@ export function createWeldCamera({ thicknessIn, position }) {
 
     /** Returns the scale, and the distance along the joint that lies at the view's centre. */
     getFraming({ widthPx, heightPx }, followedDistanceMm) {
-      const spanMm = interpolateLinear(AIMING_SPAN_MM, weldingSpanMm, easeInOut(weldingFraction));
+      const spanMm = interpolateLinear(
+        AIMING_SPAN_MM,
+        weldingSpanMm,
+        MathUtils.smoothstep(weldingFraction, 0, 1),
+      );
       const reviewMmPerPx = REVIEW_SPAN_MM / (position === 'vertical_up' ? heightPx : widthPx);
-      const fraction = easeInOut(reviewFraction);
+      const fraction = MathUtils.smoothstep(reviewFraction, 0, 1);
       return {
         mmPerPx: interpolateLinear(spanMm / widthPx, reviewMmPerPx, fraction),
         centerDistanceMm: interpolateLinear(followedDistanceMm, COUPON_LENGTH_MM / 2, fraction),
