@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getVerdictTone } from '../../common/grading/cut/cutPositions.js';
+import { getVerdictTone } from '../../common/grading/cut/judgedDefects.js';
 import { computeRamp } from '../../common/math/scalar.js';
 import { colors } from '../../common/theme/theme.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';

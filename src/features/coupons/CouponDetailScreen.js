@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/cutPositions.js';
+import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/judgedDefects.js';
 import { colors, spacing } from '../../common/theme/theme.js';
 import { formatDistance } from '../../common/units/format.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';

@@ -3,12 +3,11 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
-  findDefectsAt,
   getBeadMiddleIn,
-  listJudgedDefects,
   listWeldedDistancesIn,
   snapToBeadEnd,
 } from '../../common/grading/cut/cutPositions.js';
+import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/judgedDefects.js';
 import { measureSection } from '../../common/grading/sectionMeasurements.js';
 import { getWeldRequirements } from '../../common/grading/weldRequirements.js';
 import { updateSettings } from '../../common/store/settingsSlice.js';

@@ -1,6 +1,6 @@
 import { createScriptedWeld } from '../../../dev/scripted-welder/scriptedWeld.js';
-import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/cutPositions.js';
 import { createCutSection } from '../../common/grading/cut/cutSection.js';
+import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/judgedDefects.js';
 import { createSectionView, measureWeldBounds, projectPoint } from '../../common/grading/cut/sectionView.js';
 import { measureSection } from '../../common/grading/sectionMeasurements.js';
 import { MM_PER_INCH } from '../../common/units/conversions.js';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getVerdictTone } from '../../common/grading/cut/cutPositions.js';
+import { getVerdictTone } from '../../common/grading/cut/judgedDefects.js';
 import { colors, sizes, spacing } from '../../common/theme/theme.js';
 import { COUPON_LENGTH_IN } from '../../common/welding/beadGeometry.js';
 import { BeadAxis, BeadTrack } from '../../components/bead-slider/BeadTrack.js';

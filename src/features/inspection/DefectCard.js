@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getVerdictTone } from '../../common/grading/cut/cutPositions.js';
+import { getVerdictTone } from '../../common/grading/cut/judgedDefects.js';
 import { DEFECT_TYPES } from '../../common/grading/defectTypes.js';
 import { colors, radii, spacing } from '../../common/theme/theme.js';
 import { Card } from '../../components/Card.js';

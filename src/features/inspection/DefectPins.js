@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
-import { getVerdictTone } from '../../common/grading/cut/cutPositions.js';
+import { getVerdictTone } from '../../common/grading/cut/judgedDefects.js';
 import { colors, sizes } from '../../common/theme/theme.js';
 import { BEAD_Y_FRACTION, getBeadXFraction } from '../../components/coupon-scene/BeadScene.js';
 import { Touchable } from '../../components/Touchable.js';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { selectOnePerType } from '../../common/grading/cut/cutPositions.js';
+import { selectOnePerType } from '../../common/grading/cut/judgedDefects.js';
 import { spacing } from '../../common/theme/theme.js';
 import { formatDistance } from '../../common/units/format.js';
 import { BeadTrack } from '../../components/bead-slider/BeadTrack.js';

@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  findDefectsAt,
-  getBeadMiddleIn,
-  listJudgedDefects,
-  listWeldedDistancesIn,
-} from '../../common/grading/cut/cutPositions.js';
+import { getBeadMiddleIn, listWeldedDistancesIn } from '../../common/grading/cut/cutPositions.js';
+import { findDefectsAt, listJudgedDefects } from '../../common/grading/cut/judgedDefects.js';
 import { DEFECT_TYPES } from '../../common/grading/defectTypes.js';
 import { computeTimeInBand } from '../../common/grading/timeInBand.js';
 import { formatDistance, formatPercent } from '../../common/units/format.js';

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { computeSum } from '../../common/math/statistics.js';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../common/theme/theme.js';
 import {
   formatGasFlow,
@@ -48,7 +47,7 @@ function Cell({ text, note, isHeading, tone }) {
 function ChartRow({ chartRow, isSelected, onPress }) {
   const quantities = formatRow(chartRow, useUnits());
   const [thickness, ...settings] = quantities;
-  const passCount = computeSum(chartRow.beadsPerLayer);
+  const { passCount } = chartRow;
   const quantityTexts = quantities.map(({ title, text }) => `${title} ${text}`);
   return (
     <Touchable

@@ -2,7 +2,7 @@ import { createScriptedWeld } from '../../../../dev/scripted-welder/scriptedWeld
 import { MM_PER_INCH } from '../../units/conversions.js';
 import { COUPON_LENGTH_IN } from '../../welding/beadGeometry.js';
 import { measureSection } from '../sectionMeasurements.js';
-import { findDefectsAt, listWeldedDistancesIn, snapToBeadEnd } from './cutPositions.js';
+import { listWeldedDistancesIn, snapToBeadEnd } from './cutPositions.js';
 
 test.each([
   { joint: 'bead_on_plate', thicknessIn: 0.0239 },
@@ -23,13 +23,4 @@ test('a cut well past a short bead stays on bare plate', () => {
 
 test('a cut on the bead is not moved', () => {
   expect(snapToBeadEnd(1.5, [0.3, 1, 2])).toBe(1.5);
-});
-
-test('the defects at a cut are those that span it, each type once', () => {
-  const defects = [
-    { type: 'undercut', startIn: 1, endIn: 3 },
-    { type: 'undercut', startIn: 1.5, endIn: 2.5 },
-    { type: 'crater', startIn: 5, endIn: 5.5 },
-  ];
-  expect(findDefectsAt(defects, 2)).toEqual([defects[0]]);
 });

@@ -3,9 +3,6 @@ import { interpolateLinear, RADIANS_PER_DEGREE } from '../../math/scalar.js';
 /** Long enough to hide hand tremor and the jolt of a tap, short enough for the bubble to feel live. */
 const TIME_CONSTANT_S = 0.25;
 
-/** A larger stored offset would cancel a correct push angle. */
-export const MAX_GRIP_OFFSET_DEG = 3;
-
 /** A spirit level on the low-passed accelerometer. It needs no gyroscope bias, so it works before calibration. */
 export function createLevelFilter() {
   let upVector = [0, 0, 1];
@@ -22,10 +19,4 @@ export function createLevelFilter() {
   }
 
   return { addSample };
-}
-
-/** Shortens `tiltDeg` to at most MAX_GRIP_OFFSET_DEG, keeping its direction. */
-export function limitGripOffset(tiltDeg) {
-  const scale = Math.min(1, MAX_GRIP_OFFSET_DEG / Math.hypot(...tiltDeg));
-  return tiltDeg.map((angleDeg) => angleDeg * scale);
 }

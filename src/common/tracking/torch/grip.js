@@ -12,6 +12,9 @@ export const START_STICKOUT_MM = TARGET_STICKOUT_IN * MM_PER_INCH;
 /** The hand holds the middle of the phone, which is about this far below a typical rear camera. */
 const CAMERA_TO_HAND_MM = 50;
 
+/** A larger stored offset would cancel a correct push angle. */
+const MAX_GRIP_OFFSET_DEG = 3;
+
 /** @returns {'bench' | 'wall'} What the camera faces. */
 export function getSurface({ position }) {
   return position === 'vertical_up' ? 'wall' : 'bench';
@@ -48,4 +51,10 @@ export function computeLeverArmMm({ neckBendDeg, neckLengthIn }) {
     halfNeckMm * Math.sin(bendRad) - CAMERA_TO_HAND_MM,
     -(halfNeckMm * Math.cos(bendRad) + halfNeckMm + START_STICKOUT_MM),
   );
+}
+
+/** Shortens `tiltDeg` to at most MAX_GRIP_OFFSET_DEG, keeping its direction. */
+export function limitGripOffset(tiltDeg) {
+  const scale = Math.min(1, MAX_GRIP_OFFSET_DEG / Math.hypot(...tiltDeg));
+  return tiltDeg.map((angleDeg) => angleDeg * scale);
 }
