@@ -35,6 +35,7 @@ export const SECTION_CHANNELS = [
   'weaveOffsetMm', // Offset of the arc from its weave's centre line as it passed.
   'heatInputJPerMm', // Sets the heat-affected zone and the heat tint.
   'shieldingLoss', // 0 with full gas cover, 1 with none; sets the soot.
+  'wireWander', // 0 at a normal stickout, 1 when the wire's tip swings freely; makes the bead snake.
 ];
 
 /** Each toe's channel names. `inwardSign` is the direction of `acrossMm` from the toe into the bead. */

@@ -65,6 +65,7 @@ export function computeArcState(conditions, startSample, endSample, fraction) {
     amps,
     voltageRatio,
     shieldingLoss,
+    wireWander: evaluateRamp(stickoutMm, LONG_STICKOUT_RAMP_MM),
     spatterRate: computeSpatterRate(voltageRatio, amps, shieldingLoss),
     isTravelMeasured: startSample.trackingSource !== 'gyro',
   };

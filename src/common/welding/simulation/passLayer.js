@@ -63,6 +63,7 @@ function writeChannels(channels, index, { conditions, exposure, substrate, bead 
   channels.weaveOffsetMm[index] = exposure.passingAimOffsetMm - exposure.aimOffsetMm;
   channels.heatInputJPerMm[index] = conditions.volts * exposure.amps * exposure.dwellSPerMm;
   channels.shieldingLoss[index] = exposure.shieldingLoss;
+  channels.wireWander[index] = exposure.wireWander;
 }
 
 /** Starts an empty layer on top of `geometry`, which is only read. */

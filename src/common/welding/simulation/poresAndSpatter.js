@@ -23,6 +23,8 @@ const PORE_SPAN_FRACTION = 0.7;
 const SPATTER_PER_S = 9;
 const SPATTER_DIAMETER_RANGE_MM = { min: 0.4, max: 1.6 };
 /** Standard deviation of a droplet's distance from the toe, and along the joint. */
+/** A long, overheated wire melts off in globules: their added diameter ratio at a `wireWander` of 1. */
+const GLOBULE_SIZE_GAIN = 1.5;
 const SPATTER_SCATTER_MM = 7;
 
 // Bound the size of a coupon, however long the arc burns.
@@ -64,10 +66,11 @@ function samplePore(random, sectionIndex, { bead, substrate, surfaceMm, fusionDe
 }
 
 /** Returns null for a droplet that lands outside the grid. */
-function sampleSpatter(random, sectionIndex, { bead, substrate }) {
+function sampleSpatter(random, sectionIndex, { bead, exposure, substrate }) {
   const offsetMm = SPATTER_SCATTER_MM * random.sampleGaussian();
   const toeColumn = offsetMm < 0 ? bead.chord.minColumn : bead.chord.maxColumn;
-  const diameterMm = sampleDiameterMm(random, SPATTER_DIAMETER_RANGE_MM);
+  const sizeRatio = 1 + GLOBULE_SIZE_GAIN * exposure.wireWander;
+  const diameterMm = sizeRatio * sampleDiameterMm(random, SPATTER_DIAMETER_RANGE_MM);
   const acrossMm = getColumnAcrossMm(substrate, toeColumn) + offsetMm + Math.sign(offsetMm) * diameterMm;
   const distanceMm = sectionIndex * SECTION_SPACING_MM + SPATTER_SCATTER_MM * random.sampleGaussian();
   const isOnGrid =

@@ -22,6 +22,7 @@ export function createExposure() {
     travelDeg: 0,
     workErrorDeg: 0,
     shieldingLoss: 0,
+    wireWander: 0,
     aimOffsetMm: 0,
     squaredAimOffsetMm2: 0,
     sustainedAimOffsetMm: 0,
@@ -54,6 +55,7 @@ function addDwell(exposure, dwellSPerMm, pool, arc) {
   exposure.travelDeg += weight * (arc.travelDeg - exposure.travelDeg);
   exposure.workErrorDeg += weight * (arc.workErrorDeg - exposure.workErrorDeg);
   exposure.shieldingLoss += weight * (arc.shieldingLoss - exposure.shieldingLoss);
+  exposure.wireWander += weight * (arc.wireWander - exposure.wireWander);
   exposure.aimOffsetMm += weight * (aimOffsetMm - exposure.aimOffsetMm);
   exposure.squaredAimOffsetMm2 += weight * (aimOffsetMm * aimOffsetMm - exposure.squaredAimOffsetMm2);
   exposure.sustainedAimOffsetMm += weight * (pool.sustainedAimOffsetMm - exposure.sustainedAimOffsetMm);

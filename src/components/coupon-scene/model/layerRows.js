@@ -26,6 +26,10 @@ const OUTRUN_UNDERCUT_PER_HALF_WIDTH = 0.1;
 /** At a bead's ends, a trace of metal can wet far across a shallow valley. That film is not drawn as bead. */
 const MAX_HALF_WIDTH_PER_ROOT_AREA = 3.5;
 
+/** A long wire keeps the curve of its spool, so its tip sways. Two wavelengths keep the sway from repeating. */
+const WANDER_WAVELENGTHS_MM = { long: 23, short: 13.5 };
+const WANDER_PER_HALF_WIDTH = 0.2;
+
 function getHalfWidthMm({ toeMinMm, toeMaxMm, depositedAreaMm2 }, index) {
   const maxHalfWidthMm = MAX_HALF_WIDTH_PER_ROOT_AREA * Math.sqrt(depositedAreaMm2[index]);
   return Math.min((toeMaxMm[index] - toeMinMm[index]) / 2, maxHalfWidthMm);
@@ -41,6 +45,13 @@ function estimatePointedness(sections, index, halfWidthMm) {
   return share * computeRamp(speedMmPerS, startMmPerS, endMmPerS) + (1 - share) * outrun;
 }
 
+/** Returns the sideways shift of the drawn outline. The measured toes do not move. */
+function computeWanderOffsetMm({ wireWander }, index, halfWidthMm) {
+  const sampleWave = (wavelengthMm) => Math.sin((2 * Math.PI * index * SECTION_SPACING_MM) / wavelengthMm);
+  const sway = sampleWave(WANDER_WAVELENGTHS_MM.long) + sampleWave(WANDER_WAVELENGTHS_MM.short);
+  return WANDER_PER_HALF_WIDTH * halfWidthMm * Math.sqrt(wireWander[index]) * sway;
+}
+
 function writeSection(rows, sections, index) {
   const halfWidthMm = getHalfWidthMm(sections, index);
   if (halfWidthMm <= 0) return;
@@ -51,14 +62,16 @@ function writeSection(rows, sections, index) {
   const unfusedMaxMm = Math.max(sections.overlapMaxMm[index], sections.coldLapMaxMm[index]);
 
   const offset = 4 * index;
-  const centerMm = (sections.toeMinMm[index] + sections.toeMaxMm[index]) / 2;
+  const centerMm =
+    (sections.toeMinMm[index] + sections.toeMaxMm[index]) / 2 +
+    computeWanderOffsetMm(sections, index, halfWidthMm);
   rows[LAYER_ROWS.outline].set([1, centerMm, halfWidthMm ** 2, weaveAmplitudeMm], offset);
   rows[LAYER_ROWS.toes].set(
     [sections.undercutMinMm[index], sections.undercutMaxMm[index], unfusedMinMm, unfusedMaxMm],
     offset,
   );
   rows[LAYER_ROWS.ripples].set(
-    [pointedness, weaveOffsetMm[index], sections.shieldingLoss[index]],
+    [pointedness, weaveOffsetMm[index], getSootFraction(sections, index)],
     offset + 1,
   );
 }
@@ -86,6 +99,11 @@ function locateCraters(row, sections) {
     const crater = [1, deepestIndex * SECTION_SPACING_MM, depthsMm[deepestIndex], halfWidthMm];
     for (; depthsMm[index] > 0; index++) row.set(crater, 4 * index);
   }
+}
+
+/** A long stickout thins the gas cover but leaves it flowing, so it stains far less than a lack of gas. */
+export function getSootFraction({ shieldingLoss, wireWander }, index) {
+  return Math.max(0, shieldingLoss[index] - wireWander[index] / 2);
 }
 
 /** Updates `rows`, in the order of LAYER_ROWS, after a range of the layer's `sections` changed. */

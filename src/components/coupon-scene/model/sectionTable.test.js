@@ -40,6 +40,20 @@ test('a quick bead at its target speed keeps round ripples', () => {
   expect(pointedness).toBeLessThan(0.3);
 });
 
+test('a long stickout moves the outline off a straight path', () => {
+  const readCenterMm = (stickoutIn) =>
+    readBeadTexel({ technique: { stickoutIn } }, WELD_ROW_COUNT + LAYER_ROWS.outline)[1];
+
+  expect(Math.abs(readCenterMm(1) - readCenterMm(0.44))).toBeGreaterThan(0.2);
+});
+
+test('a long stickout leaves less soot than no gas', () => {
+  const [longStickoutSoot] = readBeadTexel({ technique: { stickoutIn: 1.25 } }, WELD_ROWS.stain);
+  const [noGasSoot] = readBeadTexel({ machine: { gasCfh: 10 } }, WELD_ROWS.stain);
+
+  expect(longStickoutSoot).toBeLessThan(noGasSoot);
+});
+
 test('slow travel on sheet opens a hole', () => {
   const [squaredHalfWidthMm2] = readBeadTexel({ ...SHEET, technique: { speedRatio: 0.4 } }, WELD_ROWS.hole);
 

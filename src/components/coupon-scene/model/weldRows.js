@@ -5,6 +5,7 @@ import { COLUMN_COUNT, getColumnAcrossMm, SECTION_SPACING_MM } from '../../../co
 import { getNearestColumnIndex } from '../../../common/welding/columnLookup.js';
 import { getUndersideHeightMm } from '../../../common/welding/jointPlates.js';
 import { getBaseHeightMm } from '../../../common/welding/jointProfile.js';
+import { getSootFraction } from './layerRows.js';
 
 /**
  * heat: weight, centre, half width and heat input, spread along the joint.
@@ -80,7 +81,7 @@ export function createWeldRowWriter(rows, geometry) {
     const holeWeight = (topSections.holeWidthMm[index] / 2) ** 2;
     const holeAcrossMm = (topSections.toeMinMm[index] + topSections.toeMaxMm[index]) / 2;
     unspreadHeat.set([1, (toeMinMm + toeMaxMm) / 2, (toeMaxMm - toeMinMm) / 2, heatInputJPerMm], 4 * index);
-    unspreadStain.set([topSections.shieldingLoss[index], measureMeltThrough(geometry, index)], 4 * index);
+    unspreadStain.set([getSootFraction(topSections, index), measureMeltThrough(geometry, index)], 4 * index);
     rows[WELD_ROWS.hole].set([holeWeight, holeWeight * holeAcrossMm], 4 * index);
   }
 

@@ -1,5 +1,8 @@
 /** Frozen weld metal: ripples, oxide, silicon islands, the crater, and the flaws at its toes. */
 export const WELD_METAL_GLSL = /* glsl */ `
+  // An unfused toe shows fully once it is this fraction of the bead's half width.
+  const float FULL_ROLLOVER_RATIO = 0.04;
+
   // A ripple is the outline of the puddle's tail at one instant: round when slow, pointed when fast.
   // Returns the distance at which the table describes the ripple through a point.
   float getRippleOriginMm(Bead bead, float distanceMm, float lateral, float pointedness) {
@@ -72,7 +75,7 @@ export const WELD_METAL_GLSL = /* glsl */ `
 
   // An unfused toe rolls over in lobes instead of blending into the plate.
   void applyRollover(inout Surface surface, Bead bead, vec2 point) {
-    float severity = smoothstep(0.0, 0.1 * bead.halfWidthMm, sampleToeFlaws(bead, point.x).y);
+    float severity = smoothstep(0.0, FULL_ROLLOVER_RATIO * bead.halfWidthMm, sampleToeFlaws(bead, point.x).y);
     if (severity == 0.0) return;
     float side = sign(bead.lateral);
     float lobeAngle = 0.42 * point.x + 3.0 * sampleNoise(vec2(0.1 * point.x, 5.0 * side)).x;
@@ -128,7 +131,7 @@ export const WELD_METAL_GLSL = /* glsl */ `
     surface.normal = tiltNormal(surface.normal, vec2(0.0, side * groove * (2.0 * fraction - 1.2)));
     surface.albedo = mix(surface.albedo, mix(vec3(0.016), vec3(0.32), smoothstep(0.7, 1.0, fraction)), groove);
 
-    float overhang = smoothstep(0.0, 0.1 * neighbor.halfWidthMm, flaws.y);
+    float overhang = smoothstep(0.0, FULL_ROLLOVER_RATIO * neighbor.halfWidthMm, flaws.y);
     float shadowWidthMm = 0.35 + pixelMm + overhang * neighbor.halfWidthMm * (0.12 + 0.15 * raggedness.y);
     surface.occlusion *= 1.0 - mix(0.35, 0.97, overhang) * fadeOut(0.0, shadowWidthMm, outsideMm);
   }
