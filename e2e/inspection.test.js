@@ -29,7 +29,7 @@ test('check 6: a cut dragged to the bead end shows legs, throat and penetration'
   await page.mouse.down();
   await page.mouse.move(...end, { steps: 8 });
   await page.mouse.up();
-  await expectText(page, /^Cut at (5\.[6-9]|6\.0) in$/);
+  await expectText(page, /^Cut at (5\.[6-9]|6\.0)\sin$/);
 
   const [leg1In, leg2In, throatIn, penetrationIn] = await Promise.all(
     ['Leg 1', 'Leg 2', 'Throat', 'Penetration'].map((label) => readSizeIn(page, label)),

@@ -12,7 +12,7 @@ export function IconButton({ icon, label, tone = 'text', isFilled, isDisabled, o
       containerColor={isFilled ? colors.surfaceRaised : undefined}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, style]}
+      style={[styles.button, isDisabled && styles.disabled, style]}
     />
   );
 }
@@ -24,4 +24,5 @@ const styles = StyleSheet.create({
     borderRadius: sizes.touchTarget / 2,
     margin: 0,
   },
+  disabled: { opacity: 0.5 },
 });

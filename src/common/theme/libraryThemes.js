@@ -31,7 +31,7 @@ export const paperTheme = {
     surfaceVariant: colors.surfaceRaised,
     onSurfaceVariant: colors.textMuted,
     surfaceDisabled: colors.surface,
-    onSurfaceDisabled: colors.steelDark,
+    onSurfaceDisabled: colors.steel,
     outline: colors.outline,
     outlineVariant: colors.outline,
     inverseSurface: colors.outline,

@@ -20,7 +20,7 @@ function getTravelInstruction({ position, hand }) {
   return {
     icon: `arrow-${leadingSide}`,
     title: `Push ${hand} to ${leadingSide}`,
-    text: `Lift the ${leadingSide} edge a little and slide your forearm.`,
+    text: `Raise the ${leadingSide} edge a little and slide your forearm.`,
   };
 }
 

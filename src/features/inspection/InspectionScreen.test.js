@@ -4,6 +4,7 @@ import { getRouteNames, pressControl } from '../../../dev/testing/renderApp.js';
 import { renderCouponScreen } from '../../../dev/testing/renderWithCoupons.js';
 import { SHORT_DISCLAIMER } from '../../common/disclaimer.js';
 import { createInspectionReport } from '../../common/grading/inspectionReport.js';
+import { attachUnits } from '../../common/units/attachUnits.js';
 
 const cleanWeld = createScriptedWeld({ thicknessIn: 0.125 });
 const fastWeld = createScriptedWeld({ thicknessIn: 0.125, technique: { speedRatio: 2 } });
@@ -36,7 +37,7 @@ describe('the report', () => {
     const { measuredText, limitText, causeText, correctionText } = undercutRow;
     const card = screen.getByRole('button', { name: /^Undercut/ });
     for (const text of ['Estimated', 'Out of limit', measuredText, limitText, causeText, correctionText]) {
-      expect(card).toHaveTextContent(text, { exact: false });
+      expect(card).toHaveTextContent(attachUnits(text), { exact: false });
     }
   });
 
@@ -127,10 +128,10 @@ describe('after a failed save', () => {
     expect(await screen.findByText('Still not saved')).toBeOnTheScreen();
   });
 
-  test('Try again stores the weld and clears the message', async () => {
+  test('Save again stores the weld and clears the message', async () => {
     const { services } = await renderNewWeld(cleanWeld, { isWriteFailing: true });
     services.fileStore.switches.setValues({ isWriteFailing: false });
-    await pressControl('Try again');
+    await pressControl('Save again');
     await waitFor(() => expect(screen.queryAllByText(/not saved/i)).toHaveLength(0));
     expect(services.repository.getUnsavedWelds()).toHaveLength(0);
   });

@@ -18,7 +18,7 @@ export function SaveFailure({ saveRetry }) {
         </Text>
         <Text variant="footnote">Your phone may be full.</Text>
       </View>
-      <Button variant="text" label="Try again" isDisabled={retryStatus === 'saving'} onPress={ensureSaved} />
+      <Button variant="text" label="Save again" isDisabled={retryStatus === 'saving'} onPress={ensureSaved} />
       <ConfirmSheet
         isVisible={isConfirmingLeave}
         title="Leave without saving?"

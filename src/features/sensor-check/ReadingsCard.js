@@ -77,6 +77,6 @@ export function ReadingsCard({ report }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.md },
   readout: { flex: 1 },
 });

@@ -25,7 +25,7 @@ export function TouchOffCard({ report: { isScaleMeasured, touchOffProgress, heig
       <Text variant="caption" tone="textMuted">
         {isScaleMeasured
           ? 'Tap Set start, slide the phone along a ruler and compare the distance.'
-          : 'Readings with ~ are estimates. Dip the phone toward the bench and back until the bar fills.'}
+          : 'Dip the phone toward the bench and back to fill the bar. Until then, speed and lengths are estimates.'}
       </Text>
     </Card>
   );

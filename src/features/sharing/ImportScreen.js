@@ -30,7 +30,7 @@ export function ImportScreen({ navigation, route }) {
   if (transfer.status === 'running') {
     return (
       <Screen title={TITLE} footer={<Button label="Cancel" onPress={cancelTransfer} />}>
-        <StateMessage title="Getting the coupon" message="It is checked before anything is saved.">
+        <StateMessage title="Getting the coupon" message="It is checked before it is saved.">
           <ProgressBar label="Download" progress={transfer.progress} />
         </StateMessage>
       </Screen>

@@ -26,7 +26,7 @@ function getFlatCues(setup) {
   const [leadingSide] = getSideNames(getJointAxes(setup).travel);
   const { isFillet } = JOINTS[setup.joint];
   return {
-    travel_angle_low: { icon: 'angle-acute', title: 'More push', detail: `Lift the ${leadingSide} edge` },
+    travel_angle_low: { icon: 'angle-acute', title: 'More push', detail: `Raise the ${leadingSide} edge` },
     travel_angle_high: { icon: 'angle-acute', title: 'Less push', detail: `Lower the ${leadingSide} edge` },
     work_angle_low: {
       icon: 'angle-right',

@@ -10,9 +10,10 @@ import { getBandSide, isReadingEstimated, RUN_VARIABLES } from '../../../common/
 const GAUGE_DENOMINATOR = 16;
 /** A smaller offset rounds to zero sixteenths. */
 const ON_LINE_TOLERANCE_IN = 1 / 32;
+const ON_LINE_TEXT = 'On line';
 
 function formatAim(aimOffsetIn, units, setup) {
-  if (Math.abs(aimOffsetIn) < ON_LINE_TOLERANCE_IN) return { value: 'On line', unit: '' };
+  if (Math.abs(aimOffsetIn) < ON_LINE_TOLERANCE_IN) return { value: ON_LINE_TEXT, unit: '' };
   const { value, unit } = formatShopLength(Math.abs(aimOffsetIn), units, GAUGE_DENOMINATOR);
   return { value, unit: `${unit} ${getAimSideName(aimOffsetIn, setup)}` };
 }
@@ -47,7 +48,7 @@ export function describeGauge(variable, { readings, bands, setup, units, isArcOn
     isEstimated && 'estimated',
   ];
   return {
-    value: isEstimated ? `~${value}` : value,
+    value: isEstimated && value !== ON_LINE_TEXT ? `~${value}` : value,
     unit,
     tone: getGaugeTone(side, isEstimated),
     accessibilityLabel: spokenParts.filter(Boolean).join(', '),

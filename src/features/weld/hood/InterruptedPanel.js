@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectWeld } from '../../../common/store/weldSlice.js';
+import { spacing } from '../../../common/theme/theme.js';
 import { formatDistance } from '../../../common/units/format.js';
 import { Button } from '../../../components/Button.js';
 import { ButtonRow } from '../../../components/ButtonRow.js';
@@ -12,7 +14,7 @@ export function InterruptedPanel({ session }) {
   const lengthText = formatDistance(session.getAttempt().passRun.getLengthIn(), useUnits()).text;
   return (
     <DecisionPanel icon="pause-circle-outline" tone="warning" title="Weld interrupted">
-      <Text tone="textMuted">
+      <Text tone="textMuted" style={styles.message}>
         {`The arc stopped after ${lengthText}. Pick up in the crater, or run the pass again.`}
       </Text>
       <ButtonRow canWrap>
@@ -22,3 +24,7 @@ export function InterruptedPanel({ session }) {
     </DecisionPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+});

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { computeTimeInBand } from '../../../common/grading/timeInBand.js';
 import { selectWeld } from '../../../common/store/weldSlice.js';
+import { spacing } from '../../../common/theme/theme.js';
 import { formatDistance, formatPercent } from '../../../common/units/format.js';
 import { getFillFraction } from '../../../common/welding/jointFill.js';
 import { Button } from '../../../components/Button.js';
@@ -21,7 +22,7 @@ function PassSummary({ session: { setup, draft }, passIndex }) {
   if (!pass) return null;
   const { value, unit } = formatDistance(pass.lengthIn, units);
   return (
-    <Row>
+    <Row style={styles.summary}>
       <Readout label="Length" value={value} unit={unit} style={styles.fill} />
       <Readout label="In band" value={formatPercent(computeTimeInBand([pass]).overall)} style={styles.fill} />
       {setup.passCount > 1 ? (
@@ -85,5 +86,6 @@ export function PassCompletePanel({ session }) {
 }
 
 const styles = StyleSheet.create({
+  summary: { marginVertical: spacing.xs },
   fill: { flex: 1 },
 });

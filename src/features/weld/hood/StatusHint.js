@@ -27,17 +27,18 @@ export function StatusHint({ session, cameraStatus, isTipVisible, style }) {
     units,
   });
   if (!hint) return null;
-  const Heading = hint.isBlinking ? Blink : View;
   return (
     <View accessible role="alert" style={[styles.hint, style]}>
-      <Heading>
-        <Row gap="xs">
-          <Icon name={hint.icon} size={16} tone={hint.tone} />
-          <Text variant={hint.detail ? 'captionStrong' : 'small'} tone={hint.tone} style={styles.title}>
-            {hint.title}
-          </Text>
-        </Row>
-      </Heading>
+      {/* The outline blinks, and the text keeps its contrast. */}
+      {hint.isBlinking && (
+        <Blink style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors[hint.tone] }]} />
+      )}
+      <Row gap="xs">
+        <Icon name={hint.icon} size={16} tone={hint.tone} />
+        <Text variant={hint.detail ? 'captionStrong' : 'small'} tone={hint.tone} style={styles.title}>
+          {hint.title}
+        </Text>
+      </Row>
       {hint.detail && <Text variant="footnote">{hint.detail}</Text>}
     </View>
   );
@@ -47,9 +48,10 @@ const styles = StyleSheet.create({
   hint: {
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     borderRadius: radii.control,
     backgroundColor: applyOpacity(colors.surface, 0.92),
   },
+  outline: { borderWidth: 2, borderRadius: radii.control },
   title: { flexShrink: 1 },
 });
