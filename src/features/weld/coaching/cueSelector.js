@@ -8,19 +8,22 @@ const CRATER_ENTRY_MM = 1.5;
 const CRATER_EXIT_MM = 12;
 
 /** Chooses the one cue to show during one arc. Cue names are the keys of `getCueTexts`. */
-export function createCueSelector({ targets }) {
+export function createCueSelector({ targets, craterPauseS }) {
   const faultDetector = createFaultDetector(targets);
   let arcStartS = null;
-  let craterCueName = null;
+  let crater = null;
   let faultCue = { name: null, startS: -Infinity };
 
   function selectCraterCue({ torch, puddle }) {
     const remainingMm = targets.endDistanceMm - torch.distanceMm;
-    if (remainingMm <= CRATER_ENTRY_MM) craterCueName ??= 'fill_crater';
-    if (remainingMm > CRATER_EXIT_MM) craterCueName = null;
+    if (remainingMm <= CRATER_ENTRY_MM) crater ??= { startS: torch.timeS, isFinished: false };
+    if (remainingMm > CRATER_EXIT_MM) crater = null;
+    if (!crater) return null;
+    // Without the camera a crater always counts as filled, but the pause is still worth practising.
+    if (torch.timeS - crater.startS < craterPauseS) return 'fill_crater';
     // Once the wire has run off the coupon, the arc is out and a pause fills nothing.
-    if (craterCueName && (puddle.isCraterFilled || !puddle.isArcOn)) craterCueName = 'release_trigger';
-    return craterCueName;
+    crater.isFinished ||= puddle.isCraterFilled || !puddle.isArcOn;
+    return crater.isFinished ? 'release_trigger' : 'fill_crater';
   }
 
   function selectFaultCue(frame) {

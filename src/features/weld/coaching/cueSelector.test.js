@@ -100,6 +100,12 @@ describe('at the end of the joint', () => {
     expect(collectEndCueNames([1, { speedRatio: 0 }])).toEqual(['fill_crater', 'release_trigger']);
   });
 
+  test('the pause is cued on the gyro alone too', () => {
+    const driver = openReadySession();
+    driver.tracker.state.source = 'gyro';
+    expect(collectCueNames(driver, [40, {}])).toEqual(['fill_crater', 'release_trigger']);
+  });
+
   test('the release is not cued while the hand keeps moving', () => {
     expect(collectEndCueNames([0.6, {}])).toEqual(['fill_crater']);
   });

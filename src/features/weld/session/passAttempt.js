@@ -1,5 +1,6 @@
 import { createTorchSampler } from '../../../common/tracking/torch/torchSampler.js';
 import { createPassRun } from '../../../common/welding/run/passRun.js';
+import { getCraterPauseS } from '../../../common/welding/simulation/craters.js';
 import { createCueSelector } from '../coaching/cueSelector.js';
 import { advancePaceMarker } from '../coaching/paceMarker.js';
 import { createTipAnchor } from './tipAnchor.js';
@@ -44,7 +45,7 @@ export function createPassAttempt({ setup, machine, geometry, seed, settings }) 
 
   function startArc() {
     tipAnchor.releaseTip({ isFirstStrike: !frame.hasStruck });
-    cueSelector = createCueSelector({ targets });
+    cueSelector = createCueSelector({ targets, craterPauseS: getCraterPauseS(setup) });
     Object.assign(frame, { isArcOn: true, hasStruck: true });
   }
 
