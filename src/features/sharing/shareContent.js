@@ -3,7 +3,9 @@ import { formatJointTitle } from '../../common/couponLabels.js';
 import { SHORT_DISCLAIMER } from '../../common/disclaimer.js';
 
 export function createShareMessage(coupon, url) {
-  return `My Hoodtime weld: ${formatJointTitle(coupon)}, grade ${coupon.grade}.\n${url}\n${SHORT_DISCLAIMER}`;
+  const subject = coupon.received ? "Another welder's Hoodtime weld" : 'My Hoodtime weld';
+  const gradeText = `grade ${coupon.grade}${coupon.isSpeedEstimated ? ' (speed estimated)' : ''}`;
+  return `${subject}: ${formatJointTitle(coupon)}, ${gradeText}.\n${url}\n${SHORT_DISCLAIMER}`;
 }
 
 /** "t-joint-flat-2027-01-09.hoodtime", with the date in the phone's time zone. */
