@@ -54,10 +54,10 @@ function Inspection({ weld, saveState, isNewWeld }) {
       />
       {coupon.isDraft && <FillCard coupon={coupon} fillFraction={report.fillFraction} />}
       <FocusCard focus={report.focus} />
-      {coupon.isSpeedEstimated && (
+      {coupon.isSpeedEstimated && !coupon.received && (
         <Notice
           title="This grade rests on an estimated speed"
-          message="To measure it, let the camera see a surface with some detail and do the touch-off before you weld."
+          message="To measure it, allow the camera, point it at a surface with some detail and do the touch-off."
         />
       )}
       {rows.map((row, index) => (

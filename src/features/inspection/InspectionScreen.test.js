@@ -61,6 +61,13 @@ describe('the report', () => {
     });
   });
 
+  test("a received weld with an estimated speed gives no advice about this phone's camera", async () => {
+    const coupon = { ...cleanWeld.coupon, received: true, isSpeedEstimated: true };
+    await renderCouponScreen('Inspection', { ...cleanWeld, coupon });
+    expect(screen.getByText('Speed estimated')).toBeOnTheScreen();
+    expect(screen.queryByText(/allow the camera/)).toBeNull();
+  });
+
   test('a weld without a measured speed is marked', async () => {
     await renderNewWeld(createScriptedWeld({ thicknessIn: 0.125, technique: { trackingSource: 'gyro' } }));
     expect(screen.getByText('Speed estimated')).toBeOnTheScreen();

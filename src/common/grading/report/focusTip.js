@@ -42,8 +42,7 @@ const CLEAN_PASS_TIP = {
 const ESTIMATED_RUN_TIP = {
   variable: null,
   title: 'Let the camera see your travel',
-  detail:
-    'Your angles held, but speed was estimated. Point the camera at a textured surface and do the touch-off.',
+  detail: 'Your angles held. Travel speed matters most, and this run did not test it.',
 };
 
 function findLongest(items) {
