@@ -15,6 +15,15 @@ export const HOME_SCENARIOS = {
       await preview.findText('Unfinished weld');
     },
   },
+  'home-two-unfinished-welds': {
+    async run(preview) {
+      await saveDemoCoupons(preview.services.repository, [
+        { joint: 'v_groove', position: 'vertical_up', thicknessIn: 0.375, completedPassCount: 1 },
+        { joint: 'v_groove', position: 'vertical_up', thicknessIn: 0.25, completedPassCount: 1 },
+      ]);
+      await preview.findLabel(/^Resume Backed V-groove/);
+    },
+  },
   'home-save-failed': {
     async run(preview) {
       const { repository, fileStore } = preview.services;
