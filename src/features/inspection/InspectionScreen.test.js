@@ -50,11 +50,16 @@ describe('the report', () => {
     });
   });
 
-  test('another judge changes the result on screen, and not the stored grade', async () => {
-    const { services } = await renderNewWeld(craterWeld);
+  test('another judge changes the result on screen', async () => {
+    await renderNewWeld(craterWeld);
     expect(screen.getByText('Failed')).toBeOnTheScreen();
     await pressControl(/^Shop rules/, 'radio');
     expect(screen.getByText('Passed')).toBeOnTheScreen();
+  });
+
+  test('another judge does not change the stored grade', async () => {
+    const { services } = await renderNewWeld(craterWeld);
+    await pressControl(/^Shop rules/, 'radio');
     expect((await services.repository.getWeld(craterWeld.coupon.id)).coupon).toMatchObject({
       judge: 'aws',
       passed: false,

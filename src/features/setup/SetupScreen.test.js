@@ -3,6 +3,7 @@ import { pressControl, renderScreen } from '../../../dev/testing/renderApp.js';
 
 test('editing a value removes the chart mark', async () => {
   await renderScreen('Setup');
+  expect(screen.getByText('From chart')).toBeOnTheScreen();
   await pressControl('Increase volts');
   expect(screen.queryByText('From chart')).toBeNull();
 });

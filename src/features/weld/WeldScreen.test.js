@@ -92,11 +92,15 @@ test('a camera error before the weld offers gyro only', async () => {
   expect(screen.getByRole('button', { name: 'Start welding' })).toBeOnTheScreen();
 });
 
-test('a camera error during the arc is announced, and the arc stays on', async () => {
-  const { services } = await strikeArc({ permissionStatus: 'granted' });
-  await act(async () => services.camera.emitError(new Error('The camera is in use')));
-  expect(screen.getByText('The camera stopped')).toBeOnTheScreen();
-  expect(screen.getByText('Arc on')).toBeOnTheScreen();
+describe('a camera error during the arc', () => {
+  beforeEach(async () => {
+    const { services } = await strikeArc({ permissionStatus: 'granted' });
+    await act(async () => services.camera.emitError(new Error('The camera is in use')));
+  });
+
+  test('is announced', () => expect(screen.getByText('The camera stopped')).toBeOnTheScreen());
+
+  test('leaves the arc on', () => expect(screen.getByText('Arc on')).toBeOnTheScreen());
 });
 
 test('without the camera the speed gauge is marked as estimated', async () => {
@@ -206,9 +210,14 @@ test('a resumed weld uses the hand that is set now', async () => {
 });
 
 test('"Done" replaces the screen with the final inspection', async () => {
-  const { navigation, services, getRoute } = await completePass();
+  const { navigation } = await completePass();
   await pressControl('Done');
   expect(getRouteNames(navigation)).toEqual(['Home', 'Inspection']);
+});
+
+test('"Done" stores the weld as finished', async () => {
+  const { services, getRoute } = await completePass();
+  await pressControl('Done');
   expect(services.repository.getCachedWeld(getRoute().params.couponId).coupon.isDraft).toBe(false);
 });
 
