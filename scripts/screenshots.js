@@ -1,9 +1,10 @@
-// Captures each scenario in dev/scenarios at each phone size, and prints the console problems it caused.
+// Captures each scenario in dev/scenarios at each phone size, and prints its console and control problems.
 // Usage: npm run screenshots -- [name_pattern] [--sizes small,medium,large] [--large-text] [--output directory]
 
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { MAX_FONT_SCALE } from '../src/common/theme/theme.js';
+import { MAX_FONT_SCALE, sizes } from '../src/common/theme/theme.js';
+import { findControlProblems } from './lib/controlAudit.js';
 import { isLibraryWarning } from './lib/libraryWarnings.js';
 import { launchPreviewBrowser, PHONE_SIZES } from './lib/previewBrowser.js';
 
@@ -36,14 +37,18 @@ function scaleText(fontScale) {
   });
 }
 
+/** Returns the problems of the controls on screen. */
 async function captureScenario(phone, scenarioName) {
+  const controlProblems = [];
   await phone.startApp({ scenario: scenarioName });
   for (const sizeName of options.sizes.split(',')) {
     await phone.setPhoneSize(PHONE_SIZES[sizeName]);
     if (options['large-text']) await phone.page.evaluate(scaleText, MAX_FONT_SCALE);
     await phone.page.waitForTimeout(LAYOUT_SETTLE_MS);
     await phone.page.screenshot({ path: join(options.output, `${scenarioName}.${sizeName}.png`) });
+    controlProblems.push(...(await phone.page.evaluate(findControlProblems, sizes.touchTarget)));
   }
+  return controlProblems;
 }
 
 async function listScenarios(browser) {
@@ -64,8 +69,9 @@ try {
   if (scenarios.length === 0) throw new Error(`No scenario name matches ${namePattern}`);
   for (const [scenarioName, scenario] of scenarios) {
     const phone = await browser.openPhone({ pixelRatio: 2 });
-    await captureScenario(phone, scenarioName).catch((error) => phone.consoleProblems.push(error.message));
-    const problems = new Set(phone.consoleProblems.filter((text) => !isExpectedOutput(text, scenario)));
+    const captureProblems = await captureScenario(phone, scenarioName).catch((error) => [error.message]);
+    const consoleProblems = phone.consoleProblems.filter((text) => !isExpectedOutput(text, scenario));
+    const problems = new Set([...captureProblems, ...consoleProblems]);
     console.log([scenarioName, ...problems].join('\n  '));
     if (problems.size > 0) process.exitCode = 1;
     await phone.close();
