@@ -5,7 +5,7 @@ import { Spotlight } from './Spotlight.js';
 import { Text } from './Text.js';
 
 /** A shorter picture cannot be read, so it is left out. */
-const MIN_PICTURE_HEIGHT_PX = 88;
+const MIN_PICTURE_HEIGHT_PX = 64;
 const LARGE_HEADLINE_MIN_WIDTH_PX = 380;
 
 /** A picture above a headline whose second line is orange. The picture takes a screen's spare height. */

@@ -22,10 +22,11 @@ import { ScrollArea } from '../../components/ScrollArea.js';
 import { ShortDisclaimer } from '../../components/ShortDisclaimer.js';
 import { Spotlight } from '../../components/Spotlight.js';
 import { useCouponDeletion } from '../../hooks/useCouponDeletion.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useUnits } from '../../hooks/useUnits.js';
 import { CouponLinks } from './CouponLinks.js';
 
-function ViewerCard({ weld: { coupon, geometry }, cut, onToggleCut }) {
+function ViewerCard({ weld: { coupon, geometry }, cut, hasTags, onToggleCut }) {
   return (
     <Card style={styles.viewerCard}>
       <Row style={styles.viewerHeading}>
@@ -37,7 +38,7 @@ function ViewerCard({ weld: { coupon, geometry }, cut, onToggleCut }) {
       <View style={styles.fill}>
         <Spotlight />
         <CouponViewer geometry={geometry} cutAtIn={cut.isOpen ? cut.distanceIn : null} style={styles.fill} />
-        <CouponTags coupon={coupon} style={styles.tags} />
+        {hasTags && <CouponTags coupon={coupon} style={styles.tags} />}
       </View>
     </Card>
   );
@@ -73,6 +74,8 @@ function CouponDetail({ weld }) {
   const navigation = useNavigation();
   const [cut, setCut] = useState({ isOpen: false, distanceIn: COUPON_LENGTH_IN / 2 });
   const [deletionSheetProps, requestDeletion] = useCouponDeletion();
+  // A short viewer has no free space for the tags.
+  const isShortScreen = useIsShortScreen();
   const { coupon } = weld;
   return (
     <Screen
@@ -94,10 +97,16 @@ function CouponDetail({ weld }) {
         </>
       }
     >
-      <ViewerCard weld={weld} cut={cut} onToggleCut={() => setCut({ ...cut, isOpen: !cut.isOpen })} />
+      <ViewerCard
+        weld={weld}
+        cut={cut}
+        hasTags={!isShortScreen}
+        onToggleCut={() => setCut({ ...cut, isOpen: !cut.isOpen })}
+      />
       {/* The viewer takes every drag, so only the part below it scrolls. */}
       <ScrollArea contentStyle={styles.details}>
         <CutControl weld={weld} cut={cut} onMove={(distanceIn) => setCut({ isOpen: true, distanceIn })} />
+        {isShortScreen && <CouponTags coupon={coupon} />}
         <CouponLinks weld={weld} />
       </ScrollArea>
       <DeleteCouponSheet {...deletionSheetProps} onDeleted={() => navigation.goBack()} />

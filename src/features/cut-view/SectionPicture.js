@@ -130,5 +130,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   passNumber: { borderRadius: PASS_NUMBER_SIZE_PX / 2, backgroundColor: colors.outline },
-  scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textMuted },
+  scaleBar: {
+    height: 6,
+    marginBottom: 3,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: colors.textMuted,
+  },
 });

@@ -1,7 +1,7 @@
 // The cards that can stand at the top of Home.
 
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../common/theme/theme.js';
+import { colors, sizes, spacing } from '../../common/theme/theme.js';
 import { Card } from '../../components/Card.js';
 import { CouponScene } from '../../components/coupon-scene/CouponScene.js';
 import { CouponCaption, describeCoupon } from '../../components/coupon/CouponCaption.js';
@@ -12,6 +12,7 @@ import { JointIcon } from '../../components/JointIcon.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { useCoupon } from '../../hooks/useCoupon.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { formatDraftProgress, hasPassesLeft } from './draftProgress.js';
 
 export function FirstWeldCard() {
@@ -55,6 +56,7 @@ export function CompactLastCouponCard({ coupon, onPress }) {
 export function DraftCard({ draft, onInspect, onDiscard }) {
   const { passCount, completedPassCount } = draft;
   const { weld } = useCoupon(draft.id);
+  const isShortScreen = useIsShortScreen();
   return (
     <Card style={styles.hero}>
       <Row justify="space-between" style={styles.heading}>
@@ -77,7 +79,7 @@ export function DraftCard({ draft, onInspect, onDiscard }) {
         {weld && <CouponScene geometry={weld.geometry} style={StyleSheet.absoluteFill} />}
       </CardPicture>
       <CouponCaption coupon={draft}>
-        <Row gap="xs">
+        <Row gap="xs" style={isShortScreen && styles.stackedButtons}>
           {hasPassesLeft(draft) && (
             <IconButton isFilled icon="magnify" label="Inspect last pass" onPress={onInspect} />
           )}
@@ -91,6 +93,8 @@ export function DraftCard({ draft, onInspect, onDiscard }) {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: spacing.sm },
   heading: { flexWrap: 'wrap' },
+  // The upper button stands beside the picture, which leaves the title its width.
+  stackedButtons: { flexDirection: 'column', marginTop: -sizes.touchTarget },
   passSegment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.outline },
   completedSegment: { backgroundColor: colors.accent },
 });

@@ -23,7 +23,7 @@ function UntriedPosition({ joint, position }) {
       style={styles.position}
     >
       <GradeBadge grade={null} size={BADGE_SIZE} />
-      <View>
+      <View style={styles.texts}>
         <Text variant="captionStrong">{POSITIONS[position].label}</Text>
         <Text variant="footnote" tone="textMuted">
           Not tried yet
@@ -46,7 +46,7 @@ function PositionRecord({ joint, position, record }) {
       style={styles.position}
     >
       <GradeBadge grade={record.bestGrade} size={BADGE_SIZE} />
-      <View>
+      <View style={styles.texts}>
         <Row style={styles.positionTitle}>
           <Text variant="captionStrong">{POSITIONS[position].label}</Text>
           <Icon name="chevron-right" size={16} />
@@ -89,7 +89,7 @@ export function JointCard({ joint, jointRecords }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: spacing.md },
+  card: { gap: spacing.md, paddingTop: spacing.md },
   positions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -102,8 +102,10 @@ const styles = StyleSheet.create({
     minWidth: '47%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
   },
+  // The minimum width makes every card wrap at the same screen width.
+  texts: { minWidth: 90, minHeight: BADGE_SIZE + 6, justifyContent: 'center', marginTop: -3 },
   positionTitle: { gap: 0 },
 });

@@ -36,7 +36,7 @@ function Cell({ text, note, isHeading, tone }) {
         {text}
       </Text>
       {note && (
-        <Text variant="footnote" tone="textMuted" allowFontScaling={false}>
+        <Text variant="footnote" tone="textMuted" allowFontScaling={false} style={styles.note}>
           {note}
         </Text>
       )}
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
   },
   selectedRow: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, 0.08) },
   cell: { flex: 1, alignItems: 'center' },
+  note: { marginTop: -3, marginBottom: 2 },
   // Six columns must fit the narrowest phone.
   heading: { fontSize: 16, lineHeight: 20 },
   value: { fontSize: 20, lineHeight: 24 },
