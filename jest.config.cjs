@@ -21,7 +21,10 @@ const sharedConfig = {
   ],
 };
 
-const nodeConfig = { ...sharedConfig, testEnvironment: 'node' };
+// three's CommonJS entry only prints a deprecation warning and loads this file.
+const moduleNameMapper = { '^three$': '<rootDir>/node_modules/three/build/three.module.js' };
+
+const nodeConfig = { ...sharedConfig, moduleNameMapper, testEnvironment: 'node' };
 
 const nativeConfig = {
   ...sharedConfig,
@@ -43,6 +46,7 @@ module.exports = {
       ...nativeConfig,
       displayName: 'screens',
       preset: 'jest-expo',
+      moduleNameMapper,
       testMatch: ['<rootDir>/src/{components,features,hooks}/**/*.test.js'],
     },
     ...['ios', 'android'].map((platform) => ({

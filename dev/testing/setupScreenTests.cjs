@@ -1,4 +1,5 @@
-/* global afterEach, jest */
+/* global afterEach, beforeAll, jest */
+const MaterialCommunityIcons = require('@expo/vector-icons/MaterialCommunityIcons.js').default;
 const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
 const { Platform, ReactNativeVersion } = require('react-native');
 
@@ -8,6 +9,9 @@ Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // A cold transform cache makes the first render of a screen slow.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Outside App, an icon would load its font after mounting and update state outside act().
+beforeAll(() => MaterialCommunityIcons.loadFont());
 
 // The library's own cleanup first yields to the event loop, where a pending timer would update state outside act().
 afterEach(cleanupAsync);

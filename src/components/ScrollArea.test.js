@@ -4,30 +4,30 @@ import { Text } from './Text.js';
 
 const VIEWPORT_HEIGHT_PX = 400;
 
-async function renderScrollArea(contentHeightPx) {
-  await render(
+function renderScrollArea(contentHeightPx) {
+  render(
     <ScrollArea>
       <Text>Content</Text>
     </ScrollArea>,
   );
   const scrollView = screen.getByText('Content').parent.parent;
-  await fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: VIEWPORT_HEIGHT_PX } } });
-  await fireEvent(scrollView, 'contentSizeChange', 320, contentHeightPx);
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: VIEWPORT_HEIGHT_PX } } });
+  fireEvent(scrollView, 'contentSizeChange', 320, contentHeightPx);
   return scrollView;
 }
 
-test('content that fits has no cue', async () => {
-  await renderScrollArea(VIEWPORT_HEIGHT_PX);
+test('content that fits has no cue', () => {
+  renderScrollArea(VIEWPORT_HEIGHT_PX);
   expect(screen.queryByTestId('overflow-cue')).toBeNull();
 });
 
-test('content below the edge has a cue', async () => {
-  await renderScrollArea(VIEWPORT_HEIGHT_PX + 200);
+test('content below the edge has a cue', () => {
+  renderScrollArea(VIEWPORT_HEIGHT_PX + 200);
   expect(screen.getByTestId('overflow-cue')).toBeOnTheScreen();
 });
 
-test('scrolling to the end removes the cue', async () => {
-  const scrollView = await renderScrollArea(VIEWPORT_HEIGHT_PX + 200);
-  await fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 200 } } });
+test('scrolling to the end removes the cue', () => {
+  const scrollView = renderScrollArea(VIEWPORT_HEIGHT_PX + 200);
+  fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 200 } } });
   expect(screen.queryByTestId('overflow-cue')).toBeNull();
 });
