@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -14,6 +15,8 @@ import { TouchGuard } from './TouchGuard.js';
  */
 export function Sheet({ isVisible, title, onDismiss, footer, children }) {
   const insets = useSafeAreaInsets();
+  // An incoming link can open a screen over this one, and the portal would stay above it.
+  const isScreenFocused = useIsFocused();
   const [hasOpened, setHasOpened] = useState(false);
   if (isVisible && !hasOpened) setHasOpened(true);
   const sizeStyle = {
@@ -24,7 +27,7 @@ export function Sheet({ isVisible, title, onDismiss, footer, children }) {
   return (
     <Portal>
       <Modal
-        visible={isVisible}
+        visible={isVisible && isScreenFocused}
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Dismiss"
         style={styles.wrapper}

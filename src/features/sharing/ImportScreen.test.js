@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createStandInServices } from '../../../dev/stand-ins/standInServices.js';
 import { pressControl, renderApp, renderScreen, runAction } from '../../../dev/testing/renderApp.js';
 import { createSampleWeld } from '../../../dev/testing/sampleWelds.js';
@@ -32,6 +32,13 @@ test('a link opened while the app runs is imported', async () => {
   await renderScreen('Home', { services });
   await openLink();
   expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
+});
+
+test('a sheet that is open when a link arrives does not cover Import', async () => {
+  await renderScreen('Settings', { services });
+  await pressControl('Delete all data');
+  await openLink();
+  await waitFor(() => expect(screen.queryByText('Delete all data?')).not.toBeOnTheScreen());
 });
 
 test('opening a link twice keeps one coupon', async () => {
