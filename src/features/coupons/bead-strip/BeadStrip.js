@@ -1,20 +1,8 @@
 import { memo } from 'react';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../../common/theme/theme.js';
-import { getLayerSections } from './beadRuns.js';
-import { createFlawShapes, createMetalShapes, createTintShapes } from './beadShapes.js';
-import { createPlateShapes } from './plateShapes.js';
 import { STRIP_VIEW_BOX } from './stripLayout.js';
-
-function createStripShapes(geometry) {
-  const sectionsByLayer = geometry.layers.map(getLayerSections);
-  const passShapes = sectionsByLayer.flatMap((sections, index) => [
-    ...createMetalShapes(sections),
-    ...createFlawShapes(sections, geometry.layers[index]),
-  ]);
-  const shapes = [...createPlateShapes(geometry), ...createTintShapes(sectionsByLayer.flat()), ...passShapes];
-  return shapes.filter((shape) => shape.d !== '');
-}
+import { createStripShapes } from './stripShapes.js';
 
 /** A flat picture of a bead that fills its parent. It is SVG because view-shot cannot capture a GL view. */
 export const BeadStrip = memo(function BeadStrip({ geometry }) {

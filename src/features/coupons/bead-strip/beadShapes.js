@@ -33,6 +33,8 @@ const TINT_MM_PER_ROOT_HEAT = 0.17;
 const MAX_TINT_MM = 7;
 const MAX_SOOT_MM = 9;
 const MIN_VISIBLE_SHIELDING_LOSS = 0.05;
+/** A halo around a bead at least this wide stays smooth with half as many discs. */
+const WIDE_BEAD_HALF_WIDTH_MM = 5;
 
 /** Nested translucent bands shade the bead as a cylinder lit from above. 0 is the toes and 1 the highlight. */
 const SHADING_FRACTIONS = [0.1, 0.22, 0.35, 0.48, 0.6, 0.72, 0.82, 0.9];
@@ -60,8 +62,9 @@ function formatCenteredBands(sections, field, getHalfWidthMm) {
 
 /** A union of discs, so that the halo also rounds the bead's ends. */
 function formatHalo(sections, getReachMm) {
+  const getSectionStride = ({ halfWidthMm }) => (halfWidthMm > WIDE_BEAD_HALF_WIDTH_MM ? 4 : 2);
   return sections
-    .filter((section, index) => section.halfWidthMm > 0 && index % 2 === 0)
+    .filter((section, index) => section.halfWidthMm > 0 && index % getSectionStride(section) === 0)
     .map((section) =>
       formatCircle(
         getStripPoint(section.distanceMm, section.centerMm),
