@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../common/theme/theme.js';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { ListCard } from '../../components/ListCard.js';
+import { ListRow } from '../../components/ListRow.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -15,18 +14,13 @@ function ChoiceRow({ label, description, isSelected, onPress }) {
       accessibilityHint={description}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.row}
     >
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        tone={isSelected ? 'accent' : 'textMuted'}
-      />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{label}</Text>
-        <Text variant="caption" tone="textMuted">
-          {description}
-        </Text>
-      </View>
+      <ListRow title={label} subtitle={description}>
+        <Icon
+          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+          tone={isSelected ? 'accent' : 'textMuted'}
+        />
+      </ListRow>
     </Touchable>
   );
 }
@@ -61,14 +55,3 @@ export function ChoiceSheet({ isVisible, title, note, choices, value, onChange, 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.button,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1 },
-});
