@@ -13,8 +13,9 @@ async function findEnabledControl(name, role) {
   return waitFor(() => {
     // A sheet is the last thing in the frame, so its controls win over those that it covers.
     const control = getAppQueries().getAllByRole(role, { name }).at(-1);
-    if (control.getAttribute('aria-disabled') === 'true')
+    if (control.getAttribute('aria-disabled') === 'true') {
       throw new Error(`The ${role} "${name}" is disabled`);
+    }
     return control;
   });
 }

@@ -94,8 +94,9 @@ export function createFrameRenderer({
    */
   function renderFrame(timeS, pose, { isCovered = false, isPlain = false, hand = null } = {}) {
     reflectance.fill(isCovered ? 0 : 1);
-    if (!isCovered && !isPlain)
+    if (!isCovered && !isPlain) {
       drawSurface(reflectance, levels, pose, WORLD_TO_SURFACE[surface], focalLengthPx);
+    }
     if (!isCovered && hand) drawHand(reflectance, levels[0], hand);
     const pixels = new Uint8ClampedArray(PIXEL_COUNT);
     const noiseOffset = Math.floor(random.sampleUniform() * PIXEL_COUNT);

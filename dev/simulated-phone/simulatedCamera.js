@@ -13,8 +13,9 @@ function drawFrame(canvas, { pixels }) {
   const image = new ImageData(FRAME_WIDTH, FRAME_HEIGHT);
   image.data.fill(255);
   for (let index = 0; index < pixels.length; index++) {
-    for (let channel = 0; channel < 3; channel++)
+    for (let channel = 0; channel < 3; channel++) {
       image.data[4 * index + channel] = WOOD_TINT[channel] * pixels[index];
+    }
   }
   canvas.getContext('2d').putImageData(image, 0, 0);
 }

@@ -21,8 +21,9 @@ export function createWeldCommands({ clock, switches, simulation, getPhase, areS
   async function runUntil(isDone) {
     const deadlineS = simulation.getTimeS() + COMMAND_TIMEOUT_S;
     await clock.fastForwardUntil(() => isDone() || simulation.getTimeS() > deadlineS);
-    if (!isDone())
+    if (!isDone()) {
       throw new Error(`Timed out after ${COMMAND_TIMEOUT_S} simulated seconds in phase "${getPhase()}"`);
+    }
   }
 
   /** Advances by `durationS`. A held clock stays held afterwards. */

@@ -13,8 +13,9 @@ export function createMemoryFileStore() {
     switches,
 
     async writeFile(path, bytes) {
-      if (switches.getValues().isWriteFailing && bytes.length > 0)
+      if (switches.getValues().isWriteFailing && bytes.length > 0) {
         throw new Error(`ENOSPC: cannot write ${path}`);
+      }
       files.set(path, bytes);
     },
 

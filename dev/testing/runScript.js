@@ -10,8 +10,9 @@ import { join } from 'node:path';
 export function runScriptOnFiles(scriptPath, contentsByName, inputName = '.') {
   const directory = mkdtempSync(join(tmpdir(), 'hoodtime-'));
   try {
-    for (const [name, contents] of Object.entries(contentsByName))
+    for (const [name, contents] of Object.entries(contentsByName)) {
       writeFileSync(join(directory, name), contents);
+    }
     return spawnSync(process.execPath, [scriptPath, join(directory, inputName)], { encoding: 'utf8' });
   } finally {
     rmSync(directory, { recursive: true });

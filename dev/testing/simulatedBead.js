@@ -58,8 +58,9 @@ export function measureAddedVolumeMm3(geometry) {
     const previousMm = getSectionSurfaceMm(geometry, index, geometry.layers.length - 1);
     getSectionSurfaceMm(geometry, index).forEach((heightMm, column) => {
       const acrossMm = getColumnAcrossMm(geometry, column);
-      if (acrossMm > toeMinMm[index] && acrossMm < toeMaxMm[index])
+      if (acrossMm > toeMinMm[index] && acrossMm < toeMaxMm[index]) {
         heightSumMm += heightMm - previousMm[column];
+      }
     });
   }
   return heightSumMm * geometry.columnSpacingMm * SECTION_SPACING_MM;

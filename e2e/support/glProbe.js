@@ -20,8 +20,9 @@ export function installGlProbe() {
     record.methodNames.add(name);
     if (/^create(Buffer|Texture|Program|VertexArray)$/.test(name)) record.liveObjects.add(result);
     if (name.startsWith('delete')) record.liveObjects.delete(args[0]);
-    if (name === 'clear')
+    if (name === 'clear') {
       Object.assign(record, { frameCount: record.frameCount + 1, drawCallCount: 0, triangleCount: 0 });
+    }
     if (/^draw(Arrays|Elements)/.test(name)) {
       const vertexCount = name.startsWith('drawArrays') ? args[2] : args[1];
       record.drawCallCount++;

@@ -58,8 +58,9 @@ export function createIntegerReader(bytes) {
       const zigzagDifference = readVarint();
       if (zigzagDifference === 0) {
         const runEndIndex = index + readVarint();
-        if (runEndIndex > valueCount)
+        if (runEndIndex > valueCount) {
           throw new RangeError(`A run ends at ${runEndIndex} of ${valueCount} values`);
+        }
         values.fill(value, index, runEndIndex);
         index = runEndIndex;
       } else {

@@ -14,9 +14,9 @@ function mergeLocations(defects) {
   const locations = [];
   for (const { startIn, endIn } of [...defects].sort((first, second) => first.startIn - second.startIn)) {
     const lastLocation = locations[locations.length - 1];
-    if (lastLocation && startIn <= lastLocation.endIn)
+    if (lastLocation && startIn <= lastLocation.endIn) {
       lastLocation.endIn = Math.max(lastLocation.endIn, endIn);
-    else locations.push({ startIn, endIn });
+    } else locations.push({ startIn, endIn });
   }
   return locations;
 }

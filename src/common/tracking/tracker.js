@@ -84,9 +84,9 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     poseFilter.predictPose(timeS, estimate);
     if (odometry.hasFix()) reportedPose.dropLargeCorrection();
     if (restMonitor.isResting()) reportedPose.holdPose(estimate);
-    else if (odometry.isAcquiring())
+    else if (odometry.isAcquiring()) {
       reportedPose.continueTravel(estimate, travelHistory.getMeanVelocity(), intervalS);
-    else reportedPose.followEstimate(estimate, intervalS);
+    } else reportedPose.followEstimate(estimate, intervalS);
     state.timeS = timeS;
   }
 

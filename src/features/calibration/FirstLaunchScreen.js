@@ -16,8 +16,9 @@ export function FirstLaunchScreen() {
   const [isCameraStepComplete, setIsCameraStepComplete] = useState(false);
   const acceptDisclaimer = () => dispatch(updateSettings({ disclaimerAcceptedAt: new Date().toISOString() }));
 
-  if (!disclaimerAcceptedAt)
+  if (!disclaimerAcceptedAt) {
     return <NoticeStep step={{ index: 0, count: STEP_COUNT }} onAccept={acceptDisclaimer} />;
+  }
   if (!isCameraStepComplete) {
     return (
       <CameraStep step={{ index: 1, count: STEP_COUNT }} onContinue={() => setIsCameraStepComplete(true)} />

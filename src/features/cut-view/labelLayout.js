@@ -88,8 +88,9 @@ function positionLabel(label, positionedLabels, { size, reservedBoxes, fontScale
     const box = { left, top, width, height };
     if (reservedBoxes.some((reserved) => areBoxesOverlapping(box, reserved))) continue;
     const position = { box, leader: anchor ? createLeader(box, anchor) : null };
-    if (!positionedLabels.some((other) => areLabelsColliding(position, other)))
+    if (!positionedLabels.some((other) => areLabelsColliding(position, other))) {
       return { ...label, ...position };
+    }
   }
   return null;
 }

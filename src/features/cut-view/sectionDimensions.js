@@ -82,8 +82,9 @@ function findFacePoint({ geometry, distanceMm, measurements }, heightMm) {
   const [firstIndex, lastIndex] = getColumnRange(geometry, measurements.toeMinMm, measurements.toeMaxMm);
   let nearestIndex = firstIndex;
   for (let index = firstIndex; index <= lastIndex; index++) {
-    if (Math.abs(surfaceMm[index] - heightMm) < Math.abs(surfaceMm[nearestIndex] - heightMm))
+    if (Math.abs(surfaceMm[index] - heightMm) < Math.abs(surfaceMm[nearestIndex] - heightMm)) {
       nearestIndex = index;
+    }
   }
   return [getColumnAcrossMm(geometry, nearestIndex), heightMm];
 }

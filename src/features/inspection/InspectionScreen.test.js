@@ -23,8 +23,9 @@ function getAdState({ adGate }) {
 describe('the report', () => {
   test('a clean weld passes, and lists its clear checks', async () => {
     await renderNewWeld(cleanWeld);
-    for (const text of ['Passed', /^All \d+ checks are clear$/, 'Cold lap'])
+    for (const text of ['Passed', /^All \d+ checks are clear$/, 'Cold lap']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
+    }
   });
 
   test('the disclaimer shows once', async () => {

@@ -25,8 +25,9 @@ export function summarizeTrend(trend) {
 
 function describeChange(fractionChange) {
   const points = Math.round(100 * Math.abs(fractionChange));
-  if (points < MIN_CHANGE_POINTS)
+  if (points < MIN_CHANGE_POINTS) {
     return { label: 'Holding steady', icon: 'trending-neutral', tone: 'textMuted' };
+  }
   return fractionChange > 0
     ? { label: `Up ${formatCount(points, 'point')}`, icon: 'trending-up', tone: 'success' }
     : { label: `Down ${formatCount(points, 'point')}`, icon: 'trending-down', tone: 'warning' };

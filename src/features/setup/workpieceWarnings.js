@@ -23,8 +23,9 @@ export function getPassCountWarning(setup) {
   const chartSetup = { ...setup, passCount, machine: getDoorChartMachine(setup) };
   const message = `The chart says ${formatPassCount(chartSetup.passCount)}, at its wire speed.`;
   const fillFraction = predictFillFraction(setup);
-  if (fillFraction < 1)
+  if (fillFraction < 1) {
     return { title: `${formatPassCount(setup.passCount)} won't fill this joint`, message };
+  }
   if (fillFraction > OVERFILL_RATIO * predictFillFraction(chartSetup)) {
     return { title: `${formatPassCount(setup.passCount)} will overfill this joint`, message };
   }

@@ -24,8 +24,9 @@ export function IncomingLinkHandler({ navigation, shouldOpenInitialUrl }) {
 
     function openUrlsUnless(isBlocking) {
       if (!navigation.isReady() || navigation.getRootState().routes.some(isBlocking)) return;
-      for (const url of new Set(pendingUrls.splice(0)))
+      for (const url of new Set(pendingUrls.splice(0))) {
         navigation.dispatch(StackActions.push('Import', { url }));
+      }
     }
 
     function handleUrl(url) {

@@ -27,8 +27,9 @@ function ResumedWeld({ couponId, nextPassIndex }) {
   const { hand } = useSettings();
   // The session changes and can delete the stored draft, so only its first version is used.
   const [draftProps, setDraftProps] = useState(null);
-  if (weld && !draftProps)
+  if (weld && !draftProps) {
     setDraftProps({ storedWeld: weld, setup: setupSchema.parse({ ...weld.coupon, hand }) });
+  }
 
   if (!draftProps) {
     return (
@@ -37,8 +38,9 @@ function ResumedWeld({ couponId, nextPassIndex }) {
       </CouponGate>
     );
   }
-  if (draftProps.storedWeld.passes.length === draftProps.setup.passCount)
+  if (draftProps.storedWeld.passes.length === draftProps.setup.passCount) {
     return <FinishedWeldRedirect {...draftProps} />;
+  }
   return <ActiveWeld {...draftProps} nextPassIndex={nextPassIndex} />;
 }
 

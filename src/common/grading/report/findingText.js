@@ -51,8 +51,9 @@ function formatLimitSize(sizeMm, units) {
 /** "0.015 in deep" */
 export function formatMeasuredText({ type, totals, limit }, requirements, units) {
   const { sizeMm, sizeSumMm, count, lengthMm, weldLengthMm } = totals;
-  if (type === 'porosity')
+  if (type === 'porosity') {
     return `${formatCount(count, 'pore')}, ${formatSize(sizeSumMm, units)} ${count === 1 ? 'across' : 'total'}`;
+  }
   if (type === 'incomplete_length') {
     const formatLength = sizeMm < MAX_SMALL_GAP_MM ? formatMeasurement : formatDistance;
     return `${formatLength(sizeMm / MM_PER_INCH, units).text} unwelded`;
@@ -70,8 +71,9 @@ export function formatMeasuredText({ type, totals, limit }, requirements, units)
 export function formatLimitText({ type, totals, limit }, requirements, units) {
   const { maxSizeMm, maxLengthRatio, maxDiameterSumRatio, maxCountPer100Mm } = limit;
   if (type === 'incomplete_pen') return `At least ${formatSize(requirements.minPenetrationMm, units)}`;
-  if (type === 'incomplete_length')
+  if (type === 'incomplete_length') {
     return `At least ${formatDistance(MIN_WELD_LENGTH_IN, units).text} of weld, with no gap`;
+  }
   if (maxDiameterSumRatio) return `${formatSize(maxDiameterSumRatio * totals.weldLengthMm, units)} total`;
   if (maxCountPer100Mm) {
     return `${formatCount(Math.floor((maxCountPer100Mm * totals.weldLengthMm) / 100), 'pore')} in this length`;

@@ -124,7 +124,8 @@ export function createFocusTip(weld, findings, units) {
   if (excursion.timeFraction > (isSettingOrHabit ? TREMOR_TIME_FRACTION : 0)) {
     return createExcursionTip(weld.coupon, excursion, units);
   }
-  if (cause)
+  if (cause) {
     return { variable: null, title: cause.title, detail: `${cause.causeText} ${cause.correctionText}` };
+  }
   return getAllInBandTip(weld.coupon, findings.length > 0);
 }

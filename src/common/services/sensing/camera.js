@@ -17,9 +17,9 @@ const FOCUS_LOCK_OPTIONS = { modes: ['AF'], adaptiveness: 'locked', autoResetAft
 /** Refocusing changes the picture's scale, which would read as a change of stickout. */
 async function setFocusLock(controller, isLocked) {
   if (!controller?.device.supportsFocusMetering) return;
-  if (isLocked)
+  if (isLocked) {
     await controller.focusTo(VisionCamera.createNormalizedMeteringPoint(0.5, 0.5), FOCUS_LOCK_OPTIONS);
-  else await controller.resetFocus();
+  } else await controller.resetFocus();
 }
 
 /** Returns the Camera props that apply `isFocusLocked` whenever the picture is running. */

@@ -94,8 +94,9 @@ export function multiplyScale(pose, factor) {
   pose.keyframePosition.addScaledVector(pose.displacement, 1 - factor);
   pose.keyframeHeightMm *= factor;
   pose.heightMm *= factor;
-  for (const length of [pose.displacement, pose.velocity, pose.keyframeVelocity])
+  for (const length of [pose.displacement, pose.velocity, pose.keyframeVelocity]) {
     length.multiplyScalar(factor);
+  }
 }
 
 export function resetCalibration(pose, focalLengthPx) {

@@ -115,8 +115,9 @@ export function moveUncertaintyToKeyframe(covariance, { velocity, angularVelocit
   covariance.resetState(STATE_INDEX.rotation + Z, 0);
   resetVector(covariance, STATE_INDEX.displacement, 0);
   resetVector(covariance, STATE_INDEX.keyframeRotation, 0);
-  for (const axis of AXES)
+  for (const axis of AXES) {
     covariance.addScaledState(STATE_INDEX.keyframeRotation + axis, STATE_INDEX.rotation + axis, 1);
+  }
   addToVector(covariance, STATE_INDEX.keyframeRotation, STATE_INDEX.timeOffset, angularVelocity);
   addToVector(
     covariance,
@@ -141,8 +142,9 @@ export function propagateRotationUncertainty(covariance, pose, { intervalS, hasS
 }
 
 function integrateVelocityError(covariance, intervalS) {
-  for (const axis of AXES)
+  for (const axis of AXES) {
     covariance.addScaledState(STATE_INDEX.displacement + axis, STATE_INDEX.velocity + axis, intervalS);
+  }
 }
 
 export function propagateMotionUncertainty(covariance, pose, step) {

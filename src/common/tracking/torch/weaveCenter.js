@@ -25,8 +25,9 @@ export function createWeaveCenter({ startTimeS, startMm, expectedHalfWidthMm }) 
     if (direction * (acrossMm - extremeMm) > 0) extremeMm = acrossMm;
     if (Math.abs(acrossMm - extremeMm) < MIN_REVERSAL_MM) return;
 
-    if (isStrokeRecent && reversal.acrossMm !== null)
+    if (isStrokeRecent && reversal.acrossMm !== null) {
       halfWidthMm = Math.abs(extremeMm - reversal.acrossMm) / 2;
+    }
     // The first stroke starts at the centre line, not at a toe.
     reversal = { timeS, acrossMm: direction === 0 ? null : extremeMm };
     direction = Math.sign(acrossMm - extremeMm);

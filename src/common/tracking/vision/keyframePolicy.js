@@ -38,8 +38,9 @@ function isWeak(keyframe, match, pose) {
 export function shouldReplaceKeyframe(keyframe, match, pose, detectionAgeS) {
   const heightRatio = pose.heightMm / pose.keyframeHeightMm;
   if (Math.max(heightRatio, 1 / heightRatio) > MAX_HEIGHT_RATIO) return true;
-  if (isOccluded(keyframe, match, pose))
+  if (isOccluded(keyframe, match, pose)) {
     return getVisibleFraction(keyframe, match) < MIN_OCCLUDED_VISIBLE_FRACTION;
+  }
   if (getVisibleFraction(keyframe, match) < MIN_VISIBLE_FRACTION) return true;
   return detectionAgeS > WEAK_KEYFRAME_RETRY_INTERVAL_S && isWeak(keyframe, match, pose);
 }

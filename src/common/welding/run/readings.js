@@ -81,8 +81,9 @@ function findWeaveCycleS(points, index) {
 
 function roundRunSample(sample) {
   sample.distIn = roundToStep(sample.distIn, DISTANCE_STEP_IN);
-  for (const { field, step } of Object.values(RUN_VARIABLES))
+  for (const { field, step } of Object.values(RUN_VARIABLES)) {
     sample[field] = roundToStep(sample[field], step);
+  }
   return sample;
 }
 

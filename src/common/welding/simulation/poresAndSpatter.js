@@ -104,8 +104,9 @@ export function createPoreAndSpatterSource(conditions, passLayer, seed) {
 
   function placeEvents() {
     for (const index of poreSectionIndices.splice(0)) {
-      if (pores.length < MAX_PORE_COUNT)
+      if (pores.length < MAX_PORE_COUNT) {
         pores.push(samplePore(poreRandom, index, passLayer.getSection(index)));
+      }
     }
     for (const index of spatterSectionIndices.splice(0)) {
       const droplet = sampleSpatter(spatterRandom, index, passLayer.getSection(index));

@@ -16,8 +16,9 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 function getTriggerTexts({ phase, hasStruck, targets }, units) {
   if (phase === 'arc_on') return { title: 'Arc on', detail: 'Lift your thumb to stop' };
-  if (phase === 'arc_paused')
+  if (phase === 'arc_paused') {
     return { title: 'Hold to carry on', detail: `The pass ends in ${RESUME_WINDOW_S} seconds` };
+  }
   if (hasStruck) return { title: 'Hold to restart', detail: 'Strike in the crater, then move on' };
   const speedText = formatTravelSpeed(targets.speedIpm, units).text;
   const beadType = targets.weaveHalfWidthMm > 0 ? 'Weave' : 'Stringer';
