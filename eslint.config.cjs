@@ -40,7 +40,7 @@ module.exports = defineConfig([
   prettierConfig,
   {
     rules: {
-      curly: ['error', 'multi-line'],
+      curly: ['error', 'multi-line', 'consistent'],
       eqeqeq: 'error',
       'no-empty': 'error',
       'no-nested-ternary': 'error',

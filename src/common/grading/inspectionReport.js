@@ -16,7 +16,9 @@ function mergeLocations(defects) {
     const lastLocation = locations[locations.length - 1];
     if (lastLocation && startIn <= lastLocation.endIn) {
       lastLocation.endIn = Math.max(lastLocation.endIn, endIn);
-    } else locations.push({ startIn, endIn });
+    } else {
+      locations.push({ startIn, endIn });
+    }
   }
   return locations;
 }

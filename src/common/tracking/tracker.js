@@ -83,10 +83,13 @@ export function createTracker({ surface, gyroBias, assumedHeightMm }) {
     const intervalS = timeS - state.timeS;
     poseFilter.predictPose(timeS, estimate);
     if (odometry.hasFix()) reportedPose.dropLargeCorrection();
-    if (restMonitor.isResting()) reportedPose.holdPose(estimate);
-    else if (odometry.isAcquiring()) {
+    if (restMonitor.isResting()) {
+      reportedPose.holdPose(estimate);
+    } else if (odometry.isAcquiring()) {
       reportedPose.continueTravel(estimate, travelHistory.getMeanVelocity(), intervalS);
-    } else reportedPose.followEstimate(estimate, intervalS);
+    } else {
+      reportedPose.followEstimate(estimate, intervalS);
+    }
     state.timeS = timeS;
   }
 

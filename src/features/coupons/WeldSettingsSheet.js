@@ -23,7 +23,9 @@ function groupPassesByMachine(passes) {
     const group = groups.at(-1);
     if (group && MACHINE_FIELDS.every((field) => group[0].machine[field] === pass.machine[field])) {
       group.push(pass);
-    } else groups.push([pass]);
+    } else {
+      groups.push([pass]);
+    }
   }
   return groups;
 }

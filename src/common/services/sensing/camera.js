@@ -19,7 +19,9 @@ async function setFocusLock(controller, isLocked) {
   if (!controller?.device.supportsFocusMetering) return;
   if (isLocked) {
     await controller.focusTo(VisionCamera.createNormalizedMeteringPoint(0.5, 0.5), FOCUS_LOCK_OPTIONS);
-  } else await controller.resetFocus();
+  } else {
+    await controller.resetFocus();
+  }
 }
 
 /** Returns the Camera props that apply `isFocusLocked` whenever the picture is running. */
