@@ -8,9 +8,9 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs the Expo CLI without network access, and exits this process if it fails. */
-export function runExpo(commandArguments) {
+export function runExpo(commandArguments, workingDirectory = PROJECT_DIRECTORY) {
   const { status } = spawnSync(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
-    cwd: PROJECT_DIRECTORY,
+    cwd: workingDirectory,
     env: { ...OFFLINE_ENVIRONMENT, ...process.env },
     stdio: 'inherit',
   });
