@@ -11,4 +11,5 @@ module.exports = {
   userInterfaceStyle,
   extra,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
 };

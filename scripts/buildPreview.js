@@ -6,7 +6,7 @@ import { PREVIEW_DIRECTORY } from './lib/previewBrowser.js';
 
 if (!process.env.PREVIEW_URL) {
   runExpo(
-    ['export', '--platform', 'web', '--dev', '--output-dir', PREVIEW_DIRECTORY],
+    ['export', '--platform', 'web', '--dev', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
     dirname(PREVIEW_DIRECTORY),
   );
 }
