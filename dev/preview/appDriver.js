@@ -26,10 +26,6 @@ export const appDriver = {
     fireEvent.click(await findEnabledControl(name, role));
   },
 
-  async enterText(name, value) {
-    fireEvent.change(await findEnabledControl(name, 'textbox'), { target: { value } });
-  },
-
   hasText(text) {
     return getAppQueries().queryAllByText(text).length > 0;
   },
